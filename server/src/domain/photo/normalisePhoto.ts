@@ -1,0 +1,53 @@
+import { REFUSALS } from '@dewprint/core/api';
+import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE } from '@dewprint/core/records';
+import sharp from 'sharp';
+
+const MAX_MEGAPIXELS = 50;
+const MEGABYTE = 1024 * 1024;
+const FORMATS = ['jpeg', 'png', 'webp'];
+/** Keeps small print sharp, while even pure noise at the largest size stays under the byte limit. */
+const JPEG_QUALITY = 90;
+
+export class PhotoRefused extends Error {
+  constructor(
+    readonly code: 'invalid_photo' | 'too_large',
+    message: string = REFUSALS[code][1],
+  ) {
+    super(message);
+  }
+}
+
+/** An upload as it is stored and read: an upright sRGB JPEG with no metadata, within the limits. */
+export async function normalisePhoto(bytes: Buffer): Promise<Buffer> {
+  checkLength(bytes);
+  await checkHeader(bytes);
+  return encode(bytes).catch(() => {
+    throw new PhotoRefused('invalid_photo', 'That photo is damaged or incomplete');
+  });
+}
+
+function checkLength({ length }: Buffer): void {
+  if (length === 0) throw new PhotoRefused('invalid_photo', 'That file is empty');
+  if (length > MAX_PHOTO_BYTES) {
+    throw new PhotoRefused('too_large', `That photo is over ${MAX_PHOTO_BYTES / MEGABYTE} MB`);
+  }
+}
+
+/** Decodes no pixels, so a small file that claims a huge size costs nothing. */
+async function checkHeader(bytes: Buffer): Promise<void> {
+  const header = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+  if (!header || !FORMATS.includes(header.format)) throw new PhotoRefused('invalid_photo');
+  if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
+    throw new PhotoRefused('too_large', `That photo is over ${MAX_MEGAPIXELS} megapixels`);
+  }
+}
+
+// Some phones write JPEGs that decode with a warning, so only errors refuse a photo.
+const encode = (bytes: Buffer): Promise<Buffer> =>
+  sharp(bytes, { failOn: 'error', autoOrient: true })
+    .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
+    .toBuffer();
