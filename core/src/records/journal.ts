@@ -55,6 +55,14 @@ export const journalEntrySchema = z
     createdAt: stampSchema,
     updatedAt: stampSchema,
   })
+  .refine(({ kind, severity }) => kind !== 'goodDay' || severity === null, {
+    path: ['severity'],
+    error: 'A good day has no severity',
+  })
+  .refine(({ kind, severity }) => kind === 'goodDay' || severity !== null, {
+    path: ['severity'],
+    error: 'Choose a severity from 1 to 5',
+  })
   .meta({ id: 'JournalEntry' });
 
 export type EntryKind = (typeof ENTRY_KINDS)[number];

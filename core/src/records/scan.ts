@@ -39,6 +39,17 @@ export const scanEditSchema = z.object({
   note: noteSchema.default(''),
 });
 
+/** An edit names only what changed, so that it can't undo a name that the server has since read. */
+export const scanPatchSchema = z
+  .object({
+    id: idSchema,
+    productName: nameSchema.optional(),
+    shelf: z.enum(SHELF_STATUSES).nullable().optional(),
+    note: noteSchema.optional(),
+    updatedAt: stampSchema,
+  })
+  .meta({ id: 'ScanPatch' });
+
 export const scanSchema = scanEditSchema
   .extend({
     id: idSchema,
@@ -53,7 +64,10 @@ export const scanSchema = scanEditSchema
     /** Advice that fits the cause of the failure. */
     failTip: z.string().nullable(),
     summary: scanSummarySchema.nullable(),
+    /** Grows with every change, so that the later of two replies can be told. */
+    revision: z.int().min(0),
     createdAt: stampSchema,
+    /** When its owner last edited it. The server's own changes leave this alone. */
     updatedAt: stampSchema,
   })
   .meta({ id: 'Scan' });
@@ -65,6 +79,7 @@ export type ShelfStatus = (typeof SHELF_STATUSES)[number];
 export type ReadState = (typeof READ_STATES)[number];
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 export type ScanEdit = z.infer<typeof scanEditSchema>;
+export type ScanPatch = z.infer<typeof scanPatchSchema>;
 export type Scan = z.infer<typeof scanSchema>;
 
 export const isInProgress = ({ status }: Pick<Scan, 'status'>): boolean =>

@@ -1,0 +1,30 @@
+import { addDays, type Day } from '../calendar/index.ts';
+import { keyOf, WRITABLE_SCHEMAS, type Written } from '../records/index.ts';
+import type { Write, WriteRefusal } from './protocol.ts';
+
+/** No time zone is more than a day ahead of UTC. */
+const latestDayOnEarth = (now: Date): Day => addDays(now.toISOString().slice(0, 10), 1);
+
+function dayOf(record: Written): Day | null {
+  if ('date' in record) return record.date;
+  return 'createdOn' in record ? record.createdOn : null;
+}
+
+const invalid = (message: string) => ({ refusal: { code: 'invalid_input', message } as const });
+
+/** A write's content, which is null for a deletion, or why it can't be stored. */
+export function validateWrite(
+  { kind, key, updatedAt, fields }: Write,
+  now: Date,
+): { written: Written | null } | { refusal: WriteRefusal } {
+  if (!fields) return { written: null };
+  const { data: written, error } = WRITABLE_SCHEMAS[kind].safeParse({ ...fields, updatedAt });
+  if (error) {
+    const [issue] = error.issues;
+    return invalid(`${issue?.path.join('.')}: ${issue?.message}`);
+  }
+  if (keyOf(kind, written) !== key) return invalid('The record does not match its key');
+  const day = dayOf(written);
+  if (day && day > latestDayOnEarth(now)) return invalid('That date is in the future');
+  return { written };
+}
