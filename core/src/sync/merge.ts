@@ -33,16 +33,13 @@ const isReplay = ({ clamped }: Version, origin: Origin): boolean =>
 export function judgeWrite(stored: Version | undefined, write: Write, now: Date): Verdict {
   const { kind, updatedAt, origin } = write;
   const deleted = write.fields === null;
-  const isForGood = DELETED_FOR_GOOD.includes(kind);
 
-  if (stored) {
-    const isStale = updatedAt <= stored.updatedAt || isReplay(stored, origin);
-    if (isForGood && stored.deleted) {
-      if (isStale || deleted) return { outcome: 'loses' };
-      return { outcome: 'refused', refusal: { code: 'conflict', message: DELETED_ELSEWHERE } };
-    }
-    // A deletion for good wins in whichever order it and an edit arrive.
-    if (isStale && !(isForGood && deleted)) return { outcome: 'loses' };
+  if (stored && (updatedAt <= stored.updatedAt || isReplay(stored, origin))) {
+    return { outcome: 'loses' };
+  }
+  if (stored?.deleted && DELETED_FOR_GOOD.includes(kind)) {
+    if (deleted) return { outcome: 'loses' };
+    return { outcome: 'refused', refusal: { code: 'conflict', message: DELETED_ELSEWHERE } };
   }
 
   const clamped = stored?.clamped ?? [];

@@ -1,0 +1,83 @@
+import type { AnyRecord, RecordKind, RecordsByKind } from '@dewprint/core/records';
+import { SCAN_LINKING_KINDS, withoutScans } from '@dewprint/core/sync';
+import type { Outbox } from './Outbox.ts';
+import type { Replica } from './Replica.ts';
+
+interface KindCache {
+  records: Map<string, AnyRecord | undefined>;
+  list?: readonly AnyRecord[];
+}
+
+/**
+ * What screens see: the replica with the outbox laid over it. A record or a list stays the same
+ * object until its content changes.
+ */
+export class View {
+  private readonly caches: Partial<Record<RecordKind, KindCache>> = {};
+  /** Scans whose deletion the server has yet to hear of, and so has yet to unlink. */
+  private readonly deletedScans = new Map<string, string | undefined>();
+
+  constructor(
+    private readonly replica: Replica,
+    private readonly outbox: Outbox,
+  ) {
+    for (const { kind, key } of outbox.all()) {
+      if (kind === 'scans') this.trackDeletion(key);
+    }
+  }
+
+  get<Kind extends RecordKind>(kind: Kind, key: string): RecordsByKind[Kind] | undefined {
+    const { records } = this.cacheOf(kind);
+    if (!records.has(key)) records.set(key, this.read(kind, key));
+    return records.get(key) as RecordsByKind[Kind] | undefined;
+  }
+
+  list<Kind extends RecordKind>(kind: Kind): readonly RecordsByKind[Kind][] {
+    const cache = this.cacheOf(kind);
+    cache.list ??= this.keysOf(kind)
+      .map((key): AnyRecord | undefined => this.get(kind, key))
+      .filter((record) => record !== undefined);
+    return cache.list as readonly RecordsByKind[Kind][];
+  }
+
+  /** To be called when the replica or the outbox has changed at a key. */
+  refresh(kind: RecordKind, key: string): void {
+    if (kind === 'scans') this.trackDeletion(key);
+    const cache = this.cacheOf(kind);
+    if (!cache.list && !cache.records.has(key)) return;
+    const record = this.read(kind, key);
+    if (JSON.stringify(record) === JSON.stringify(cache.records.get(key))) return;
+    cache.records.set(key, record);
+    cache.list = undefined;
+  }
+
+  private trackDeletion(scanId: string): void {
+    const isDeleted = this.outbox.get('scans', scanId)?.fields === null;
+    if (isDeleted === this.deletedScans.has(scanId)) return;
+    if (isDeleted) this.deletedScans.set(scanId, this.replica.get('scans', scanId)?.productName);
+    else this.deletedScans.delete(scanId);
+    for (const kind of SCAN_LINKING_KINDS) this.caches[kind] = undefined;
+  }
+
+  private read(kind: RecordKind, key: string): AnyRecord | undefined {
+    const record = this.overlay(kind, key);
+    return record && withoutScans(record, this.deletedScans);
+  }
+
+  private overlay(kind: RecordKind, key: string): AnyRecord | undefined {
+    const confirmed = this.replica.get(kind, key);
+    const write = this.outbox.get(kind, key);
+    if (!write) return confirmed;
+    if (!write.fields || (kind === 'scans' && !confirmed)) return undefined;
+    return { ...confirmed, ...write.fields, updatedAt: write.updatedAt } as AnyRecord;
+  }
+
+  private keysOf(kind: RecordKind): string[] {
+    const queued = this.outbox.all().flatMap((write) => (write.kind === kind ? write.key : []));
+    return [...new Set([...this.replica.keys(kind), ...queued])];
+  }
+
+  private cacheOf(kind: RecordKind): KindCache {
+    return (this.caches[kind] ??= { records: new Map() });
+  }
+}
