@@ -54,6 +54,10 @@ export const changePasswordRequestSchema = z.object({
 
 export const tokenSchema = z.object({ token: z.string() }).meta({ id: 'Token' });
 
+export const CHECK_YOUR_INBOX = 'Check your inbox for the code';
+
+export const codeSentSchema = z.object({ message: z.string() }).meta({ id: 'CodeSent' });
+
 export const STORES = ['apple', 'google'] as const;
 
 export const receiptSchema = z.object({

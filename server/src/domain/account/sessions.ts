@@ -1,0 +1,49 @@
+import { randomBytes } from 'node:crypto';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import type { Database, Queries } from '#server/global/database.ts';
+import { digest } from '#server/global/hash.ts';
+import type { Services } from '#server/global/services.ts';
+import { after, DAY } from '#server/global/time.ts';
+import { sessions, users, type UserRow } from './tables.ts';
+import { isLiveAccount } from './users.ts';
+
+const TOKEN_BYTES = 32;
+/** Counted from the token's last use, to the nearest day. */
+const SESSION_LIFETIME = 90 * DAY;
+
+export type SignedInUser = UserRow & { tokenHash: string };
+
+export async function startSession(db: Queries, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const expiresAt = after(now, SESSION_LIFETIME);
+  await db.insert(sessions).values({ tokenHash: digest(token), userId, expiresAt });
+  return token;
+}
+
+export async function resumeSession(
+  db: Database,
+  token: string,
+  now: Date,
+): Promise<SignedInUser | undefined> {
+  const tokenHash = digest(token);
+  const isThisSession = eq(sessions.tokenHash, tokenHash);
+  const [found] = await db
+    .select({ user: users, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(isThisSession, gt(sessions.expiresAt, now), isLiveAccount));
+  if (!found) return undefined;
+  const expiresAt = after(now, SESSION_LIFETIME);
+  if (after(found.expiresAt, DAY) < expiresAt) {
+    await db.update(sessions).set({ expiresAt }).where(isThisSession);
+  }
+  return { ...found.user, tokenHash };
+}
+
+export async function endSession(db: Queries, { tokenHash }: SignedInUser): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function dropExpiredSessions({ db, now }: Services): Promise<void> {
+  await db.delete(sessions).where(lte(sessions.expiresAt, now()));
+}

@@ -1,0 +1,37 @@
+import { urlToHttpOptions } from 'node:url';
+import { createTransport } from 'nodemailer';
+import { isLoopback } from './network.ts';
+import { asOutage } from './refusal.ts';
+import type { Settings } from './settings.ts';
+import { SECOND } from './time.ts';
+
+const SMTP_TIMEOUT = 10 * SECOND;
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  send(mail: Mail): Promise<void>;
+}
+
+export const smtpOptions = (url: string) => ({
+  url,
+  requireTLS: !isLoopback(urlToHttpOptions(new URL(url)).hostname ?? ''),
+  connectionTimeout: SMTP_TIMEOUT,
+  greetingTimeout: SMTP_TIMEOUT,
+  socketTimeout: SMTP_TIMEOUT,
+});
+
+export function createMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
+  const transport = createTransport(smtpOptions(SMTP_URL));
+  return {
+    async send({ to, subject, text }) {
+      await transport
+        .sendMail({ from: MAIL_FROM, to: { name: '', address: to }, subject, text })
+        .catch(asOutage);
+    },
+  };
+}

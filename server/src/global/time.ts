@@ -1,0 +1,8 @@
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const after = (moment: Date, span: number): Date => new Date(moment.getTime() + span);
+
+export const before = (moment: Date, span: number): Date => after(moment, -span);
