@@ -1,0 +1,37 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { colours } from '#app/theme/index.ts';
+import type { Area, Routes } from './routes.ts';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colours.accent,
+    background: colours.page,
+    border: colours.divider,
+  },
+};
+
+interface Props {
+  areas: Area[];
+  first: keyof Routes;
+}
+
+export function AreaStack({ areas, first }: Props) {
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+        {areas
+          .flatMap(({ screens }) => Object.entries(screens))
+          .map(([name, screen]) => (
+            <Stack.Screen key={name} name={name} component={screen as ComponentType} />
+          ))}
+      </Stack.Navigator>
+      {areas.map(({ Upkeep }, index) => Upkeep && <Upkeep key={index} />)}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,70 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { colours, corners, spacing } from '#app/theme/index.ts';
+import { IconButton } from './IconButton.tsx';
+import { Text } from './Text.tsx';
+
+interface Props {
+  title: string;
+  /** The user dismissed it. */
+  onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is mounted. iOS shows one at a time, so unmount one before the next. */
+export function Sheet({ title, onClose, footer, children }: Props) {
+  const sheet = useRef<ActionSheetRef>(null);
+  useEffect(() => sheet.current?.show(), []);
+  return (
+    <ActionSheet
+      ref={sheet}
+      onClose={() => onClose()}
+      overlayColor={colours.dark}
+      defaultOverlayOpacity={0.45}
+      backdropProps={{ role: 'button', 'aria-label': 'Dismiss sheet' }}
+      containerStyle={styles.sheet}
+    >
+      <View style={styles.head}>
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          label="Close"
+          ink="secondary"
+          onPress={() => sheet.current?.hide()}
+        />
+      </View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.content}>{footer}</View> : null}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: corners.panel,
+    borderTopRightRadius: corners.panel,
+    backgroundColor: colours.white,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

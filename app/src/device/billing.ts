@@ -1,0 +1,4 @@
+import { requireNativeModule } from 'expo';
+import type { Billing } from '#app/services/billing.ts';
+
+export const createBilling = (): Billing => requireNativeModule<Billing>('StoreBilling');

@@ -1,0 +1,38 @@
+import { skinProfileSchema, type SkinProfile } from '@dewprint/core/records';
+import { useState } from 'react';
+import type { ScreenProps } from '#app/app/routes.ts';
+import { ActionButton } from '#app/components/base/ActionButton.tsx';
+import { Screen } from '#app/components/base/Screen.tsx';
+import { useDiscardGuard } from '#app/hooks/useDiscardGuard.ts';
+import { showSnackbar } from '#app/store/overlays.ts';
+import { useProfile, useRecordStore } from '#app/store/records/index.ts';
+import { ProfileFields } from './ProfileFields.tsx';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+  const store = useRecordStore();
+  const saved = skinProfileSchema.parse(useProfile());
+  // Only the changes are held, so an avoidance that syncs in meanwhile is not saved over.
+  const [changes, setChanges] = useState<Partial<SkinProfile>>({});
+  const answers = { ...saved, ...changes };
+  const allowLeaving = useDiscardGuard(JSON.stringify(answers) !== JSON.stringify(saved));
+
+  function save() {
+    store.save('profile', answers);
+    allowLeaving();
+    showSnackbar('Profile saved');
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title="Skin profile"
+      ground="white"
+      footer={<ActionButton label="Save" onPress={save} />}
+    >
+      <ProfileFields
+        answers={answers}
+        onChange={(change) => setChanges({ ...changes, ...change })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+import { useLocalValue } from '#app/hooks/useLocalValue.ts';
+import { usePhotoFolder } from '#app/hooks/usePhotoFolder.ts';
+import { useServices } from '#app/services/index.ts';
+
+// The server ignores a repeat of an id, so a draft takes a new one whenever its content changes.
+const photoDraftSchema = z.object({ id: z.string(), names: z.array(z.string()) });
+const textDraftSchema = z.object({ id: z.string(), text: z.string() });
+
+/** Confirmed photos, which stay on the phone until the server has them. */
+export function usePhotoDraft(addTo: string | undefined) {
+  const { newId } = useServices();
+  const folder = usePhotoFolder();
+  const [draft, setDraft] = useLocalValue(`scanPhotos.${addTo ?? 'new'}`, photoDraftSchema);
+  const names = draft?.names ?? [];
+
+  function hold(kept: string[]): string {
+    const id = addTo ?? newId();
+    setDraft(kept.length > 0 ? { id, names: kept } : null);
+    return id;
+  }
+
+  return {
+    scanId: draft?.id,
+    names,
+    /** Resolves to the id to send the draft under. */
+    add: async (uri: string): Promise<string> => {
+      const name = `waiting-${newId()}`;
+      await folder.keep(name, uri);
+      return hold([...names, name]);
+    },
+    remove: async (removed: string[]): Promise<void> => {
+      hold(names.filter((name) => !removed.includes(name)));
+      await Promise.all(removed.map((name) => folder.remove(name)));
+    },
+    renew: () => hold(names),
+    uris: async (): Promise<string[]> =>
+      (await Promise.all(names.map((name) => folder.uriOf(name)))).filter((uri) => uri !== null),
+  };
+}
+
+export function useTextDraft() {
+  const { newId } = useServices();
+  const [draft, setDraft] = useLocalValue('scanText', textDraftSchema);
+  return {
+    scanId: draft?.id,
+    text: draft?.text ?? '',
+    write: (text: string) => setDraft(text ? { id: newId(), text } : null),
+  };
+}

@@ -1,0 +1,5 @@
+import { Screen } from '#app/components/base/Screen.tsx';
+
+export function TodayScreen() {
+  return <Screen title="Today">{null}</Screen>;
+}

@@ -1,0 +1,24 @@
+import { isPro, type User } from '@dewprint/core/api';
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { requiredContext } from '#app/lib/requiredContext.ts';
+import { useServices } from '#app/services/index.ts';
+import type { Session, SessionState } from './session.ts';
+
+export const [SessionContext, useSession] = requiredContext<Session>('The session');
+
+export const [UserContext, useUser] = requiredContext<User>('A signed-in user');
+
+export const useSessionState = (): SessionState => useStore(useSession().state);
+
+export const useIsPro = (): boolean => isPro(useUser().proUntil, useServices().now());
+
+/**
+ * Reads the plan and the scans left again at mount, on foreground and on reconnecting.
+ * Returns the function that does so at once.
+ */
+export function useFreshUser(): () => void {
+  const session = useSession();
+  const { refetch } = useQuery({ queryKey: ['user'], queryFn: () => session.refreshUser() });
+  return () => void refetch();
+}

@@ -1,0 +1,3 @@
+export * from './colours.ts';
+export * from './layout.ts';
+export * from './type.ts';
