@@ -1,0 +1,49 @@
+import { isOnPhoto, type View } from './image/view.ts';
+import { boxAround, endOf, startOf, type Track, yAt } from './layout/track.ts';
+import { mean } from './numbers.ts';
+import type { Draft } from './planReads.ts';
+import type { Glyph, Line, LineEnd } from './types.ts';
+
+// In heights of the print.
+const EDGE_MARGIN = 0.6;
+const ROOM_FOR_A_LINE = 1;
+
+const END_LETTERS = 5;
+/** Letters this narrow, against the line's usual, are turned more than halfway out of sight. */
+const CURLED_WIDTH = 0.55;
+
+export const textOf = (glyphs: Glyph[]): string => glyphs.map(({ char }) => char).join('');
+
+export const confidenceOf = (glyphs: Glyph[]): number =>
+  mean(glyphs.map(({ probability }) => probability));
+
+export function describeLine(view: View, { track, glyphs, read }: Draft): Line {
+  const letters = read === 'whole' ? glyphs.filter(({ char }) => char !== ' ') : [];
+  const margin = EDGE_MARGIN * track.height;
+  const endAt = (x: number, inwards: Glyph[]): LineEnd => {
+    if (!isOnPhoto(view, { x, y: yAt(track, x) })) return 'edge';
+    return isCurled(inwards) ? 'curled' : 'clear';
+  };
+  return {
+    text: textOf(glyphs),
+    glyphs,
+    confidence: confidenceOf(glyphs),
+    read,
+    box: boxAround([track]),
+    height: track.height,
+    start: endAt(startOf(track).x - margin, letters),
+    end: endAt(endOf(track).x + margin, letters.toReversed()),
+    edgeAbove: lacksRoom(view, track, -ROOM_FOR_A_LINE),
+    edgeBelow: lacksRoom(view, track, ROOM_FOR_A_LINE),
+  };
+}
+
+const pitchOf = (letters: Glyph[]): number =>
+  Math.abs(letters.at(-1)!.x - letters[0]!.x) / (letters.length - 1);
+
+const isCurled = (inwards: Glyph[]): boolean =>
+  inwards.length >= 3 * END_LETTERS &&
+  pitchOf(inwards.slice(0, END_LETTERS)) < CURLED_WIDTH * pitchOf(inwards);
+
+const lacksRoom = (view: View, { points, height }: Track, heightsDown: number): boolean =>
+  points.some(({ x, y }) => !isOnPhoto(view, { x, y: y + heightsDown * height }));

@@ -1,0 +1,26 @@
+export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
+
+export const mean = (values: readonly number[]): number =>
+  values.length ? sum(values) / values.length : 0;
+
+/** The value that `share` of the others lie below; 0 where there are none. */
+export const quantile = (values: ArrayLike<number>, share: number): number =>
+  Float64Array.from(values).sort()[Math.round(share * (values.length - 1))] ?? 0;
+
+export const median = (values: ArrayLike<number>): number => quantile(values, 0.5);
+
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.min(most, Math.max(least, value));
+
+export const range = (length: number): number[] => Array.from({ length }, (_, at) => at);
+
+/** Each value becomes the mean of those within `radius` places of it. */
+export function movingMean(values: ArrayLike<number>, radius: number): Float32Array {
+  const totals = new Float64Array(values.length + 1);
+  for (let at = 0; at < values.length; at++) totals[at + 1] = totals[at]! + values[at]!;
+  return new Float32Array(values.length).map((_, at) => {
+    const from = Math.max(0, at - radius);
+    const to = Math.min(values.length, at + radius + 1);
+    return (totals[to]! - totals[from]!) / (to - from);
+  });
+}

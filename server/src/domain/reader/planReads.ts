@@ -1,0 +1,62 @@
+import { lengthOf, type Track } from './layout/track.ts';
+import { median } from './numbers.ts';
+import type { Glyph, Line } from './types.ts';
+
+/** A line while it is being read. */
+export interface Draft {
+  track: Track;
+  read: Line['read'];
+  glyphs: Glyph[];
+  /** What the guide made of the glyphs. */
+  kind: 'list' | 'prose' | 'other';
+}
+
+export interface PlannedRead {
+  draft: Draft;
+  extent: 'whole' | 'sample';
+}
+
+/** Given what is known so far, what to read next. A plan is done when it has nothing to add. */
+export type Plan = (blocks: Draft[][]) => PlannedRead[];
+
+const HEADLINES = 4;
+const HEADLINE_SIZE = 1.25;
+/** In heights of the print. Shorter marks away from a list are mostly symbols. */
+const SHORTEST_WORD = 1.5;
+
+const isWord = ({ track }: Draft): boolean => lengthOf(track) >= SHORTEST_WORD * track.height;
+
+const whole = (drafts: Draft[]): PlannedRead[] =>
+  drafts.filter(({ read }) => read !== 'whole').map((draft) => ({ draft, extent: 'whole' }));
+
+const sample = (drafts: Draft[]): PlannedRead[] =>
+  drafts.filter(({ read }) => read === 'none').map((draft) => ({ draft, extent: 'sample' }));
+
+/** The lines at most `reach` rows from one of this kind. */
+const near = (blocks: Draft[][], kind: Draft['kind'], reach: number): Draft[] =>
+  blocks.flatMap((block) =>
+    block.filter((_, row) =>
+      block.slice(Math.max(0, row - reach), row + reach + 1).some((other) => other.kind === kind),
+    ),
+  );
+
+export const sampleEvery =
+  (rows: number): Plan =>
+  (blocks) =>
+    sample(blocks.flatMap((block) => block.filter(isWord).filter((_, row) => row % rows === 0)));
+
+/** Reads outwards from each line of a list, and looks one line further in case it goes on. */
+export const followLists: Plan = (blocks) => {
+  const next = whole(near(blocks, 'list', 1));
+  return next.length ? next : sample(near(blocks, 'list', 2));
+};
+
+export const followProse: Plan = (blocks) => whole(near(blocks, 'prose', 1));
+
+/** The largest print, where the product's name is. */
+export const readHeadlines: Plan = (blocks) => {
+  const words = blocks.flat().filter(isWord);
+  const usual = median(words.map(({ track }) => track.height));
+  const large = words.filter(({ track }) => track.height >= HEADLINE_SIZE * usual);
+  return whole(large.sort((a, b) => b.track.height - a.track.height).slice(0, HEADLINES));
+};

@@ -1,0 +1,31 @@
+import { decodeGrey } from '../image/decodeGrey.ts';
+import { buildPyramid } from '../image/pyramid.ts';
+import { drawRegion, type View } from '../image/view.ts';
+import type { Track } from '../layout/track.ts';
+import { loadDetector } from '../networks/detector.ts';
+import { loadRecogniser } from '../networks/recogniser.ts';
+import { decodeFrames } from '../strip/decodeFrames.ts';
+import { evenLight } from '../strip/evenLight.ts';
+import { FRAME_WIDTH, spaceStrokes } from '../strip/spaceStrokes.ts';
+import { straighten, STRIP_HEIGHT } from '../strip/straighten.ts';
+import type { Box } from '../types.ts';
+
+export type Tasks = Awaited<ReturnType<typeof loadTasks>>;
+
+/** The heavy steps of reading. A network blocks the thread that it runs on. */
+export async function loadTasks() {
+  const detector = await loadDetector();
+  const recogniser = await loadRecogniser(STRIP_HEIGHT);
+  return {
+    decode: async (jpeg: Buffer) => buildPyramid(await decodeGrey(jpeg)),
+
+    detect: (view: View, region: Box, width: number, height: number) =>
+      detector(drawRegion(view, region, width, height)),
+
+    recognise: async (view: View, track: Track, widen = 1) => {
+      const strip = spaceStrokes(evenLight(straighten(view, track)), widen);
+      const xOf = (frame: number) => Math.round(strip.pageX[(frame + 0.5) * FRAME_WIDTH]!);
+      return decodeFrames(await recogniser.run(strip), recogniser.alphabet, xOf);
+    },
+  };
+}
