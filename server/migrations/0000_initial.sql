@@ -28,6 +28,24 @@ CREATE TABLE "users" (
 	"deletion_requested_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "records" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"key" text NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" text NOT NULL,
+	"clamped" json DEFAULT '[]'::json NOT NULL,
+	"record" json,
+	CONSTRAINT "records_user_id_key_kind_pk" PRIMARY KEY("user_id","key","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "revision_marks" (
+	"user_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"mark" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "revision_marks_user_id_revision_pk" PRIMARY KEY("user_id","revision")
+);
+--> statement-breakpoint
 CREATE TABLE "scan_ledger" (
 	"scan_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -72,6 +90,8 @@ CREATE TABLE "stray_images" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "revision_marks" ADD CONSTRAINT "revision_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_ledger" ADD CONSTRAINT "scan_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deletion_markers_expires_at_index" ON "deletion_markers" USING btree ("expires_at");--> statement-breakpoint
@@ -79,6 +99,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_email_index" ON "users" USING btree ("email") WHERE "users"."deletion_requested_at" is null;--> statement-breakpoint
 CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "records_user_id_revision_index" ON "records" USING btree ("user_id","revision");--> statement-breakpoint
+CREATE INDEX "records_user_id_kind_revision_index" ON "records" USING btree ("user_id","kind","revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "records_key_kind_index" ON "records" USING btree ("key","kind") WHERE kind in ('steps', 'journal', 'suggestions');--> statement-breakpoint
 CREATE INDEX "scan_ledger_user_id_counted_at_index" ON "scan_ledger" USING btree ("user_id","counted_at");--> statement-breakpoint
 CREATE INDEX "scans_user_id_revision_index" ON "scans" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "scans_heartbeat_at_index" ON "scans" USING btree ("heartbeat_at") WHERE "scans"."heartbeat_at" is not null;--> statement-breakpoint

@@ -1,9 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { daySchema } from '../calendar/index.ts';
+import { idSchema } from './fields.ts';
 import { journalEntrySchema, type JournalEntry } from './journal.ts';
 import { profileRecordSchema, type ProfileRecord } from './profile.ts';
 import {
   checkSchema,
   reminderSchema,
+  slotSchema,
   stepSchema,
   type RoutineStep,
   type SlotReminder,
@@ -57,23 +60,28 @@ export type RecordInput<Kind extends RecordKind> = Omit<
   'updatedAt'
 >;
 
-/** The fields that tell a record from the others of its kind. An account has one profile. */
-export const KEY_FIELDS = {
-  profile: [],
-  steps: ['id'],
-  reminders: ['slot'],
-  checks: ['stepId', 'date'],
-  journal: ['id'],
-  scans: ['id'],
-  suggestions: ['id'],
-} as const satisfies { [Kind in RecordKind]: readonly (keyof RecordsByKind[Kind])[] };
+const byId = z.object({ id: idSchema });
 
-export type KeyField = (typeof KEY_FIELDS)[RecordKind][number];
+/** The fields that tell a record from the others of its kind. An account has one profile. */
+export const KEY_SCHEMAS: Record<RecordKind, z.ZodObject<Record<string, z.ZodType<string>>>> = {
+  profile: z.object({}),
+  steps: byId,
+  reminders: z.object({ slot: slotSchema }),
+  checks: z.object({ stepId: idSchema, date: daySchema }),
+  journal: byId,
+  scans: byId,
+  suggestions: byId,
+};
+
+export const keyFieldsOf = (kind: RecordKind): string[] => Object.keys(KEY_SCHEMAS[kind].shape);
 
 /** A record's key, which is also its path under the kind's: an id, a slot or "stepId/date". */
-export function keyOf(kind: RecordKind, record: object): string {
-  const values: Partial<Record<KeyField, string>> = record;
-  return KEY_FIELDS[kind].map((field) => values[field]).join('/');
-}
+export const keyOf = (kind: RecordKind, record: object): string =>
+  keyFieldsOf(kind)
+    .map((field) => (record as Record<string, string>)[field])
+    .join('/');
+
+/** Tells a record from every other of its account. */
+export const pathOf = (kind: RecordKind, key: string): string => `${kind}/${key}`;
 
 export const PROFILE_KEY = keyOf('profile', {});

@@ -4,7 +4,7 @@ import type { Origin, Write, WriteRefusal } from './protocol.ts';
 /** The other kinds have keys that come round again, such as a slot, so a later write revives them. */
 const DELETED_FOR_GOOD: readonly RecordKind[] = ['steps', 'journal', 'scans'];
 const MAX_CLAMPED_WRITERS = 50;
-const DELETED_ELSEWHERE = 'That was deleted on another device';
+export const DELETED_ELSEWHERE = 'That was deleted on another device';
 
 /** What the server keeps beside a record in order to judge the next write to it. */
 export interface Version {

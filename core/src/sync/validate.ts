@@ -1,5 +1,12 @@
 import { addDays, type Day } from '../calendar/index.ts';
-import { keyOf, WRITABLE_SCHEMAS, type Written } from '../records/index.ts';
+import {
+  KEY_SCHEMAS,
+  keyFieldsOf,
+  keyOf,
+  WRITABLE_SCHEMAS,
+  type RecordKind,
+  type Written,
+} from '../records/index.ts';
 import type { Write, WriteRefusal } from './protocol.ts';
 
 /** No time zone is more than a day ahead of UTC. */
@@ -10,6 +17,13 @@ function dayOf(record: Written): Day | null {
   return 'createdOn' in record ? record.createdOn : null;
 }
 
+function isKey(kind: RecordKind, key: string): boolean {
+  const parts = key.split('/');
+  const fields = keyFieldsOf(kind).map((field, index) => [field, parts[index]]);
+  const { data } = KEY_SCHEMAS[kind].safeParse(Object.fromEntries(fields));
+  return data !== undefined && keyOf(kind, data) === key;
+}
+
 const invalid = (message: string) => ({ refusal: { code: 'invalid_input', message } as const });
 
 /** A write's content, which is null for a deletion, or why it can't be stored. */
@@ -17,11 +31,11 @@ export function validateWrite(
   { kind, key, updatedAt, fields }: Write,
   now: Date,
 ): { written: Written | null } | { refusal: WriteRefusal } {
-  if (!fields) return { written: null };
+  if (!fields) return isKey(kind, key) ? { written: null } : invalid('That key is not valid');
   const { data: written, error } = WRITABLE_SCHEMAS[kind].safeParse({ ...fields, updatedAt });
   if (error) {
     const [issue] = error.issues;
-    return invalid(`${issue?.path.join('.')}: ${issue?.message}`);
+    return invalid(`${issue?.message} (${issue?.path.join('.')})`);
   }
   if (keyOf(kind, written) !== key) return invalid('The record does not match its key');
   const day = dayOf(written);

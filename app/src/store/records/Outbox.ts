@@ -1,4 +1,4 @@
-import type { RecordKind } from '@dewprint/core/records';
+import { pathOf, type RecordKind } from '@dewprint/core/records';
 import { MAX_SYNC_WRITES, type Write } from '@dewprint/core/sync';
 import type { OpenTable, Table } from './tables.ts';
 
@@ -9,8 +9,6 @@ export interface QueuedWrite extends Write {
   /** The server's reason. A refused write stays, unsent, until it is retried or discarded. */
   refusal?: string;
 }
-
-const pathOf = (kind: RecordKind, key: string) => `${kind}/${key}`;
 
 /** The latest unsettled write to each record. It holds the content, so saving is one key write. */
 export class Outbox {

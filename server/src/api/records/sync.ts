@@ -1,0 +1,27 @@
+import { pathOf } from '@dewprint/core/records';
+import type { SyncRequest, SyncResponse, Write } from '@dewprint/core/sync';
+import { readChanges } from '#server/domain/records/changes.ts';
+import { applyWrites } from '#server/domain/records/write.ts';
+import type { Services } from '#server/global/services.ts';
+
+export const commitWrites = async ({ db, now }: Services, userId: string, writes: Write[]) =>
+  writes.length ? db.transaction((tx) => applyWrites(tx, userId, writes, now())) : [];
+
+export async function sync(
+  services: Services,
+  userId: string,
+  { cursor, writes }: SyncRequest,
+): Promise<SyncResponse> {
+  const results = await commitWrites(services, userId, writes);
+  const page = await readChanges(services.db, userId, cursor);
+
+  const refused = results.flatMap((result, index) =>
+    'refusal' in result ? { ...result.refusal, index } : [],
+  );
+  // A written record may lie pages ahead. Where it is on this page too, the page's is the later.
+  const written = results.flatMap((result) => ('change' in result ? result.change : []));
+  const latest = new Map(
+    [...written, ...page.changes].map((change) => [pathOf(change.kind, change.key), change]),
+  );
+  return { ...page, changes: [...latest.values()], refused };
+}

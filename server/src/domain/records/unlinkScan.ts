@@ -1,0 +1,34 @@
+import type { Scan } from '@dewprint/core/records';
+import { SCAN_LINKING_KINDS, withoutScans } from '@dewprint/core/sync';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Transaction } from '#server/global/database.ts';
+import { nextRevision } from './revisions.ts';
+import { saveRows } from './rows.ts';
+import { records } from './tables.ts';
+
+/** Moves revisions and not stamps, so that an edit made offline before this still wins. */
+export async function unlinkScan(
+  tx: Transaction,
+  userId: string,
+  { id, productName }: Pick<Scan, 'id' | 'productName'>,
+): Promise<void> {
+  const mentionsScan = sql`strpos(${records.record}::text, ${id}) > 0`;
+  const rows = await tx
+    .select()
+    .from(records)
+    .where(
+      and(eq(records.userId, userId), inArray(records.kind, SCAN_LINKING_KINDS), mentionsScan),
+    );
+  if (!rows.length) return;
+
+  const firstRevision = await nextRevision(tx, userId, rows.length);
+  const deleted = new Map([[id, productName]]);
+  await saveRows(
+    tx,
+    rows.map((row, place) => ({
+      ...row,
+      revision: firstRevision + place,
+      record: row.record && withoutScans(row.record, deleted),
+    })),
+  );
+}
