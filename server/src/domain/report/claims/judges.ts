@@ -1,0 +1,139 @@
+import { supportFor, type Benefit } from '../formula/benefits.ts';
+import { belongsTo, inWords, isMain, membersOf } from '../formula/formula.ts';
+import {
+  isKnownAllergen,
+  isLeadingAllergen,
+  isScent,
+  mayClogPores,
+  scentsOf,
+  sunFiltersOf,
+} from '../formula/groups.ts';
+import { findIrritants } from '../formula/irritants.ts';
+import { totalOf } from '../scores/tally.ts';
+import { confirmAbsence } from './absence.ts';
+import { consistent, inconsistent, PARTLY_READ, unclear, type Judge } from './judgement.ts';
+
+/** What irritants may cost skin of medium sensitivity before "gentle" is doubtful, then wrong. */
+const GENTLE_POINTS = { doubtful: 6, contradicted: 20 };
+
+export const judgeBenefit =
+  (benefit: Benefit, purpose: string): Judge =>
+  (formula) => {
+    const { level, from } = supportFor(formula, benefit);
+    if (level === 'good') return consistent(`${inWords(from)} can ${purpose}.`, from);
+    if (formula.read === 'partial') return PARTLY_READ;
+    if (level === 'slight') {
+      const catchIs = formula.rinseOff
+        ? 'it is soon rinsed off'
+        : 'the amount looks small or the evidence is limited';
+      return unclear(`${inWords(from)} may ${purpose}, but ${catchIs}.`, from);
+    }
+    const unknown = formula.components.filter(({ identity }) => !identity);
+    return unknown.length
+      ? unclear(`Nothing recognised is known to ${purpose}, but ${inWords(unknown)} might.`)
+      : inconsistent(`Nothing in the list is known to ${purpose}.`);
+  };
+
+export const judgeUnscented: Judge = (formula) => {
+  const scents = scentsOf(formula);
+  if (!scents.length) {
+    return confirmAbsence(formula, ['fragrance', 'essentialOil'], 'Nothing listed adds a scent.');
+  }
+  return scents.length > 1
+    ? inconsistent(`It is scented with ${inWords(scents)}.`, scents)
+    : unclear(
+        `The list has ${inWords(scents)}. Unscented products may use a trace to mask a smell, so this is not fragrance-free.`,
+        scents,
+      );
+};
+
+export const judgeNaturalScent: Judge = (formula) => {
+  const oils = membersOf(formula, 'essentialOil');
+  // The allergens that follow an essential oil in a list are its own constituents.
+  const ofUnknownOrigin = membersOf(formula, 'fragrance').filter(
+    (it) => !oils.length || !belongsTo(it, 'fragranceAllergen', 'essentialOil'),
+  );
+  if (ofUnknownOrigin.length) {
+    return unclear(
+      `It is scented with ${inWords(ofUnknownOrigin)}, of an origin that is not given.`,
+    );
+  }
+  const reason = oils.length
+    ? `Its scent comes from ${inWords(oils)}. It is not fragrance-free.`
+    : 'Nothing listed adds a scent.';
+  return confirmAbsence(formula, ['fragrance'], reason);
+};
+
+export const judgeNonComedogenic: Judge = (formula) => {
+  const rated = formula.components.filter(mayClogPores);
+  if (!rated.length) {
+    const reason =
+      'Nothing high in the list is rated pore-clogging, though only a test can prove it.';
+    return confirmAbsence(formula, [], reason);
+  }
+  const leading = rated.filter(isMain);
+  return leading.length > 1 && !formula.rinseOff
+    ? inconsistent(
+        `${inWords(leading)} are near the top of the list and rated pore-clogging, though such ratings are weak evidence.`,
+        leading,
+      )
+    : unclear(
+        `Old tests rate ${inWords(rated)} as pore-clogging, which says little about a finished product.`,
+        leading,
+      );
+};
+
+export const judgeHypoallergenic: Judge = (formula) => {
+  const frequent = formula.components.filter((it) => isScent(it) || isLeadingAllergen(it));
+  if (frequent.length) {
+    const reason = `It has ${inWords(frequent)}, among the more frequent causes of contact allergy.`;
+    return inconsistent(reason, frequent);
+  }
+  const known = formula.components.filter(isKnownAllergen);
+  if (known.length) return unclear(`${inWords(known)} can cause an allergy in some people.`, known);
+  if (formula.read === 'partial') return PARTLY_READ;
+  return unclear('No common allergen was recognised, but the word has no agreed test behind it.');
+};
+
+export const judgeGentle: Judge = (formula) => {
+  const irritants = findIrritants(formula).sort((a, b) => b.points - a.points);
+  const from = irritants.flatMap((irritant) => irritant.from);
+  const points = totalOf(irritants);
+  if (points >= GENTLE_POINTS.contradicted) {
+    return inconsistent(`${inWords(from)} can irritate sensitive skin.`, from);
+  }
+  return points >= GENTLE_POINTS.doubtful
+    ? unclear(`Most of it is mild, but ${inWords(from)} can irritate sensitive skin.`, from)
+    : confirmAbsence(formula, ['fragrance'], 'No common irritant is listed at a telling amount.');
+};
+
+const NO_FILTER = 'No UV filter is in this list. Look for a separate panel of active ingredients.';
+
+export const judgeSpf: Judge = (formula) => {
+  const { all } = sunFiltersOf(formula);
+  if (all.length) {
+    return consistent(
+      `It filters UV with ${inWords(all)}. Only a test can confirm the number.`,
+      all,
+    );
+  }
+  return formula.read === 'partial' ? PARTLY_READ : inconsistent(NO_FILTER);
+};
+
+export const judgeBroadSpectrum: Judge = (formula) => {
+  const { all, coversUva, coversUvb } = sunFiltersOf(formula);
+  if (coversUva && coversUvb) return consistent(`It covers UVA and UVB with ${inWords(all)}.`, all);
+  if (formula.read === 'partial') return PARTLY_READ;
+  if (!all.length) return inconsistent(NO_FILTER);
+  const reason = `It relies on ${inWords(all)}, with little cover for ${coversUva ? 'UVB' : 'long UVA'}.`;
+  const mayStillPass = all.some((filter) => belongsTo(filter, 'mineralFilter'));
+  return mayStillPass ? unclear(reason, all) : inconsistent(reason, all);
+};
+
+export const judgeMineralSunscreen: Judge = (formula) => {
+  const chemical = membersOf(formula, 'organicFilter');
+  if (chemical.length) return inconsistent(`It also filters with ${inWords(chemical)}.`, chemical);
+  const mineral = membersOf(formula, 'mineralFilter');
+  if (!mineral.length) return judgeSpf(formula);
+  return confirmAbsence(formula, ['organicFilter'], `It filters only with ${inWords(mineral)}.`);
+};

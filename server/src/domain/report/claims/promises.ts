@@ -1,0 +1,156 @@
+import { belongsTo } from '../formula/formula.ts';
+import { isNegated, leadInTo, phrase } from '../prose.ts';
+import { absenceOf } from './absence.ts';
+import { beyondAList, type Judge } from './judgement.ts';
+import {
+  judgeBenefit,
+  judgeBroadSpectrum,
+  judgeGentle,
+  judgeHypoallergenic,
+  judgeMineralSunscreen,
+  judgeNonComedogenic,
+  judgeSpf,
+  judgeUnscented,
+} from './judges.ts';
+
+const promise = (text: string, words: string, judge: Judge) => ({
+  text,
+  pattern: phrase(words, 'g'),
+  judge,
+});
+
+/** Every claim but the free-from ones. */
+const PROMISES = [
+  promise('Unscented', 'unscented|unperfumed|unfragranced|scent free', judgeUnscented),
+  promise(
+    'Non-comedogenic',
+    'non (comedogen|acnegenic|pore clogging)|(wont|not|doesnt|without) (clog|block)(ging|ing)? (your |the )?pores',
+    judgeNonComedogenic,
+  ),
+  promise('Hypoallergenic', 'hypo allergen', judgeHypoallergenic),
+  promise(
+    'For sensitive skin',
+    '(for|on|suits|even|including) (\\w{1,12},? (and|to|or|&)? ){0,2}sensitive skin|peaux sensibles',
+    judgeGentle,
+  ),
+  promise(
+    'Gentle',
+    'gentle(?! (circ|motion|upward|stroke|press|massag|m[ae]n))|non irritating',
+    judgeGentle,
+  ),
+  promise(
+    'Vegan',
+    'vegan|no animal (derived )?(ingredients|products)',
+    absenceOf({
+      families: ['animalDerived'],
+      noun: 'ingredient that has to come from animals',
+      hiddenIn: [(it) => belongsTo(it, 'maybeAnimal'), 'The source can be an animal or a plant.'],
+    }),
+  ),
+  promise(
+    'Brightening',
+    'brighten|brighter|dark spot|evens? (out )?(the )?skin tone|pigmentation',
+    judgeBenefit('brightening', 'even out skin tone'),
+  ),
+  promise(
+    'Barrier support',
+    'barrier (support|repair|restor|cream|care|boost|strength|protect|defen)|(support|repair|restor|strengthen|protect|maintain|reinforc|rebuild)[^.]{0,40}barrier',
+    judgeBenefit('barrier', 'support the skin barrier'),
+  ),
+  promise(
+    'Hydrating',
+    '(?<!de|carbo|mono|chloro)hydrat(ing|es|ion|ante?)',
+    judgeBenefit('hydration', 'hold water in the skin'),
+  ),
+  promise(
+    'Moisturising',
+    'moisturi[sz](ing|es|ation)',
+    judgeBenefit('hydration', 'keep skin moisturised'),
+  ),
+  promise(
+    'Anti-aging',
+    'anti (age?ing|age\\b|wrinkle|rides)|wrinkles|fine lines|age defying',
+    judgeBenefit('anti-aging', 'soften or prevent signs of ageing'),
+  ),
+  promise('Firming', '(?<!con)firming|\\bfirms\\b', judgeBenefit('anti-aging', 'support collagen')),
+  promise(
+    'Fights acne',
+    'anti (acne|blemish)|(acne|blemish) (treatment|control|fighting|clearing)|(clear|fight|treat|reduce|prevent|target)s? (up )?(acne|blemishes|breakouts|spots|blackheads|pimples)',
+    judgeBenefit('acne', 'act against spots'),
+  ),
+  promise(
+    'Soothing',
+    'sooth(ing|es)|calm(ing|s)|anti redness|reduces redness',
+    judgeBenefit('soothing', 'calm the skin'),
+  ),
+  promise('Exfoliating', 'exfoliat(ing|es)|resurfacing', judgeBenefit('exfoliation', 'exfoliate')),
+  promise('Antioxidant', 'anti oxidant', judgeBenefit('antioxidant', 'act as an antioxidant')),
+  promise(
+    'Mattifying',
+    'mattif(ying|ies)|(oil|shine|sebum) control|(controls|absorbs|reduces) (excess )?(oil|shine|sebum)',
+    judgeBenefit('oilControl', 'reduce shine'),
+  ),
+  promise('SPF protection', 'spf \\d', judgeSpf),
+  promise(
+    'Broad spectrum',
+    'broad spectrum|uva (and|[/+&,])? uvb|uvb (and|[/+&,])? uva',
+    judgeBroadSpectrum,
+  ),
+  promise(
+    'Mineral sunscreen',
+    '100 % mineral|(mineral|physical) (sunscreen|sun cream|spf|uv filter)',
+    judgeMineralSunscreen,
+  ),
+  promise(
+    'Water resistant',
+    '(water|sweat) (resistant|proof)(?! (make|mascara|eye))',
+    beyondAList('Only a test of the finished product can show this.'),
+  ),
+  promise(
+    'Dermatologist tested',
+    'dermatologi(st|cally) (tested|approved)|tested (by|under) dermatolog',
+    beyondAList('A list cannot show what was tested, or with what result.'),
+  ),
+  promise(
+    'Dermatologist recommended',
+    'dermatologist (recommended|developed)|(recommended|developed) (by|with) dermatolog',
+    beyondAList('A list cannot show who recommends a product, or why.'),
+  ),
+  promise(
+    'Clinically proven or tested',
+    'clinically (proven|tested|shown)|(allergy|ophthalmologist|ophthalmologically) tested',
+    beyondAList('A list cannot show how a study was run, or what it found.'),
+  ),
+  promise(
+    'Cruelty-free',
+    'cruelty free|(not|never) tested on animals|no animal testing',
+    beyondAList('A list cannot show how a product was tested.'),
+  ),
+  promise(
+    'Natural or organic',
+    '(all|\\d %) (natural|organic)|natural(ly)? (origin|derived|ingredients)|certified organic',
+    beyondAList('A list does not say how ingredients were grown or made.'),
+  ),
+  promise(
+    'Reef-friendly',
+    '(reef|ocean|coral) (safe|friendly)',
+    beyondAList('The term has no agreed definition to check a list against.'),
+  ),
+];
+
+/** Directions and warnings name other products: "use a broad spectrum sunscreen". */
+const ADVICE = phrase(
+  '(\\b(use|wear|apply|using) (an?|your)\\b|\\b(use|wear|apply) (a )?(daily )?(sun|spf|broad)|\\b(use|wear) $|follow(ed)? (up )?(with|by)|\\b(with|any|using) other|\\bavoid|\\bif you|\\b(before|after|under) (your|an?|applying|using)\\b|\\b(before|after) $)[^\\n]*\\n?[^\\n]{0,25}$',
+);
+
+/** The promises that folded prose makes, in the order in which it makes them. */
+export function findPromises(text: string): { text: string; judge: Judge }[] {
+  const isClaimed = ({ index }: { index: number }) => {
+    const leadIn = leadInTo(text, index);
+    return !isNegated(leadIn) && !ADVICE.test(leadIn);
+  };
+  return PROMISES.flatMap((found) => {
+    const match = [...text.matchAll(found.pattern)].find(isClaimed);
+    return match ? { ...found, index: match.index } : [];
+  }).sort((a, b) => a.index - b.index);
+}

@@ -1,0 +1,59 @@
+import { listOf } from '@dewprint/core/text';
+import { ACTIVES, actsAs } from './formula/actives.ts';
+import { isUseful, supportFor } from './formula/benefits.ts';
+import { belongsTo, isAboveTrace, type Component, type Formula } from './formula/formula.ts';
+import { isKnownAllergen, isScent, isStripping, mayClogPores } from './formula/groups.ts';
+import { GOAL_NAMES, isRaised, type Person } from './person/person.ts';
+import { present, type Maybe } from './scores/tally.ts';
+
+function cautionFor(component: Component, formula: Formula, person: Person): Maybe<string> {
+  const { skin, profile, recent } = person;
+  const sensitive = isRaised(person.reactivity);
+  const delicate = sensitive || profile.skinType === 'dry';
+  const rinsed = formula.rinseOff ? ', though rinsing lowers the risk' : '';
+
+  if (ACTIVES.some((active) => active !== 'scrub' && actsAs(component, active))) {
+    const trouble = recent.soreness ?? recent.reactions ?? recent.drySpells;
+    if (trouble) return `${trouble.fact}, so let your skin settle before using this.`;
+    return delicate && `With ${skin}, start twice a week and build up slowly.`;
+  }
+  if (isScent(component)) {
+    return sensitive && `Scent is a frequent trigger for ${skin}${rinsed}.`;
+  }
+  if (isStripping(component)) {
+    if (delicate) return `At this amount it can leave ${skin} tight.`;
+    return recent.drySpells && `${recent.drySpells.fact}, and this can add to the dryness.`;
+  }
+  if (belongsTo(component, 'dryingAlcohol', 'harshSurfactant', 'aha')) {
+    return delicate && 'There is too little here to be likely to trouble your skin.';
+  }
+  if (sensitive && (isKnownAllergen(component) || belongsTo(component, 'cooling'))) {
+    return `With ${skin}, try the product on a small patch first.`;
+  }
+  if (isRaised(person.acneProneness) && component.identity?.comedogenic) {
+    return mayClogPores(component) && !formula.rinseOff
+      ? `${person.acneProneness.fact}, so watch for clogged pores. The evidence is weak.`
+      : 'Too little stays on your skin for its pore-clogging rating to matter.';
+  }
+  return null;
+}
+
+/** Returns what each ingredient of a formula means for this person, if anything in particular. */
+export function adviserFor(formula: Formula, person: Person) {
+  const supports = person.profile.goals.map((goal) => ({ goal, ...supportFor(formula, goal) }));
+
+  function benefitOf(component: Component): Maybe<string> {
+    const goals = supports
+      .filter(({ level, from }) => level === 'good' && from.includes(component))
+      .map(({ goal }) => GOAL_NAMES[goal]);
+    if (goals.length && isUseful(component)) {
+      return `Works towards your ${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}.`;
+    }
+    const seals = belongsTo(component, 'occlusive', 'plantOil') && isAboveTrace(component);
+    const needsSealing = person.profile.skinType === 'dry' && !formula.rinseOff;
+    return seals && needsSealing && 'Helps your dry skin to hold on to water.';
+  }
+
+  return (component: Component): string | null =>
+    present([benefitOf(component), cautionFor(component, formula, person)]).join(' ') || null;
+}

@@ -1,0 +1,150 @@
+import type { Level } from '@dewprint/core/ingredients';
+import { sourcesOf } from './actives.ts';
+import {
+  belongsTo,
+  isAboveTrace,
+  isMain,
+  membersOf,
+  weightOf,
+  type Component,
+  type Formula,
+} from './formula.ts';
+import { isLeadingAllergen, scentsOf, strongCleansersOf } from './groups.ts';
+import { taperedSum } from '../taper.ts';
+
+/** A group of ingredients that can irritate, and what it costs skin of medium sensitivity. */
+export interface Irritant {
+  label: string;
+  /** Completes "X may … your skin". */
+  verb: string;
+  points: number;
+  /** It takes oil or water from the skin, which dry skin feels more. */
+  dries: boolean;
+  from: Component[];
+}
+
+interface IrritantRule extends Pick<Irritant, 'label' | 'verb'> {
+  find: (formula: Formula) => Component[];
+  cost: (component: Component, formula: Formula) => number;
+  dries?: true;
+  /** Its cost is already that of a wash. */
+  actsInAWash?: true;
+}
+
+const RINSE_OFF_SHARE = 0.55;
+/** Further members of a group add this share of their cost. */
+const FURTHER_MEMBER_SHARE = 0.25;
+const PEEL_PERCENT = { aha: 20, bha: 5 };
+const STRONG_RETINOL_PERCENT = 0.5;
+const STRONG_PEROXIDE_PERCENT = 5;
+const STING_POINTS: Record<Level, number> = { none: 0, low: 0, moderate: 11, high: 20 };
+
+export function isPeelStrength(component: Component, { components }: Formula): boolean {
+  const { strength } = component;
+  if (belongsTo(component, 'bha')) return (strength ?? 0) >= PEEL_PERCENT.bha;
+  if (!belongsTo(component, 'aha')) return false;
+  if (strength !== null) return strength >= PEEL_PERCENT.aha;
+  const [first, second] = components;
+  return first === component && isMain(component) && second?.identity?.kind === 'water';
+}
+
+function acidCost(acid: Component, formula: Formula): number {
+  if (isPeelStrength(acid, formula)) return formula.rinseOff ? 50 / RINSE_OFF_SHARE : 50;
+  if (belongsTo(acid, 'bha')) return 14 * weightOf(acid);
+  return acid.strength === null ? 20 * weightOf(acid) : 8 + 1.6 * acid.strength;
+}
+
+function retinoidCost(retinoid: Component): number {
+  if (belongsTo(retinoid, 'prescription')) return 32;
+  return (retinoid.strength ?? 0) >= STRONG_RETINOL_PERCENT ? 27 : 21;
+}
+
+const RULES: IrritantRule[] = [
+  {
+    label: 'Retinoid',
+    verb: 'dry and redden',
+    find: (formula) => sourcesOf(formula, 'retinoid'),
+    cost: retinoidCost,
+    dries: true,
+  },
+  {
+    label: 'Exfoliating acids',
+    verb: 'sting',
+    find: (formula) => sourcesOf(formula, 'acid'),
+    cost: acidCost,
+    dries: true,
+  },
+  {
+    label: 'Benzoyl peroxide',
+    verb: 'dry and redden',
+    find: (formula) => sourcesOf(formula, 'benzoylPeroxide'),
+    cost: ({ strength }) => ((strength ?? 0) >= STRONG_PEROXIDE_PERCENT ? 30 : 23),
+    dries: true,
+  },
+  {
+    label: 'Strong cleansing agents',
+    verb: 'strip',
+    find: strongCleansersOf,
+    cost: (it) => (it.identity?.irritant === 'high' ? 22 : 15) * weightOf(it),
+    dries: true,
+    actsInAWash: true,
+  },
+  {
+    label: 'Drying alcohol',
+    verb: 'dry out',
+    find: (formula) => membersOf(formula, 'dryingAlcohol').filter(isAboveTrace),
+    cost: (it) => (isMain(it) ? 17 : 6),
+    dries: true,
+  },
+  {
+    label: 'Scrub particles',
+    verb: 'chafe',
+    find: (formula) => sourcesOf(formula, 'scrub'),
+    cost: (it) => 12 * weightOf(it),
+    actsInAWash: true,
+  },
+  {
+    label: 'Fragrance and essential oils',
+    verb: 'irritate',
+    find: scentsOf,
+    cost: (it) => (isMain(it) ? 20 : 15),
+  },
+  {
+    label: 'Cooling or warming agents',
+    verb: 'sting',
+    find: (formula) => membersOf(formula, 'cooling'),
+    cost: (it) => (isAboveTrace(it) ? 12 : 8),
+  },
+  {
+    label: 'Frequent causes of rashes',
+    verb: 'inflame',
+    find: ({ components }) => components.filter(isLeadingAllergen),
+    cost: () => 12,
+  },
+  {
+    label: 'Fragrant plant extracts',
+    verb: 'mildly irritate',
+    find: (formula) => membersOf(formula, 'fragrantPlant'),
+    cost: (it) => 6 * weightOf(it),
+  },
+  {
+    label: 'Other ingredients that can sting',
+    verb: 'sting',
+    find: ({ components }) => components.filter((it) => isAboveTrace(it) && !belongsTo(it, 'aha')),
+    cost: (it) => STING_POINTS[it.identity?.irritant ?? 'none'] * weightOf(it),
+  },
+];
+
+/** Each ingredient counts once, under the first rule that finds it. */
+export function findIrritants(formula: Formula): Irritant[] {
+  const counted = new Set<Component>();
+  return RULES.flatMap(({ label, verb, find, cost, dries = false, actsInAWash }) => {
+    const from = find(formula).filter((it) => !counted.has(it) && cost(it, formula) > 0);
+    const [worst, ...others] = from.map((it) => cost(it, formula)).sort((a, b) => b - a);
+    if (worst === undefined) return [];
+    for (const component of from) counted.add(component);
+    const exposure = formula.rinseOff && !actsInAWash ? RINSE_OFF_SHARE : 1;
+    const points = (worst + FURTHER_MEMBER_SHARE * taperedSum(others)) * exposure;
+    return { label, verb, points, dries, from };
+  });
+}

@@ -1,0 +1,65 @@
+import type { SkinContext } from '@dewprint/core/context';
+import type { Goal, Sensitivity, SkinProfile } from '@dewprint/core/records';
+import { readRecentSkin, type RecentSkin } from './recentSkin.ts';
+
+/** How much a kind of concern counts for someone (1 is usual), and the fact that makes it so. */
+export interface Leaning {
+  weight: number;
+  fact: string | null;
+}
+
+export interface Person {
+  profile: SkinProfile;
+  recent: RecentSkin;
+  /** "dry, highly sensitive skin". */
+  skin: string;
+  reactivity: Leaning;
+  acneProneness: Leaning;
+}
+
+export const GOAL_NAMES: Record<Goal, string> = {
+  acne: 'acne',
+  hydration: 'hydration',
+  brightening: 'brightening',
+  'anti-aging': 'anti-ageing',
+  barrier: 'barrier',
+};
+
+const REACTIVITY: Record<Sensitivity, number> = { low: 0.6, medium: 1, high: 2 };
+const SENSITIVE_TYPE_REACTIVITY: Record<Sensitivity, number> = { low: 1.3, medium: 1.7, high: 2.2 };
+
+function describeSkin({ skinType, sensitivity }: SkinProfile): string {
+  if (sensitivity !== 'high') return `${skinType} skin`;
+  const saysMore = skinType !== 'sensitive' && skinType !== 'normal';
+  return saysMore ? `${skinType}, highly sensitive skin` : 'highly sensitive skin';
+}
+
+function reactivityOf({ skinType, sensitivity }: SkinProfile): Leaning {
+  if (skinType === 'sensitive') {
+    const fact = `Your skin is ${sensitivity === 'high' ? 'highly ' : ''}sensitive`;
+    return { weight: SENSITIVE_TYPE_REACTIVITY[sensitivity], fact };
+  }
+  const fact = sensitivity === 'medium' ? null : `Your sensitivity is ${sensitivity}`;
+  return { weight: REACTIVITY[sensitivity], fact };
+}
+
+function acnePronenessOf({ skinType, goals }: SkinProfile): Leaning {
+  if (goals.includes('acne')) {
+    return skinType === 'oily'
+      ? { weight: 2.6, fact: 'Your skin is oily and clearing acne is one of your goals' }
+      : { weight: 2.2, fact: 'Clearing acne is one of your goals' };
+  }
+  if (skinType === 'oily') return { weight: 1.8, fact: 'Your skin is oily' };
+  if (skinType === 'combination') return { weight: 1.4, fact: 'You have combination skin' };
+  return { weight: 1, fact: null };
+}
+
+export const isRaised = ({ weight }: Leaning): boolean => weight > 1;
+
+export const readPerson = (context: SkinContext): Person => ({
+  profile: context.profile,
+  recent: readRecentSkin(context),
+  skin: describeSkin(context.profile),
+  reactivity: reactivityOf(context.profile),
+  acneProneness: acnePronenessOf(context.profile),
+});
