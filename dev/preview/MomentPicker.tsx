@@ -13,8 +13,8 @@ export function MomentPicker({ label, mode, value, latest, onChange }: MomentPic
       max={latest && localDay(latest)}
       required
       onChange={({ target }) => {
-        const { date, time } = { ...parts, [mode]: target.value };
-        if (target.validity.valid) onChange(new Date(`${date}T${time}`));
+        const picked = { ...parts, [mode]: target.value };
+        if (target.validity.valid) onChange(new Date(`${picked.date}T${picked.time}`));
       }}
       style={{
         minHeight: MIN_TOUCH,

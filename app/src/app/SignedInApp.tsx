@@ -1,5 +1,5 @@
 import type { User } from '@dewprint/core/api';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { BusyView } from '#app/components/state/BusyView.tsx';
 import { FailureView } from '#app/components/state/FailureView.tsx';
@@ -55,17 +55,15 @@ function HomeOrSetup() {
 /** A returning user on a new phone has a profile too, so setup waits for the first sync. */
 function FirstRun() {
   const store = useRecordStore();
-  const { hasSynced } = useSyncStatus();
+  const { hasSynced, failure } = useSyncStatus();
   const signOut = useSignOut();
-  const { error, refetch } = useQuery({
-    queryKey: ['firstSync'],
-    queryFn: () => store.syncNow().then(() => true),
-  });
+  const retry = useMutation({ mutationFn: () => store.syncNow() });
 
   if (hasSynced) return <AreaStack areas={[setupArea]} first="ProfileSetup" />;
-  if (!error) return <BusyView label="Getting your account ready" />;
+  if (!(failure instanceof Error) || retry.isPending)
+    return <BusyView label="Getting your account ready" />;
   return (
-    <FailureView error={error} onRetry={() => void refetch()}>
+    <FailureView error={failure} onRetry={retry.mutate}>
       <ActionButton label="Sign out" kind="plain" onPress={signOut} />
     </FailureView>
   );

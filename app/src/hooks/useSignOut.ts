@@ -6,7 +6,8 @@ import { useSession } from '#app/store/session/hooks.ts';
 /** Signs out, asking first when that would lose changes which the server does not have. */
 export function useSignOut(): () => void {
   const session = useSession();
-  const { unsent } = useSyncStatus();
+  const status = useSyncStatus();
+  const unsent = status.unsent + status.refused.length;
 
   async function signOut() {
     const confirmed =

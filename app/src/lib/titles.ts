@@ -5,7 +5,6 @@ import type {
   Sensitivity,
   ShelfStatus,
   SkinType,
-  Slot,
 } from '@dewprint/core/records';
 import type { Band } from '@dewprint/core/report';
 
@@ -48,12 +47,6 @@ export const SHELF_TITLES: Record<ShelfStatus, string> = {
 };
 
 export const BAND_TITLES: Record<Band, string> = { good: 'Good', mixed: 'Mixed', poor: 'Poor' };
-
-export const SLOT_TITLES: Record<Slot, string> = {
-  morning: 'Morning',
-  evening: 'Evening',
-  night: 'Night',
-};
 
 export const ENTRY_KIND_TITLES: Record<EntryKind, string> = {
   reaction: 'Reaction',

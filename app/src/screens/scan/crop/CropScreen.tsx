@@ -21,7 +21,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
   const { addTo } = route.params;
   const { photos } = useServices();
   const draft = usePhotoDraft(addTo);
-  const photosBefore = draft.names.length + (useRecord('scans', addTo ?? '')?.photoCount ?? 0);
+  const photosBefore = draft.names.length + (useRecord('scans', addTo)?.photoCount ?? 0);
   const [photo, setPhoto] = useState(route.params.photo);
   const [frame, setFrame] = useState(WHOLE_FRAME);
 

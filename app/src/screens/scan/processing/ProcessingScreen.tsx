@@ -31,6 +31,7 @@ export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'
     navigation.dispatch((state) => {
       const kept = state.routes.filter(({ name }) => !STEPS_TO_A_REPORT.includes(name));
       return CommonActions.reset({
+        ...state,
         index: kept.length,
         routes: [...kept, { name: 'Report', params: { scanId } }],
       });
