@@ -6,6 +6,7 @@ import {
   MAX_INGREDIENT_NAME_LENGTH,
   MAX_LABEL_TEXT_LENGTH,
   MAX_LISTED_INGREDIENTS,
+  SCAN_STATUSES,
   textSchema,
 } from '../records/index.ts';
 import { CONTAINERS } from '../report/index.ts';
@@ -23,6 +24,10 @@ export const newScanRequestSchema = datedRequestSchema.extend({
   id: idSchema,
   labelText: labelTextSchema.optional(),
 });
+
+export const scanProgressSchema = z
+  .object({ id: idSchema, status: z.enum(SCAN_STATUSES) })
+  .meta({ id: 'ScanProgress' });
 
 /** Rebuilds a report with the current profile, routine and journal. With no field, a refresh. */
 export const rebuildRequestSchema = datedRequestSchema.extend({

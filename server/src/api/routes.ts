@@ -2,12 +2,14 @@ import type { Route } from '#server/global/http/route.ts';
 import { accountRoutes } from './account/routes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { healthRoutes } from './health/routes.ts';
+import { recordRoutes } from './records/routes.ts';
 
 /** The API, by the headings of its OpenAPI document. */
 export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   Health: healthRoutes,
   'Sign-in': authRoutes,
   Account: accountRoutes,
+  Records: recordRoutes,
 };
 
 export const ROUTES = Object.values(ROUTE_GROUPS).flat();

@@ -3,6 +3,7 @@ import { requestDeletion } from '#server/domain/account/deletion.ts';
 import { route } from '#server/global/http/route.ts';
 import { changePassword } from './changePassword.ts';
 import { describeUser } from './describeUser.ts';
+import { accountExportSchema, exportAccount } from './exportAccount.ts';
 
 export const accountRoutes = [
   route({
@@ -19,6 +20,14 @@ export const accountRoutes = [
     body: changePasswordRequestSchema,
     refusals: ['wrong_password', 'too_many_tries'],
     handle: ({ services, user, network, body }) => changePassword(services, user, network, body),
+  }),
+  route({
+    method: 'get',
+    path: '/account/export',
+    summary: "All of the account's records and reports, with the address of each photo",
+    response: accountExportSchema,
+    refusals: ['too_many_tries'],
+    handle: ({ services, user }) => exportAccount(services, user),
   }),
   route({
     method: 'delete',

@@ -1,8 +1,20 @@
 import type { Scan, ScanEdit } from '@dewprint/core/records';
 import type { ScanWithReport } from '@dewprint/core/report';
-import type { ScanRow } from './tables.ts';
+import type { ScanPhoto, ScanRow } from './tables.ts';
 
 const UNREAD_NAME = 'New scan';
+
+/** The columns of a scan that nobody is reading and that has nothing to explain. */
+export const AT_REST = {
+  stage: null,
+  attemptId: null,
+  attempts: 0,
+  heartbeatAt: null,
+  failReason: null,
+  failTip: null,
+} satisfies Partial<ScanRow>;
+
+export const keysOf = (photos: ScanPhoto[]): string[] => photos.map(({ key }) => key);
 
 export const toScan = (row: Omit<ScanRow, 'label' | 'report'>): Scan => ({
   id: row.id,
@@ -27,11 +39,12 @@ export const toScanWithReport = (row: Omit<ScanRow, 'label'>): ScanWithReport =>
   report: row.report,
 });
 
-/** Every edit carries a name. One that merely repeats ours is no rename, and a reading may better it. */
+/** A name that merely repeats ours is no rename, so a later reading may still better it. */
 export function editColumns(
-  { readName }: Pick<ScanRow, 'readName'>,
-  { productName, shelf, note }: ScanEdit,
+  row: Pick<ScanRow, 'readName' | 'givenName' | 'shelf' | 'note'>,
+  edit: Partial<ScanEdit>,
 ): Pick<ScanRow, 'givenName' | 'shelf' | 'note'> {
-  const isOurs = productName === readName || productName === UNREAD_NAME;
+  const { productName = row.givenName, shelf = row.shelf, note = row.note } = edit;
+  const isOurs = productName === row.readName || productName === UNREAD_NAME;
   return { givenName: isOurs ? null : productName, shelf, note };
 }

@@ -6,8 +6,9 @@ import type {
   ShelfStatus,
 } from '@dewprint/core/records';
 import type { Container, Report } from '@dewprint/core/report';
+import type { Origin } from '@dewprint/core/sync';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '#server/global/columns.ts';
 import { ownerId } from '../account/tables.ts';
 import type { Label } from '../label/types.ts';
@@ -24,6 +25,7 @@ export interface ScanPhoto {
 export interface Corrections {
   category?: Category;
   container?: Container | null;
+  /** Ingredient keys. */
   added?: string[];
   removed?: string[];
 }
@@ -37,6 +39,7 @@ export const scans = pgTable(
     createdAt: moment('created_at').notNull(),
     /** The time of the owner's last edit. The server's own changes move only the revision. */
     updatedAt: moment('updated_at').notNull(),
+    clamped: json('clamped').$type<Origin[]>().notNull().default([]),
     /** A deleted scan stays as a blank row, so that other devices learn of it. */
     deletedAt: moment('deleted_at'),
 
@@ -50,6 +53,8 @@ export const scans = pgTable(
     stage: text('stage').$type<ScanStage>(),
     failReason: text('fail_reason'),
     failTip: text('fail_tip'),
+    /** The phone's date when it asked for the reading. */
+    today: date('today'),
     /** Names the one attempt that may write the result. */
     attemptId: uuid('attempt_id'),
     attempts: integer('attempts').notNull().default(0),
