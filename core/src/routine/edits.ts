@@ -42,8 +42,15 @@ export function addStep(
 /** The step leaves the routine from today, and still counts on the days before. */
 export const endStep = (step: Step, today: Day): Step[] => [{ ...step, endedOn: today }];
 
-/** Another product takes a step's place as a new step, so that past ticks stay with the old one. */
-export const replaceStep = (step: Step, next: StepContent & { id: string }, today: Day): Step[] => [
-  { ...step, ...next, createdOn: today },
-  ...endStep(step, today),
-];
+/** Another product starts a new step, under `spareId`, so that past ticks stay with the old one. */
+export function editStep(
+  steps: readonly Step[],
+  step: Step,
+  { spareId, slot, ...content }: StepContent & { slot: Slot; spareId: string },
+  today: Day,
+): Step[] {
+  const isSameProduct = content.scanId === step.scanId;
+  const edited = { ...step, ...content, ...(!isSameProduct && { id: spareId, createdOn: today }) };
+  const placed = slot === step.slot ? [edited] : moveStep(steps, edited, { slot }, today);
+  return isSameProduct ? placed : [...placed, ...endStep(step, today)];
+}

@@ -10,6 +10,8 @@ export const SLOT_TITLES: Record<Slot, string> = {
   night: 'Night',
 };
 
+export const MAX_STEPS_IN_SLOT = 20;
+
 const hasEnded = ({ endedOn }: Step, day: Day): boolean => endedOn !== null && endedOn <= day;
 
 export const isScheduled = (step: Step, day: Day): boolean =>

@@ -127,9 +127,9 @@ export class RecordStore {
     return this.engine.run();
   }
 
-  /** Ends syncing, so that a late reply can't write to a store that is being erased. */
-  close(): void {
-    this.engine.close();
+  /** Abandons a sync under way, so that its reply can't write to a store that is being erased. */
+  stopSyncing(): void {
+    this.engine.stop();
   }
 
   private nextStamp(kind: RecordKind, key: string): string {

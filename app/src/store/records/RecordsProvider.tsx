@@ -1,30 +1,43 @@
-import { useEffect, useRef, useState, type PropsWithChildren } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { useApi } from '#app/api/useApi.ts';
+import { FailureView } from '#app/components/state/FailureView.tsx';
 import { useOnForeground } from '#app/hooks/useOnForeground.ts';
 import { useServices } from '#app/services/index.ts';
+import { NewerFormatError } from './format.ts';
 import { RecordStoreContext } from './hooks.ts';
 import { openRecords } from './openRecords.ts';
 import type { RecordStore } from './RecordStore.ts';
 import { startSyncLoop, type SyncLoop } from './syncLoop.ts';
 
+const UNOPENED = 'Your data could not be opened';
+
 /** Opens an account's store for the screens inside, and keeps it in sync. */
 export function RecordsProvider({ userId, children }: PropsWithChildren<{ userId: string }>) {
   const { storage, now, newId } = useServices();
   const api = useApi();
-  const [opened, setOpened] = useState<{ userId: string; store: RecordStore }>();
+  const {
+    data: store,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ['records', userId],
+    queryFn: () =>
+      openRecords(storage, userId, { sync: (request) => api.sync(request), now, newId }),
+    staleTime: 'static',
+    gcTime: 0,
+  });
 
-  useEffect(() => {
-    const opening = openRecords(storage, userId, {
-      sync: (request) => api.sync(request),
-      now,
-      newId,
-    });
-    void opening.then((store) => setOpened({ userId, store }));
-    return () => void opening.then((store) => store.close());
-  }, [storage, userId, api, now, newId]);
-
-  if (opened?.userId !== userId) return null;
-  return <SyncedRecords store={opened.store}>{children}</SyncedRecords>;
+  if (store) return <SyncedRecords store={store}>{children}</SyncedRecords>;
+  return (
+    error && (
+      <FailureView
+        error={error instanceof NewerFormatError ? error : new Error(UNOPENED)}
+        detail="What you have saved is still on this phone."
+        onRetry={() => void refetch()}
+      />
+    )
+  );
 }
 
 function SyncedRecords({ store, children }: PropsWithChildren<{ store: RecordStore }>) {

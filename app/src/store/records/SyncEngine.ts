@@ -35,7 +35,8 @@ export class SyncEngine {
   private readonly table: Table<Position>;
   private position: Position;
   private failure: unknown = null;
-  private isClosed = false;
+  private timesStopped = 0;
+  private isWanted = false;
   private running: Promise<void> | undefined;
   private waiting: Promise<void> | undefined;
 
@@ -55,9 +56,10 @@ export class SyncEngine {
   /** A run under way may have missed the caller's reason for asking, so another follows it. */
   run(): Promise<void> {
     if (this.running) {
+      this.isWanted = true;
       const runAgain = () => {
         this.waiting = undefined;
-        return this.run();
+        return this.isWanted ? this.run() : undefined;
       };
       return (this.waiting ??= this.running.then(runAgain, runAgain));
     }
@@ -69,18 +71,22 @@ export class SyncEngine {
     return this.running;
   }
 
-  close(): void {
-    this.isClosed = true;
+  stop(): void {
+    this.timesStopped += 1;
+    this.isWanted = false;
   }
 
   private async catchUp(): Promise<void> {
+    const { timesStopped } = this;
     try {
       let writes = this.parts.outbox.nextBatch();
-      while (!this.isClosed) {
+      let more = true;
+      while (more || writes.length) {
         const response = await this.send({ cursor: this.position.cursor, writes });
-        if (!this.isClosed) this.accept(writes, response);
+        if (this.timesStopped !== timesStopped) return;
+        this.accept(writes, response);
         writes = this.parts.outbox.nextBatch();
-        if (!response.more && !writes.length) break;
+        more = response.more;
       }
       this.failure = null;
     } catch (error) {

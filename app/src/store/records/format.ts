@@ -10,7 +10,7 @@ const FORMAT_KEY = 'format';
 
 export class NewerFormatError extends Error {
   constructor() {
-    super('Your data was saved by a newer version of Dewprint. Update the app to open it.');
+    super('Update Dewprint to open your data');
   }
 }
 

@@ -7,19 +7,15 @@ import {
   type RecordsByKind,
 } from '@dewprint/core/records';
 import type { Report } from '@dewprint/core/report';
-import { createContext, use, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useIsConnected } from '#app/hooks/useIsConnected.ts';
 import { useToday } from '#app/hooks/useToday.ts';
+import { requiredContext } from '#app/lib/requiredContext.ts';
 import type { QueuedWrite } from './Outbox.ts';
 import type { RecordStore, SyncStatus } from './RecordStore.ts';
 
-export const RecordStoreContext = createContext<RecordStore | null>(null);
-
-export function useRecordStore(): RecordStore {
-  const store = use(RecordStoreContext);
-  if (!store) throw new Error('Records can be used only inside <RecordsProvider>');
-  return store;
-}
+export const [RecordStoreContext, useRecordStore] = requiredContext<RecordStore>('RecordStore');
 
 /** Renders again only when `read` gives another object. */
 function useFromStore<Value>(read: (store: RecordStore) => Value): Value {
@@ -55,6 +51,12 @@ export function useQueuedWrite(kind: RecordKind, key: string): QueuedWrite | und
 
 export function useSyncStatus(): SyncStatus {
   return useStore(useRecordStore().status);
+}
+
+/** Otherwise a write is sent within a moment, and marking it as unsent would only flicker. */
+export function useIsSyncHeldUp(): boolean {
+  const hasFailed = useStore(useRecordStore().status, ({ failure }) => failure !== null);
+  return !useIsConnected() || hasFailed;
 }
 
 export function useSkinContext(): SkinContext {

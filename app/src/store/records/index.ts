@@ -1,4 +1,5 @@
 export {
+  useIsSyncHeldUp,
   useProfile,
   useQueuedWrite,
   useRecord,

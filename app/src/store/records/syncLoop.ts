@@ -60,6 +60,7 @@ export function startSyncLoop(store: RecordStore): SyncLoop {
     stop: () => {
       unsubscribe();
       cancel();
+      store.stopSyncing();
     },
   };
 }

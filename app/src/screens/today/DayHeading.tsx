@@ -1,0 +1,44 @@
+import type { Day } from '@dewprint/core/calendar';
+import dayjs from 'dayjs';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '#app/components/base/ActionButton.tsx';
+import { Text } from '#app/components/base/Text.tsx';
+import { MIN_TOUCH, spacing } from '#app/theme/index.ts';
+
+export const dayTitle = (day: Day): string => dayjs(day).format('dddd D MMMM');
+
+interface Props {
+  day: Day;
+  isNight: boolean;
+  /** Given for a past day. */
+  onLeave: (() => void) | null;
+}
+
+export function DayHeading({ day, isNight, onLeave }: Props) {
+  return (
+    <View style={styles.row}>
+      <Text role="heading" variant="heading" ink={isNight ? 'onDark' : 'ink'} style={styles.title}>
+        {dayTitle(day)}
+      </Text>
+      {onLeave && (
+        <ActionButton
+          label="Back to today"
+          kind={isNight ? 'onDark' : 'secondary'}
+          compact
+          onPress={onLeave}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: -spacing.xs,
+  },
+  title: { flex: 1 },
+});
