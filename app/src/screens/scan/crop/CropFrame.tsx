@@ -62,7 +62,6 @@ export function CropFrame({ size, frame, onChange }: Props) {
       {CORNERS.map(([vertical, horizontal]) => (
         <GestureDetector key={vertical + horizontal} gesture={drag([vertical, horizontal])}>
           <View
-            testID={`crop-${vertical}-${horizontal}`}
             style={[
               styles.handle,
               { top: frame[vertical] * size.height, left: frame[horizontal] * size.width },

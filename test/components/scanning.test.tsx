@@ -1,0 +1,96 @@
+import { UNREADABLE_LABEL } from '@dewprint/core/records';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { cannedReport } from '../fake/cannedReport.ts';
+import { BLURRY } from '../fake/scans.ts';
+import { openApp, relaunch, tap } from './support/index.tsx';
+
+const { verdict } = cannedReport('');
+
+async function chooseFromLibrary() {
+  await tap('Scan');
+  await tap('Library');
+}
+
+it('shows each stage on a slow connection, then the report', async () => {
+  const { backend } = await openApp();
+  await chooseFromLibrary();
+  await act(async () => backend.mode.setState('slow'));
+  await tap('Confirm');
+
+  expect(await screen.findByLabelText('Uploading')).toBeOnTheScreen();
+  await waitFor(() => {
+    if (!screen.queryByLabelText('Reading label')) backend.letCallsThrough();
+    expect(screen.getByLabelText('Reading label')).toBeOnTheScreen();
+  });
+  await act(async () => backend.mode.setState('online'));
+  expect(await screen.findByText(verdict)).toBeOnTheScreen();
+});
+
+it('gives the reason and a retry for an unreadable photo', async () => {
+  const { services } = await openApp();
+  services.photos.pickFromLibrary.mockResolvedValue({ uri: BLURRY, width: 900, height: 1200 });
+  await chooseFromLibrary();
+  await tap('Confirm');
+
+  expect(await screen.findByText(UNREADABLE_LABEL)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('keeps a confirmed photo through a failed upload and a restart', async () => {
+  const { backend, services, account } = await openApp();
+  await chooseFromLibrary();
+  await act(async () => backend.mode.setState('offline'));
+  await tap('Confirm');
+  expect(await screen.findByText('No connection — try again')).toBeOnTheScreen();
+
+  await relaunch(services);
+  await tap('Scan');
+  expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  await act(async () => backend.mode.setState('online'));
+  await tap('Read 1 photo');
+
+  expect(await screen.findByText(verdict)).toBeOnTheScreen();
+  expect(account.records.list('scans')).toHaveLength(1);
+  expect(
+    (await services.photoFolder(account.id).names()).filter((name) => name.startsWith('waiting')),
+  ).toEqual([]);
+});
+
+it('stores no scan when the upload is cancelled, and keeps the photo', async () => {
+  const { backend, account } = await openApp();
+  await chooseFromLibrary();
+  await act(async () => backend.mode.setState('slow'));
+  await tap('Confirm');
+  await tap('Cancel');
+  await act(async () => backend.mode.setState('online'));
+
+  expect(await screen.findByRole('button', { name: 'Read 1 photo' })).toBeOnTheScreen();
+  expect(account.records.list('scans')).toEqual([]);
+});
+
+it('carries on with a photo that was being picked when the system closed the app', async () => {
+  const { services } = await openApp();
+  services.photos.pickFromLibrary.mockReturnValue(new Promise(() => {}));
+  services.photos.recoverPick.mockResolvedValue({
+    uri: 'file:///label.jpg',
+    width: 900,
+    height: 1200,
+  });
+  await chooseFromLibrary();
+  await relaunch(services);
+  expect(await screen.findByText('Crop to the list')).toBeOnTheScreen();
+});
+
+it('explains a refused camera, and offers the library and the system settings', async () => {
+  const refused = () => [{ granted: false, canAskAgain: false }, jest.fn(), jest.fn()];
+  await useCameraPermissions.withImplementation(refused, async () => {
+    const { services } = await openApp();
+    await tap('Scan');
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    await tap('Open settings');
+    expect(services.openSettings).toHaveBeenCalled();
+    await tap('Choose a photo');
+    expect(await screen.findByText('Crop to the list')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,2 @@
+/** Metro turns a font file into a number. */
+export default 1;
