@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import dayjs from 'dayjs';
 import { Platform } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
-import { formatDate } from '#app/lib/dates.ts';
+import { formatDate } from '@dewprint/core/titles';
 import type { MomentPickerProps } from '#app/services/index.ts';
 import { colours } from '#app/theme/index.ts';
 

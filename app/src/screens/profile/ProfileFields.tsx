@@ -12,7 +12,7 @@ import { Section } from '#app/components/base/Section.tsx';
 import { Segments } from '#app/components/base/Segments.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
-import { GOAL_TITLES, SENSITIVITY_TITLES, SKIN_TYPE_TITLES } from '#app/lib/titles.ts';
+import { GOAL_TITLES, SENSITIVITY_TITLES, SKIN_TYPE_TITLES } from './titles.ts';
 import { toggled } from '#app/lib/toggled.ts';
 import { spacing } from '#app/theme/index.ts';
 

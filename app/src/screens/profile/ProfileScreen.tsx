@@ -4,6 +4,7 @@ import type { ScreenProps } from '#app/app/routes.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { useDiscardGuard } from '#app/hooks/useDiscardGuard.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
 import { useProfile, useRecordStore } from '#app/store/records/index.ts';
 import { ProfileFields } from './ProfileFields.tsx';
@@ -17,7 +18,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const allowLeaving = useDiscardGuard(JSON.stringify(answers) !== JSON.stringify(saved));
 
   function save() {
-    store.save('profile', answers);
+    if (!trySaving(() => store.save('profile', answers))) return;
     allowLeaving();
     showSnackbar('Profile saved');
     navigation.goBack();

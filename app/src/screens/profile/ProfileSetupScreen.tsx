@@ -4,6 +4,7 @@ import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { useSignOut } from '#app/hooks/useSignOut.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
 import { useRecordStore } from '#app/store/records/index.ts';
 import { ProfileFields, type ProfileAnswers } from './ProfileFields.tsx';
 
@@ -26,7 +27,9 @@ export function ProfileSetupScreen() {
         <ActionButton
           label="Save"
           disabled={!skinType}
-          onPress={() => skinType && store.save('profile', { ...answers, skinType })}
+          onPress={() =>
+            skinType && trySaving(() => store.save('profile', { ...answers, skinType }))
+          }
         />
       }
     >

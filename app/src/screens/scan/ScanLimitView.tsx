@@ -1,6 +1,6 @@
 import { REFUSALS } from '@dewprint/core/api';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
-import { formatDate } from '#app/lib/dates.ts';
+import { formatDate } from '@dewprint/core/titles';
 import { useFreshUser } from '#app/store/session/hooks.ts';
 
 export function ScanLimitView({ resetAt }: { resetAt?: string | null }) {
