@@ -1,0 +1,20 @@
+const MOST_REMEMBERED = 20_000;
+
+/** Builds a value on first use, so that importing a module costs nothing. */
+export function lazy<Value>(build: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= build());
+}
+
+/** Remembers results by text, and starts afresh when full. */
+export function memoised<Value>(compute: (text: string) => Value): (text: string) => Value {
+  const results = new Map<string, Value>();
+  return (text) => {
+    const known = results.get(text);
+    if (known !== undefined) return known;
+    if (results.size >= MOST_REMEMBERED) results.clear();
+    const result = compute(text);
+    results.set(text, result);
+    return result;
+  };
+}

@@ -1,0 +1,87 @@
+import type { Family } from './families.ts';
+
+const kind = (role: string, ...families: Family[]) => ({ role, families });
+
+/** An ingredient's main job in a formula. It has one kind and any number of families. */
+export const KINDS = {
+  water: kind('Solvent'),
+  solvent: kind('Solvent'),
+  volatileAlcohol: kind('Quick-drying solvent', 'dryingAlcohol'),
+  propellant: kind('Propellant'),
+
+  humectant: kind('Humectant', 'humectant'),
+  glycol: kind('Humectant and solvent', 'humectant'),
+  sugar: kind('Humectant', 'humectant'),
+  aminoAcid: kind('Amino acid', 'humectant'),
+  protein: kind('Conditioning protein'),
+  emollient: kind('Emollient', 'emollient'),
+  occlusive: kind('Occlusive', 'occlusive', 'emollient'),
+  plantOil: kind('Plant oil', 'emollient', 'oil', 'plantOil'),
+  butter: kind('Plant butter', 'emollient', 'occlusive', 'plantOil'),
+  wax: kind('Wax', 'wax', 'occlusive'),
+  fattyAlcohol: kind('Fatty alcohol', 'fattyAlcohol', 'emollient'),
+  fattyAcid: kind('Fatty acid', 'emollient'),
+  lipid: kind('Barrier lipid', 'barrierLipid'),
+  silicone: kind('Silicone', 'silicone'),
+
+  emulsifier: kind('Emulsifier'),
+  surfactant: kind('Cleansing agent', 'surfactant'),
+  mildSurfactant: kind('Mild cleansing agent', 'mildSurfactant'),
+  harshSurfactant: kind('Strong cleansing agent', 'harshSurfactant'),
+  soap: kind('Soap', 'soap', 'harshSurfactant'),
+  conditioner: kind('Conditioning agent'),
+
+  thickener: kind('Thickener'),
+  polymer: kind('Texture polymer'),
+  filmFormer: kind('Film former'),
+  powder: kind('Texture powder'),
+  clay: kind('Oil absorber', 'absorbent'),
+  scrub: kind('Scrub particle', 'scrub'),
+  mineral: kind('Mineral'),
+  salt: kind('Salt'),
+  phAdjuster: kind('pH adjuster'),
+  chelator: kind('Chelating agent'),
+  stabiliser: kind('Formula stabiliser'),
+  aid: kind('Formulation aid'),
+  sweetener: kind('Sweetener'),
+  preservative: kind('Preservative', 'preservative'),
+  booster: kind('Preservative booster'),
+
+  retinoid: kind('Retinoid', 'retinoid'),
+  vitaminC: kind('Vitamin C', 'vitaminC'),
+  vitamin: kind('Vitamin'),
+  acid: kind('Exfoliating acid', 'exfoliant'),
+  enzyme: kind('Enzyme'),
+  antioxidant: kind('Antioxidant', 'antioxidant'),
+  brightener: kind('Brightening active', 'brightening'),
+  acneActive: kind('Acne active', 'acneActive'),
+  soother: kind('Soothing agent', 'soothing'),
+  peptide: kind('Peptide', 'peptide', 'antiAging'),
+  active: kind('Skin conditioner'),
+  medicine: kind('Medicine'),
+  mineralFilter: kind('Mineral UV filter', 'mineralFilter'),
+  organicFilter: kind('UV filter', 'organicFilter'),
+  selfTan: kind('Self-tanner', 'selfTan'),
+  deodorant: kind('Deodorant or antiperspirant'),
+
+  perfume: kind('Fragrance', 'fragrance'),
+  aromaChemical: kind('Fragrance ingredient', 'fragrance'),
+  essentialOil: kind('Essential oil', 'essentialOil'),
+  sensate: kind('Cooling or warming agent', 'cooling'),
+
+  plantExtract: kind('Plant extract', 'botanical'),
+  plantWater: kind('Plant water', 'botanical'),
+  plantPowder: kind('Plant powder', 'botanical'),
+  algaExtract: kind('Algae extract', 'botanical'),
+  fungusExtract: kind('Mushroom extract', 'botanical'),
+  ferment: kind('Ferment', 'ferment'),
+  animalExtract: kind('Animal-derived conditioner', 'animalDerived'),
+
+  pigment: kind('Pigment', 'colourant'),
+  dye: kind('Colourant', 'colourant', 'syntheticDye'),
+  hairDye: kind('Hair dye', 'colourant', 'syntheticDye'),
+  hairChemical: kind('Hair treatment chemical'),
+  monomer: kind('Nail or lash adhesive'),
+};
+
+export type Kind = keyof typeof KINDS;

@@ -1,0 +1,108 @@
+import { entriesByKey } from './catalogue.ts';
+import type { Family } from './families.ts';
+import type { Kind } from './kinds.ts';
+import { genusOf, looksLatin, plantAt, type PlantMention } from './plants.ts';
+import { isPlantWord, plantDescriptions, plantForms, plantParts } from './plantWords.ts';
+import { keyOfName, titleOf, wordsOf } from './spelling.ts';
+import { shareOf } from './tables.ts';
+import type { Plant, Recognised } from './types.ts';
+
+const FATTY_PARTS = /\b(seeds?|kernel|nut|hip)\b/;
+const UNSCENTED_PARTS = /\b(seeds?|kernel|fruit|hip|juice|pulp|bulb|root|rhizome|callus|cells?)\b/;
+const DISTILLED_PARTS = /\b(flower|leaf|twig)\b/;
+
+interface PlantName {
+  mentions: PlantMention[];
+  /** The words for parts and preparation, in order. */
+  preparation: string[];
+  /** It names a variety, which the plant table doesn't list. */
+  hasVariety: boolean;
+}
+
+/** Null unless every word is a plant, a part or a preparation. */
+function parse(words: readonly string[]): PlantName | null {
+  const name: PlantName = { mentions: [], preparation: [], hasVariety: false };
+  let varietyAt = -1;
+  for (let at = 0; at < words.length;) {
+    const word = words[at] ?? '';
+    const mention = plantAt(words, at);
+    if (mention) {
+      name.mentions.push(mention);
+      if (mention.wordCount > 1) varietyAt = at + mention.wordCount;
+    } else if (isPlantWord(word)) {
+      if (!plantDescriptions().has(word)) name.preparation.push(word);
+    } else if (at === varietyAt && looksLatin(word)) name.hasVariety = true;
+    else return null;
+    at += mention?.wordCount ?? 1;
+  }
+  return name;
+}
+
+function yieldsEssentialOil(plant: Plant, text: string): boolean {
+  if (plant.group === 'spice' || text.includes('essential')) return true;
+  if (plant.group !== 'aromatic' || FATTY_PARTS.test(text)) return false;
+  return !(genusOf(plant) === 'Rosa' && /fruit|rosehip|(canina|rubiginosa) oil/.test(text));
+}
+
+function kindOf(plant: Plant, preparation: readonly string[], text: string): Kind {
+  const kind = plantForms().get(preparation.at(-1) ?? '') ?? 'plantExtract';
+  if (kind === 'plantOil' && yieldsEssentialOil(plant, text)) return 'essentialOil';
+  if (kind === 'plantPowder' && preparation.includes('shell')) return 'scrub';
+  if (kind === 'thickener' && plant.group === 'aromatic') return 'plantExtract';
+  if (kind !== 'plantExtract' && kind !== 'plantPowder') return kind;
+  if (plant.group === 'alga') return 'algaExtract';
+  return plant.group === 'fungus' ? 'fungusExtract' : kind;
+}
+
+/** What a plant is known for holds for some of its preparations only. */
+function familiesOf(plant: Plant, kind: Kind, text: string): Family[] {
+  if (kind === 'essentialOil') {
+    const isDistilledCitrus = genusOf(plant) === 'Citrus' && DISTILLED_PARTS.test(text);
+    return plant.families.filter(
+      (family) => family === 'cooling' || (family === 'phototoxic' && !isDistilledCitrus),
+    );
+  }
+  if (!/Extract|Water|Powder/.test(kind)) return [];
+  const families = plant.families.filter((family) => !['phototoxic', 'cooling'].includes(family));
+  const isFragrant =
+    plant.group === 'spice' || (plant.group === 'aromatic' && !UNSCENTED_PARTS.test(text));
+  return isFragrant ? [...families, 'fragrantPlant'] : families;
+}
+
+/** The Latin name where the label settles the species, and otherwise the name as printed. */
+function standardName({ mentions, preparation, hasVariety }: PlantName, text: string): string {
+  const [plant, ...alternatives] = mentions[0]?.plants ?? [];
+  if (!plant?.latin.includes(' ') || alternatives.length || hasVariety) return titleOf(text);
+  const isOnePlant = mentions.every(({ plants }) =>
+    plants.some((other) => genusOf(other) === genusOf(plant)),
+  );
+  if (!isOnePlant) return titleOf(text);
+  const words = [...new Set(preparation)];
+  const slashed = words.map((word, at) => {
+    const joinsNext = plantParts().has(word) && text.includes(`${word}/${words[at + 1]}`);
+    return word + (joinsNext ? '/' : ' ');
+  });
+  return `${plant.latin} ${titleOf(slashed.join(''))}`.trim();
+}
+
+/** Places "Rosa Gallica Flower Extract" or "sunflower seed oil". */
+export function recognisePlantName(text: string): Recognised | null {
+  const name = parse(wordsOf(text));
+  const plant = name?.mentions[0]?.plants[0];
+  if (!name || !plant) return null;
+  // Without a preparation, only a listed plant on its own is more than a stray word.
+  const isListed = plant.commonness > shareOf('1') || plant.common.length > 0;
+  if (!name.preparation.length && (name.mentions.length > 1 || !isListed)) return null;
+
+  const inci = standardName(name, text);
+  const kind = kindOf(plant, name.preparation, text);
+  return (
+    entriesByKey().get(keyOfName(inci)) ?? {
+      inci,
+      kind,
+      commonness: Math.min(plant.commonness, shareOf('2')),
+      traits: { families: familiesOf(plant, kind, text) },
+      general: true,
+    }
+  );
+}

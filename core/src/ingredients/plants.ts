@@ -1,0 +1,163 @@
+import { lazy } from './caching.ts';
+import { AROMATIC_PLANTS, SPICES } from './data/aromaticPlants.ts';
+import { COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
+import { ALGAE, FUNGI, PLAIN_PLANTS } from './data/plainPlants.ts';
+import type { Family } from './families.ts';
+import { isPlantWord } from './plantWords.ts';
+import { keyOfName, titleOf, wordsOf } from './spelling.ts';
+import { namesIn, rowsOf, shareOf, tokensIn, traitsIn } from './tables.ts';
+import type { Plant, PlantGroup } from './types.ts';
+
+/** The families that follow a plant into anything made from it. */
+export const ORIGIN_FAMILIES: readonly Family[] = [
+  'treeNut',
+  'peanut',
+  'soy',
+  'gluten',
+  'compositae',
+];
+
+const LONGEST_NAME = 5;
+const LATIN_ENDING = /^[a-z]{2,}(a|ae|e|i|o|u|um|us|is|es|ns|as|os|ys|ps|on|or|er|ar|en|an|x)$/;
+// These genera are also words of chemistry or plain English.
+const NOT_ALONE = new Set(['glycine', 'beta', 'lens', 'tuber', 'phoenix']);
+
+/** Chemical names that give away the plant which supplied the fatty acids. */
+const DERIVATIVES: readonly [RegExp, string][] = [
+  [/(^|[^a-z]|di|tri|poly)coc(o(?!a\b|a ?butter|s\b|on)|am|eth|ate)/, 'coconut'],
+  [/oliv(ate|oyl|am|oam)/, 'olive'],
+  [/\bshea ?(butter)?(ate|am)/, 'shea'],
+  [/macadami(ate|am)/, 'macadamia'],
+  [/almond(ate|am|oyl|eth)/, 'almond'],
+  [/\bargan(ate|am|oyl)/, 'argan'],
+  [/peanut(ate|am)/, 'peanut'],
+  [/avocad(ate|am|oate|oam)/, 'avocado'],
+  [/jojob(ate|am)/, 'jojoba'],
+  [/soy[a-z]/, 'soy'],
+  [/\bwheat[a-z]/, 'wheat'],
+  [/sunflower[a-z]/, 'sunflower'],
+  [/sesam(ate|id|eseed)/, 'sesame'],
+  [/\bpalm(ate|amid|oyl)/, 'palm'],
+  [/castorate|ricinole/, 'castor'],
+  [/glycyrrh[ie]/, 'liquorice'],
+  [/madecass|asiaticoside|asiatic acid/, 'centella'],
+];
+
+export const genusOf = ({ latin }: Pick<Plant, 'latin'>): string => latin.split(' ')[0] ?? latin;
+
+const plantsOf = (table: string, group: PlantGroup): Plant[] =>
+  rowsOf(table).map(([latinNames, tier, common, families]) => {
+    const [latin = '', ...otherLatin] = namesIn(latinNames);
+    return {
+      latin,
+      otherLatin,
+      common: namesIn(common),
+      commonness: shareOf(tier),
+      families: traitsIn(families).families,
+      group,
+    };
+  });
+
+export const plants = lazy((): readonly Plant[] => [
+  ...plantsOf(PLAIN_PLANTS, 'plain'),
+  ...plantsOf(AROMATIC_PLANTS, 'aromatic'),
+  ...plantsOf(SPICES, 'spice'),
+  ...plantsOf(ALGAE, 'alga'),
+  ...plantsOf(FUNGI, 'fungus'),
+]);
+
+const unlisted = (latin: string, group: PlantGroup, families: readonly Family[]): Plant => ({
+  latin,
+  otherLatin: [],
+  common: [],
+  commonness: shareOf('1'),
+  families,
+  group,
+});
+
+/** A genus without a row of its own takes after its first listed species. */
+const genera = lazy(() => {
+  const index = new Map<string, Plant>();
+  const add = (name: string, plant: Plant) => {
+    const key = name.toLowerCase();
+    if (!index.has(key) && !NOT_ALONE.has(key)) index.set(key, plant);
+  };
+  const named = plants().flatMap((plant) =>
+    [plant.latin, ...plant.otherLatin].map((latin) => ({ latin, plant })),
+  );
+  for (const { latin, plant } of named) if (!latin.includes(' ')) add(latin, plant);
+  for (const name of tokensIn(OTHER_GENERA)) add(name, unlisted(name, 'plain', []));
+  for (const name of tokensIn(COMPOSITAE_GENERA)) {
+    add(name, unlisted(name, 'plain', ['compositae']));
+  }
+  for (const { latin, plant } of named) {
+    const origins = plant.families.filter((family) => ORIGIN_FAMILIES.includes(family));
+    add(genusOf({ latin }), unlisted(genusOf({ latin }), plant.group, origins));
+  }
+  return index;
+});
+
+export const plantGenera = (): string[] => [...genera().keys()].map(titleOf);
+
+const species = lazy(() => {
+  const index = new Map<string, Plant>();
+  for (const plant of plants()) {
+    for (const name of [plant.latin, ...plant.otherLatin]) {
+      if (name.includes(' ')) index.set(keyOfName(name), plant);
+    }
+  }
+  return index;
+});
+
+const byCommonName = lazy(() => {
+  const index = new Map<string, Plant[]>();
+  for (const plant of plants()) {
+    for (const key of plant.common.map(keyOfName)) {
+      index.set(key, [...(index.get(key) ?? []), plant]);
+    }
+  }
+  return index;
+});
+
+export interface PlantMention {
+  /** Several where an everyday name covers more than one species. */
+  plants: readonly Plant[];
+  wordCount: number;
+}
+
+/** The longest plant name that starts at a word. */
+export function plantAt(words: readonly string[], start: number): PlantMention | null {
+  for (let wordCount = Math.min(LONGEST_NAME, words.length - start); wordCount > 0; wordCount--) {
+    const key = words.slice(start, start + wordCount).join('');
+    const listed = species().get(key);
+    if (listed) return { plants: [listed], wordCount };
+
+    const genus = wordCount === 1 ? genera().get(key) : undefined;
+    const next = words[start + 1] ?? '';
+    if (genus && looksLatin(next)) {
+      const latin = titleOf(`${key} ${next}`);
+      return { plants: [{ ...genus, latin, commonness: shareOf('1') }], wordCount: 2 };
+    }
+    const named = byCommonName().get(key) ?? (genus && [genus]);
+    if (named) return { plants: named, wordCount };
+  }
+  return null;
+}
+
+export const looksLatin = (word: string): boolean =>
+  LATIN_ENDING.test(word) && !isPlantWord(word) && !/[^aeiouy]{5}/.test(word);
+
+/** Every plant that a tidy name mentions or is made from. */
+export function plantsIn(text: string): Plant[] {
+  const words = wordsOf(text);
+  const found: Plant[] = [];
+  for (let at = 0; at < words.length;) {
+    const mention = plantAt(words, at);
+    found.push(...(mention?.plants ?? []));
+    at += mention?.wordCount ?? 1;
+  }
+  for (const [pattern, name] of DERIVATIVES) {
+    if (pattern.test(text)) found.push(...(byCommonName().get(name) ?? []));
+  }
+  return found;
+}

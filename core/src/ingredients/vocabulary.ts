@@ -1,0 +1,74 @@
+import { distance } from 'fastest-levenshtein';
+import { lazy, memoised } from './caching.ts';
+import { catalogue } from './catalogue.ts';
+import { ENDINGS, ROOTS, WORDS } from './data/wordParts.ts';
+import { plantGenera, plants } from './plants.ts';
+import { plantDescriptions, plantForms, plantParts } from './plantWords.ts';
+import { tidy, wordsOf } from './spelling.ts';
+import { tokensIn } from './tables.ts';
+
+const LONGEST_PART = 11;
+const SHORTEST_MENDED = 5;
+const LONG_WORD = 13;
+// In chemistry the ending is the meaning: retinal and retinol, sulfite and sulfate.
+const MEANINGFUL_ENDING = /(al|ol|[aeio]ne|[ai]te|ide|[ao]se|yl|in|ic|eth)s?$/;
+
+const roots = lazy(() => new Set(tokensIn(ROOTS)));
+const endings = lazy(() => new Set(tokensIn(ENDINGS)));
+
+const listedWords = lazy(() => {
+  const names = [
+    ...catalogue().flatMap(({ inci, synonyms }) => [inci, ...synonyms]),
+    ...plants().flatMap(({ latin, otherLatin, common }) => [latin, ...otherLatin, ...common]),
+    ...plantGenera(),
+    ...plantParts(),
+    ...plantDescriptions(),
+    ...plantForms().keys(),
+    WORDS,
+  ];
+  return new Set(wordsOf(tidy(names.join(' '))));
+});
+
+/** Whether a word is a run of roots, each followed by at most two endings. */
+function isBuiltFromParts(word: string): boolean {
+  // For each position reached, the fewest endings in a row that lead there.
+  const endingsBefore = new Map([[0, Infinity]]);
+  for (let start = 0; start < word.length; start++) {
+    const run = endingsBefore.get(start);
+    if (run === undefined) continue;
+    for (let end = start + 1; end <= Math.min(word.length, start + LONGEST_PART); end++) {
+      const part = word.slice(start, end);
+      if (roots().has(part)) endingsBefore.set(end, 0);
+      else if (run < 2 && endings().has(part)) {
+        endingsBefore.set(end, Math.min(run + 1, endingsBefore.get(end) ?? Infinity));
+      }
+    }
+  }
+  return endingsBefore.has(word.length);
+}
+
+/** Whether a word can be part of an ingredient's name. Numbers and locants always can. */
+export const isKnownWord = (word: string): boolean =>
+  word
+    .split(/\d+/)
+    .every((run) => run.length < 2 || listedWords().has(run) || isBuiltFromParts(run));
+
+const sortedLetters = (word: string) => [...word].sort().join('');
+
+function isSlipOf(typed: string, word: string): boolean {
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 2) return false;
+  const edits = distance(typed, word);
+  if (edits > 2) return false;
+  const ending = MEANINGFUL_ENDING.exec(typed)?.[1];
+  if (ending && !word.replace(/s$/, '').endsWith(ending) && typed !== `${word}e`) return false;
+  return edits === 1 || typed.length >= LONG_WORD || sortedLetters(typed) === sortedLetters(word);
+}
+
+const mendWord = memoised((typed) => {
+  if (typed.length < SHORTEST_MENDED || isKnownWord(typed)) return typed;
+  const [word, rival] = [...listedWords()].filter((listed) => isSlipOf(typed, listed));
+  return word && (!rival || rival === `${word}s`) ? word : typed;
+});
+
+/** Respells each unknown word that is a slip of exactly one listed word. */
+export const mendSpelling = (text: string): string => text.replace(/[a-z]+/g, mendWord);
