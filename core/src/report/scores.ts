@@ -34,22 +34,28 @@ export const SUB_SCORE_TITLES: Record<SubScoreKey, string> = {
 export const BANDS = ['good', 'mixed', 'poor'] as const;
 export type Band = (typeof BANDS)[number];
 
+export const BAND_STARTS: Record<Band, number> = { good: 70, mixed: 40, poor: 0 };
+
 export const bandOf = (score: number): Band =>
-  score >= 70 ? 'good' : score >= 40 ? 'mixed' : 'poor';
+  BANDS.find((band) => score >= BAND_STARTS[band]) ?? 'poor';
+
+type Scores = readonly { key: SubScoreKey; score: number | null }[];
+
+const judgedWeight = (subScores: Scores): number =>
+  subScores.reduce((sum, { key, score }) => sum + (score === null ? 0 : SUB_SCORE_WEIGHTS[key]), 0);
 
 /** The weighted mean of the sub-scores that could be judged. */
-export function overallScore(
-  subScores: readonly { key: SubScoreKey; score: number | null }[],
-): number {
-  let points = 0;
-  let weight = 0;
-  for (const { key, score } of subScores) {
-    if (score === null) continue;
-    points += score * SUB_SCORE_WEIGHTS[key];
-    weight += SUB_SCORE_WEIGHTS[key];
-  }
-  return weight ? Math.round(points / weight) : 0;
+export function overallScore(subScores: Scores): number {
+  const points = subScores.reduce(
+    (sum, { key, score }) => sum + (score ?? 0) * SUB_SCORE_WEIGHTS[key],
+    0,
+  );
+  return points && Math.round(points / judgedWeight(subScores));
 }
+
+/** How much of that mean one judged sub-score makes up, in percent. */
+export const shareOfOverall = (subScores: Scores, key: SubScoreKey): number =>
+  Math.round((100 * SUB_SCORE_WEIGHTS[key]) / judgedWeight(subScores));
 
 export const DISCLAIMER =
   'Dewprint gives informational guidance only and does not provide medical advice or diagnosis. For a skin concern or an allergy, see a doctor or pharmacist.';
