@@ -1,4 +1,4 @@
-const MOST_REMEMBERED = 20_000;
+const NAMES_REMEMBERED = 20_000;
 
 /** Builds a value on first use, so that importing a module costs nothing. */
 export function lazy<Value>(build: () => Value): () => Value {
@@ -7,12 +7,15 @@ export function lazy<Value>(build: () => Value): () => Value {
 }
 
 /** Remembers results by text, and starts afresh when full. */
-export function memoised<Value>(compute: (text: string) => Value): (text: string) => Value {
+export function memoised<Value>(
+  compute: (text: string) => Value,
+  capacity = NAMES_REMEMBERED,
+): (text: string) => Value {
   const results = new Map<string, Value>();
   return (text) => {
     const known = results.get(text);
     if (known !== undefined) return known;
-    if (results.size >= MOST_REMEMBERED) results.clear();
+    if (results.size >= capacity) results.clear();
     const result = compute(text);
     results.set(text, result);
     return result;

@@ -42,7 +42,11 @@ export const slipsAllowedIn = (key: string): number =>
   Math.min(MOST_SLIPS, Math.floor((key.length + 1) / LETTERS_PER_SLIP));
 
 /** The names within `slips` edits of a key, nearest first. */
-export function nearNames(names: readonly Searchable[], key: string, slips: number): Searchable[] {
+export function nearNames<Name extends Searchable>(
+  names: readonly Name[],
+  key: string,
+  slips: number,
+): Name[] {
   return names
     .filter((name) => Math.abs(name.key.length - key.length) <= slips)
     .map((name) => ({ name, edits: distance(name.key, key) }))
@@ -52,7 +56,11 @@ export function nearNames(names: readonly Searchable[], key: string, slips: numb
 }
 
 /** Completions of typed text: by a name's start, then a word's, then anywhere, then with a slip. */
-export function complete(names: readonly Searchable[], typed: string, limit: number): Searchable[] {
+export function complete<Name extends Searchable>(
+  names: readonly Name[],
+  typed: string,
+  limit: number,
+): Name[] {
   const { key, spaced } = searchable(typed, '');
   if (!key) return [];
   const slips = Math.min(2, slipsAllowedIn(key));
@@ -69,7 +77,7 @@ export function complete(names: readonly Searchable[], typed: string, limit: num
     (name: Searchable) => slips > 0 && name.key.includes(key),
   ];
   const exact = tests.flatMap((fits) => names.filter(fits));
-  const found = new Map<string, Searchable>();
+  const found = new Map<string, Name>();
   for (const name of exact.length ? exact : names.filter(startsNearly)) {
     if (found.size < limit && !found.has(name.meaning)) found.set(name.meaning, name);
   }

@@ -97,7 +97,7 @@ const genera = lazy(() => {
   return index;
 });
 
-export const plantGenera = (): string[] => [...genera().keys()].map(titleOf);
+export const plantGenera = lazy((): readonly string[] => [...genera().keys()].map(titleOf));
 
 const species = lazy(() => {
   const index = new Map<string, Plant>();

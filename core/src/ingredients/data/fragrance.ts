@@ -6,8 +6,8 @@ export const FRAGRANCE: Tables = {
     Aroma | 3 | allergen:moderate | Flavor; Flavoring; Arôme
   `,
   aromaChemical: `
-    Linalool | 6 | fragranceAllergen
-    Limonene | 6 | fragranceAllergen | Dipentene
+    Linalool | 6 | fragranceAllergen | Allo-Ocimenol
+    Limonene | 6 | fragranceAllergen | Dipentene; 1-Methyl-4-Methylvinyl-Cyclohexene
     Geraniol | 5 | fragranceAllergen
     Citronellol | 5 | fragranceAllergen
     Citral | 5 | fragranceAllergen | Geranial; Neral

@@ -1,0 +1,115 @@
+import { lazy } from '../ingredients/caching.ts';
+import { catalogue } from '../ingredients/catalogue.ts';
+import { FAMILIES, type Family } from '../ingredients/families.ts';
+import { searchable, type Searchable } from '../ingredients/names.ts';
+import { plants } from '../ingredients/plants.ts';
+import { namesIn, rowsOf } from '../ingredients/tables.ts';
+import type { Plant } from '../ingredients/types.ts';
+import { capitalise } from '../text/index.ts';
+import { ABBREVIATIONS, GROUPS } from './groups.ts';
+import { isMember, isPreparation, listingOf, type Listing, type Members } from './listing.ts';
+
+/** One thing that a tag can mean: a family, a plant or a single ingredient. */
+export interface Concern {
+  kind: 'group' | 'plant' | 'ingredient';
+  title: string;
+  /** What a listed item is, as it completes "It is …", or null if it isn't this. */
+  match: (listing: Listing) => string | null;
+  /** Typical members, by which its relatives and hiding places are found. */
+  samples: () => Listing[];
+}
+
+function groupConcern(title: string, one: string, members: Members): Concern {
+  const { families = [], names = [] } = members;
+  return {
+    kind: 'group',
+    title,
+    match(listing) {
+      const family = families.find((candidate) => listing.families.has(candidate));
+      if (family) return FAMILIES[family].one;
+      return isMember(listing, members) ? one : null;
+    },
+    samples: () => [
+      { ...listingOf(title), identities: [], plants: [], families: new Set(families) },
+      ...names.map(listingOf),
+    ],
+  };
+}
+
+export function plantConcern({ latin, common, group }: Plant): Concern {
+  const described = common[0] ? `${common[0]} (${capitalise(latin.toLowerCase())})` : latin;
+  const isFragrant = group === 'aromatic' || group === 'spice';
+  return {
+    kind: 'plant',
+    title: capitalise(common[0] ?? latin),
+    match: (listing) => (isMember(listing, { plants: [latin] }) ? `made from ${described}` : null),
+    samples: () => [listingOf(`${latin} ${isFragrant ? 'Flower Oil' : 'Extract'}`)],
+  };
+}
+
+export function ingredientConcern(inci: string): Concern {
+  const itself = { names: [inci] };
+  const samePlant = lazy((): Members => {
+    const own = listingOf(inci);
+    return isPreparation(own) ? { plants: own.plants.map(({ latin }) => latin) } : {};
+  });
+  return {
+    kind: 'ingredient',
+    title: inci,
+    match(listing) {
+      if (isMember(listing, itself)) return inci;
+      return isMember(listing, samePlant()) ? `from the same plant as ${inci}` : null;
+    },
+    samples: () => [listingOf(inci)],
+  };
+}
+
+export interface ConcernName extends Searchable {
+  concern: Concern;
+}
+
+const namesOf = (concern: Concern, names: readonly string[]): ConcernName[] =>
+  names.map((name) => ({ ...searchable(name, concern.title.toLowerCase()), concern }));
+
+/** Every name by which something can be avoided: groups first, then by commonness. */
+export const concernNames = lazy((): readonly ConcernName[] => {
+  const groups = GROUPS.flatMap(({ called, one, ...members }) => {
+    const names = namesIn(called);
+    return namesOf(groupConcern(names[0] ?? called, one, members), names);
+  });
+  const families = (Object.keys(FAMILIES) as Family[]).flatMap((family) => {
+    const { title, one, aliases } = FAMILIES[family];
+    return namesOf(groupConcern(title, one, { families: [family] }), [title, ...aliases]);
+  });
+  const singles = [
+    ...plants().map((plant) => ({
+      commonness: plant.commonness,
+      names: namesOf(plantConcern(plant), [...plant.common, plant.latin, ...plant.otherLatin]),
+    })),
+    ...catalogue().map(({ inci, synonyms, commonness }) => ({
+      commonness,
+      names: namesOf(ingredientConcern(inci), [inci, ...synonyms]),
+    })),
+  ]
+    .sort((a, b) => b.commonness - a.commonness)
+    .flatMap(({ names }) => names);
+  const abbreviations = rowsOf(ABBREVIATIONS).flatMap(([inci = '', short]) =>
+    namesOf(ingredientConcern(inci), namesIn(short)),
+  );
+  return [...groups, ...families, ...singles, ...abbreviations];
+});
+
+const concernsByKey = lazy(() => {
+  const index = new Map<string, Concern[]>();
+  for (const { key, concern } of concernNames()) {
+    const concerns = index.get(key) ?? [];
+    if (!concerns.includes(concern)) index.set(key, [...concerns, concern]);
+  }
+  return index;
+});
+
+/** Everything that goes by a name, in the singular or the plural. */
+export function concernsCalled(key: string): readonly Concern[] {
+  const forms = [key, `${key}s`, key.replace(/s$/, ''), key.replace(/es$/, '').replace(/i$/, 'y')];
+  return forms.map((form) => concernsByKey().get(form)).find(Boolean) ?? [];
+}

@@ -1,0 +1,72 @@
+import { catalogue } from '../ingredients/catalogue.ts';
+import { complete } from '../ingredients/names.ts';
+import { keyOfName } from '../ingredients/spelling.ts';
+import { capitalise, listOf } from '../text/index.ts';
+import { concernNames } from './concerns.ts';
+import { listingOf } from './listing.ts';
+import { findTag } from './matchTag.ts';
+import { readTag } from './readTag.ts';
+
+const EXAMPLES_SHOWN = 3;
+
+export interface TagDescription {
+  /** False when some part of the tag names nothing known. */
+  isKnown: boolean;
+  /** What the tag will catch, or that it matches nothing known, in a sentence or two. */
+  summary: string;
+  /** A known tag that an unknown one nearly spells. */
+  didYouMean: string | null;
+}
+
+export interface TagSuggestion {
+  tag: string;
+  /** What it stands for, where its name doesn't say. */
+  detail: string | null;
+}
+
+const displayed = (name: string) => (/^[a-z]{1,2}-/.test(name) ? name : capitalise(name));
+
+/** The commonest ingredients that a tag flags, rightly and by its letters alone. */
+function examplesOf(tag: string) {
+  const find = findTag(tag);
+  const caught: string[] = [];
+  let stray: string | undefined;
+  for (const { inci } of catalogue()) {
+    const finding = find(listingOf(inci));
+    if (finding?.lettersOnly) stray ??= inci;
+    else if (finding) caught.push(inci);
+    if (caught.length > EXAMPLES_SHOWN) break;
+  }
+  return { caught, stray };
+}
+
+function describeCatch(tag: string): string {
+  const { caught, stray } = examplesOf(tag);
+  const names =
+    caught.length > EXAMPLES_SHOWN ? [...caught.slice(0, EXAMPLES_SHOWN), 'more'] : caught;
+  const catches = names.length
+    ? `Catches ${listOf(names)}`
+    : 'Catches it wherever a label names it';
+  const strays = stray ? ` Its letters also match names such as ${stray}.` : '';
+  return `${catches.replace(/\.$/, '')}.${strays}`;
+}
+
+export function describeTag(tag: string): TagDescription {
+  const terms = readTag(tag);
+  const unknown = terms.find(({ isKnown }) => !isKnown);
+  if (!unknown) return { isKnown: true, summary: describeCatch(tag), didYouMean: null };
+  const isWhole = terms.length === 1;
+  const guess = unknown.guess?.name ?? suggestTags(unknown.text, 1)[0]?.tag;
+  return {
+    isKnown: false,
+    summary: `${isWhole ? 'This' : `“${unknown.text}”`} matches no ingredient that Dewprint knows, so reports can’t rule it out.`,
+    didYouMean: isWhole && guess ? displayed(guess) : null,
+  };
+}
+
+/** Known tags that complete what has been typed. */
+export const suggestTags = (typed: string, limit: number): TagSuggestion[] =>
+  complete(concernNames(), typed, limit).map(({ name, key, concern }) => ({
+    tag: displayed(name),
+    detail: keyOfName(concern.title) === key ? null : concern.title,
+  }));

@@ -1,0 +1,15 @@
+export {
+  checkAvoidances,
+  type AvoidanceDoubt,
+  type AvoidanceMatch,
+  type AvoidanceVerdict,
+} from './checkAvoidances.ts';
+export {
+  describeTag,
+  suggestTags,
+  type TagDescription,
+  type TagSuggestion,
+} from './describeTag.ts';
+export { suspectTag, type Suspicion } from './doubts.ts';
+export { listingOf, type Listing } from './listing.ts';
+export { findTag, matchTag, type Finding } from './matchTag.ts';
