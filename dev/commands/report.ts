@@ -1,0 +1,102 @@
+import { CATEGORIES, MAX_SCAN_PHOTOS, UNREADABLE_LABEL } from '@dewprint/core/records';
+import {
+  correctLabel,
+  loadVocabulary,
+  parseLabelText,
+  readLabel,
+  type LabelOutcome,
+} from '@dewprint/server/domain/label/index.ts';
+import { normalisePhoto } from '@dewprint/server/domain/photo/normalisePhoto.ts';
+import { createReader } from '@dewprint/server/domain/reader/index.ts';
+import type { Reader } from '@dewprint/server/domain/reader/types.ts';
+import { buildReport } from '@dewprint/server/domain/report/index.ts';
+import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { z } from 'zod';
+import { parseContext } from './contextFile.ts';
+
+const USAGE = 'Usage: npm run -s report -- FILE...\nA file is a photo, a .txt of label text or a .json.';
+
+/** npm runs a script in the project's root, and tells it where the user was. */
+const WORKING_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
+
+const requestSchema = z
+  .object({
+    photos: z.array(z.string()).max(MAX_SCAN_PHOTOS, `A scan takes up to ${MAX_SCAN_PHOTOS} photos`).default([]),
+    labelText: z.string().nullish(),
+    category: z.enum(CATEGORIES).nullish(),
+    context: z.unknown().optional(),
+  })
+  .refine(({ photos, labelText }) => photos.length || typeof labelText === 'string', 'Give photos or labelText');
+
+type ScanRequest = z.infer<typeof requestSchema>;
+
+let reader: Reader | undefined;
+
+const readText = async (file: string) => new TextDecoder().decode(await readFile(file));
+
+async function readRequest(file: string): Promise<ScanRequest> {
+  const extension = path.extname(file).toLowerCase();
+  if (extension === '.txt') return { photos: [], labelText: await readText(file) };
+  if (extension !== '.json') return { photos: [file] };
+
+  const request = requestSchema.parse(JSON.parse(await readText(file)));
+  const locate = (photo: string) => {
+    const besideFile = path.resolve(path.dirname(file), photo);
+    return existsSync(besideFile) ? besideFile : path.resolve(WORKING_DIRECTORY, photo);
+  };
+  return { ...request, photos: request.photos.map(locate) };
+}
+
+/** Typed text corrects a photo, so it is the one that counts where a request has both. */
+async function prepareReading({ photos, labelText }: ScanRequest): Promise<() => Promise<LabelOutcome>> {
+  if (labelText || !photos.length) return () => Promise.resolve(parseLabelText(labelText ?? ''));
+  const uploads = await Promise.all(photos.map((photo) => readFile(photo)));
+  const loaded = (reader ??= await createReader());
+  return async () => readLabel(loaded, await Promise.all(uploads.map(normalisePhoto)));
+}
+
+const failure = (failReason: string, failTip: string | null = null, ms = 0) => ({
+  status: 'failed',
+  failReason,
+  failTip,
+  ms,
+  productName: null,
+  category: null,
+  report: null,
+});
+
+async function scan(file: string) {
+  const request = await readRequest(path.resolve(WORKING_DIRECTORY, file));
+  const context = parseContext(request.context);
+  const read = await prepareReading(request);
+
+  const started = performance.now();
+  const elapsed = () => Number((performance.now() - started).toFixed(2));
+  const outcome = await read();
+  if (!outcome.found) return failure(UNREADABLE_LABEL, outcome.tip, elapsed());
+  const label = correctLabel(outcome.label, { category: request.category ?? undefined });
+  const report = buildReport(randomUUID(), label, context);
+  const { productName, category } = label;
+  return { status: 'ready', failReason: null, failTip: null, ms: elapsed(), productName, category, report };
+}
+
+function reasonOf(error: unknown): string {
+  if (error instanceof z.ZodError) return z.prettifyError(error);
+  if (error instanceof SyntaxError) return `The file is not valid JSON: ${error.message}`;
+  return error instanceof Error ? error.message : String(error);
+}
+
+const files = process.argv.slice(2);
+if (!files.length) {
+  console.error(USAGE);
+  process.exit(2);
+}
+loadVocabulary();
+for (const file of files) {
+  const result = await scan(file).catch((error: unknown) => failure(reasonOf(error)));
+  console.log(JSON.stringify({ file, ...result }));
+}
+await reader?.close();

@@ -1,0 +1,50 @@
+import { MAX_LISTED_INGREDIENTS } from '@dewprint/core/records';
+import { GAPS } from './advice.ts';
+import type { FoundList } from './list/findList.ts';
+import { strengthOf } from './list/printedName.ts';
+import type { Item } from './list/runs.ts';
+import { findCategory } from './pack/category.ts';
+import { findContainer } from './pack/container.ts';
+import { defaultName } from './pack/productName.ts';
+import type { Label } from './types.ts';
+
+interface Findings {
+  printedName: string | null;
+  gaps: string[];
+  isDoubtful: (item: Item) => boolean;
+}
+
+/** What the wording alone shows to be missing. */
+function gapsInWording({ headings, items, isSeveral }: FoundList): string[] {
+  const hasOnly = (heading: string) => headings.every((found) => found === heading);
+  const isWholeProduct = items.some(({ text }) => strengthOf(text) === 100);
+  return [
+    hasOnly('key') && GAPS.keyOnly,
+    hasOnly('active') && !isWholeProduct && GAPS.activesOnly,
+    hasOnly('inactive') && GAPS.inactivesOnly,
+    hasOnly('mayContain') && GAPS.start,
+    isSeveral && GAPS.several,
+    items.length > MAX_LISTED_INGREDIENTS && GAPS.tooLong,
+  ].filter((gap) => gap !== false);
+}
+
+export function assembleLabel(list: FoundList, findings: Findings): Label {
+  const ingredients = list.items.slice(0, MAX_LISTED_INGREDIENTS).map((item) => ({
+    name: item.text,
+    doubtful: findings.isDoubtful(item),
+    mayContain: item.mayContain,
+    drugActive: item.drugActive,
+    strength: strengthOf(item.text),
+  }));
+  const gaps = [...new Set([...gapsInWording(list), ...findings.gaps])];
+  const category = findCategory(findings.printedName, list.prose, ingredients);
+  return {
+    ingredients,
+    read: gaps.length ? 'partial' : 'complete',
+    gaps,
+    prose: list.prose,
+    productName: findings.printedName ?? defaultName(category, ingredients),
+    category,
+    container: findContainer(list.prose),
+  };
+}

@@ -1,0 +1,63 @@
+import { ENDS_IN_FREE } from './markers.ts';
+import type { Piece } from './pieces.ts';
+
+/** A sentence with more names than this is the list itself, whatever opened it. */
+const MOST_NAMES_IN_ASIDE = 5;
+const MOST_NAMES_IN_PROSE = 3;
+const HAS_CONJUNCTION = /(?:^| )(?:and|or|nor|&) /i;
+const INTRODUCES_NAMES = /\b(?:with|avec|con|mit|such as|like|including)\b/i;
+const AWAITS_ITEMS = /\b(?:without|from|of|contains?|no)$/i;
+
+const countNames = (pieces: Piece[]) => pieces.filter(({ verdict }) => verdict === 'name').length;
+const asProse = (piece: Piece): Piece => ({ ...piece, verdict: 'prose', isAside: true });
+
+/** "Free from:" governs the sentence or the lines after it. */
+function continuesAbsence(sentence: Piece[], piece: Piece): boolean {
+  const [first] = sentence;
+  if (first?.lead !== 'absence' || !AWAITS_ITEMS.test(first.text)) return false;
+  if (sentence.length === 1) return piece.lead === 'stop' || piece.lead === 'line';
+  return piece.lead === 'line' && sentence.at(-1)?.lead !== 'comma';
+}
+
+function sentencesOf(pieces: Piece[]): Piece[][] {
+  const sentences: Piece[][] = [];
+  for (const piece of pieces) {
+    const open = sentences.at(-1);
+    if (open && (piece.lead === 'comma' || continuesAbsence(open, piece))) open.push(piece);
+    else sentences.push([piece]);
+  }
+  return sentences;
+}
+
+function isAside([first, ...rest]: Piece[]): boolean {
+  if (!first) return false;
+  const last = rest.at(-1) ?? first;
+  const names = countNames(rest);
+  switch (first.lead) {
+    case 'absence':
+      return true;
+    case 'negation':
+    case 'section':
+      return names <= MOST_NAMES_IN_ASIDE;
+    case 'stop':
+    case 'line':
+      if (ENDS_IN_FREE.test(last.text) && HAS_CONJUNCTION.test(last.text)) {
+        return names <= MOST_NAMES_IN_ASIDE;
+      }
+      if (first.verdict !== 'prose') return false;
+      return names < (INTRODUCES_NAMES.test(first.text) ? MOST_NAMES_IN_ASIDE : MOST_NAMES_IN_PROSE);
+    default:
+      return false;
+  }
+}
+
+const isClaim = ({ lead, text }: Piece) =>
+  lead === 'negation' || lead === 'section' || ENDS_IN_FREE.test(text);
+
+/** Marks as prose the names that a label only talks about: "made without alcohol, silicones". */
+export const markAsides = (pieces: Piece[]): Piece[] =>
+  sentencesOf(pieces).flatMap((sentence) =>
+    isAside(sentence)
+      ? sentence.map(asProse)
+      : sentence.map((piece) => (isClaim(piece) ? asProse(piece) : piece)),
+  );

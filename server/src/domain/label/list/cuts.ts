@@ -1,0 +1,146 @@
+import { identify } from '@dewprint/core/ingredients';
+import {
+  ABSENCE,
+  DRUG_PURPOSE,
+  FOOTNOTE,
+  HEADING,
+  kindOfHeading,
+  MAY_CONTAIN,
+  NEGATION,
+  OTHER_SECTION,
+  type Heading,
+} from './markers.ts';
+
+export interface Span {
+  start: number;
+  end: number;
+}
+
+/** What stands before a piece of text. The last three are phrases that belong to the piece. */
+export type Lead = Heading | 'comma' | 'stop' | 'mayContain' | 'section' | 'absence' | 'negation';
+
+export interface Cut extends Span {
+  lead: Lead;
+}
+
+const LONGEST_BRACKET = 160;
+const LONGEST_ACTIVES_PANEL = 600;
+
+const SEPARATOR = /[,;|•·●▪■◦∙⋅‧・、\t]|(?<=\s|^)[-–—](?=\s)|\( ?(?:and|et|&) ?\)/giu;
+const STOP = /\.{2,}|[.!?]|(?<!\d):|:(?!\d)|\n\n/g;
+const ABBREVIATION =
+  /(?<![\p{L}\d-])(?:\p{L}|no|ext|st|spp?|ssp|var|subsp|vit|alc|sod|ci|dr|incl)$/iu;
+
+const spansOf = (text: string, pattern: RegExp): Span[] =>
+  Array.from(text.matchAll(pattern), ({ index, 0: match }) => ({
+    start: index,
+    end: index + match.length,
+  }));
+
+const before = (text: string, at: number, length = 12) => text.slice(Math.max(0, at - length), at);
+const after = (text: string, at: number, length = 16) => text.slice(at, at + length);
+
+/** The commas of 1,2-Hexanediol, N,N-Dimethyl, 0,5% and 10,000 ppm. */
+function isCommaInName(text: string, { start, end }: Span): boolean {
+  if (text[start] !== ',') return false;
+  const [left, right] = [before(text, start), after(text, end)];
+  if (/(?<![\d-])\d{1,3}$/.test(left) && /^\d{1,3}(?:[,.]\d+)? ?(?:%|pp[mb]|iu|mg)/i.test(right)) {
+    return true;
+  }
+  if (/(?<!\p{L})N'?$/u.test(left)) return /^N'?-/.test(right);
+  const opensName = /(?:^|[,;:.(/•\n] ?|\p{L} )\d$/u.test(left);
+  if (opensName && /^\d(?:,\d)?[ -]{0,3}\p{L}{3}/u.test(right)) return !/\p{L} \d$/u.test(left) || !/^\d,/.test(right);
+  if (/(?:^|[,;:.(\n] ?)\d ?$/.test(left)) return /^\s?\d[ -]{0,3}\p{L}{3}/u.test(right);
+  return /\p{L}-\d$/u.test(left) && /^ ?\d-(?:di|tri|diene)/i.test(right);
+}
+
+/** The dots of 0.5%, C.I. 77491, Yellow No. 5, St. John's Wort and example.com. */
+function isDotInName(text: string, { start, end }: Span): boolean {
+  if (text.slice(start, end) !== '.') return false;
+  const [left, right] = [before(text, start), after(text, end)];
+  if (/[\d (]$/.test(left) && /^\d/.test(right)) return true;
+  if (/^(?:com|net|org|co)\b|^ ?[,;)/]/i.test(right) || /www$/i.test(left)) return true;
+  if (/denat$/i.test(left)) return /^ ?\(/.test(right);
+  return ABBREVIATION.test(left) && !/vitamin \p{L}$/iu.test(left);
+}
+
+/** "Blend (Lanolin, Limonene)" holds ingredients; "Aqua (Water, Eau)" holds other names for one. */
+function holdsIngredients(inside: string): boolean {
+  if (!inside.includes(',')) return false;
+  const parts = inside.split(',').filter((part) => !/\d{5}/.test(part));
+  return new Set(parts.flatMap((part) => identify(part)?.inci ?? [])).size > 1;
+}
+
+/** Marks each character that lies between a pair of brackets and belongs to the name outside. */
+function markBracketed(text: string): Uint8Array {
+  const bracketed = new Uint8Array(text.length);
+  const opened: number[] = [];
+  for (const { index, 0: bracket } of text.matchAll(/[()[\]]/g)) {
+    if ('(['.includes(bracket)) {
+      opened.push(index);
+      continue;
+    }
+    const start = opened.pop();
+    if (start === undefined || index - start > LONGEST_BRACKET) continue;
+    const inside = text.slice(start + 1, index);
+    if (inside.search(MAY_CONTAIN) < 0 && !holdsIngredients(inside)) {
+      bracketed.fill(1, start + 1, index);
+    }
+  }
+  return bracketed;
+}
+
+/** Without a colon, "ingredients" heads a list only where it opens a line or a sentence. */
+function isHeading(text: string, { start, end }: Span): boolean {
+  const opensLine = /(?:^|[\n.:)#*•] ?)$/.test(before(text, start));
+  const isFootnote = /(?<!\*)\* ?$/.test(before(text, start));
+  if (text[end - 1] === ':') return true;
+  return opensLine && !isFootnote && !/^ (?:are|is|may|from|of|that|in|with|lists)\b/i.test(after(text, end));
+}
+
+function purposeCuts(text: string, headings: Cut[]): Cut[] {
+  return headings.flatMap(({ lead, end: from }, index) => {
+    if (lead !== 'active') return [];
+    const to = Math.min(from + LONGEST_ACTIVES_PANEL, headings[index + 1]?.start ?? Infinity);
+    return spansOf(text.slice(from, to), DRUG_PURPOSE).map(({ start, end }) => ({
+      start: from + start,
+      end: from + end,
+      lead: 'stop' as const,
+    }));
+  });
+}
+
+/** Every place where punctuation or a phrase surely divides the text, in order. */
+export function findCuts(text: string): Cut[] {
+  const bracketed = markBracketed(text);
+  const inTheOpen = (pattern: RegExp) =>
+    spansOf(text, pattern).filter(({ start }) => !bracketed[start]);
+  const as = (lead: Lead) => (span: Span) => ({ ...span, lead });
+  const opening = (pattern: RegExp, lead: Lead) =>
+    inTheOpen(pattern).map(({ start }) => ({ start, end: start, lead }));
+
+  const headings = spansOf(text, HEADING)
+    .filter((span) => isHeading(text, span))
+    .map((span) => ({ ...span, lead: kindOfHeading(text.slice(span.start, span.end)) }));
+  const candidates: Cut[] = [
+    ...headings,
+    ...spansOf(text, MAY_CONTAIN).map(as('mayContain')),
+    ...purposeCuts(text, headings),
+    ...opening(ABSENCE, 'absence'),
+    ...opening(NEGATION, 'negation'),
+    ...opening(OTHER_SECTION, 'section'),
+    ...opening(FOOTNOTE, 'section'),
+    ...inTheOpen(SEPARATOR)
+      .filter((span) => !isCommaInName(text, span))
+      .map(as('comma')),
+    ...inTheOpen(STOP)
+      .filter((span) => !isDotInName(text, span))
+      .map(as('stop')),
+  ];
+
+  const cuts: Cut[] = [];
+  for (const cut of candidates.sort((a, b) => a.start - b.start)) {
+    if (cut.start >= (cuts.at(-1)?.end ?? 0)) cuts.push(cut);
+  }
+  return cuts;
+}

@@ -1,0 +1,61 @@
+import type { Heading } from './markers.ts';
+import type { Piece } from './pieces.ts';
+
+export interface Item extends Piece {
+  mayContain: boolean;
+  drugActive: boolean;
+}
+
+/** Names that follow each other with no prose between. */
+export interface Run {
+  heading: Heading | 'mayContain' | null;
+  items: Item[];
+  /** Indexes of its first piece, and of the piece after its last. */
+  from: number;
+  to: number;
+}
+
+const OPENERS: Piece['lead'][] = ['full', 'active', 'inactive', 'key', 'mayContain'];
+const isOpener = (lead: Piece['lead']): lead is NonNullable<Run['heading']> =>
+  OPENERS.includes(lead);
+
+export const namesIn = ({ items }: Pick<Run, 'items'>): Item[] =>
+  items.filter(({ verdict }) => verdict === 'name');
+
+/** A run goes on through commas, and through full stops or new lines where those divide it. */
+function continues(run: Run, piece: Piece): boolean {
+  if (piece.lead === 'comma') return true;
+  const divider = run.items[1]?.lead;
+  return divider ? piece.lead === divider : piece.verdict === 'name';
+}
+
+/** Wordy names occur: "Blend of Essential Oils". Commas on both sides keep them in the list. */
+function isListed(piece: Piece, next: Piece | undefined): boolean {
+  if (piece.verdict !== 'prose') return true;
+  return !piece.isAside && piece.lead === 'comma' && next?.lead === 'comma' && next.verdict === 'name';
+}
+
+export function findRuns(pieces: Piece[]): Run[] {
+  const runs: Run[] = [];
+  let heading: Run['heading'] = null;
+  pieces.forEach((piece, index) => {
+    if (isOpener(piece.lead)) heading = piece.lead;
+    if (!isListed(piece, pieces[index + 1])) {
+      if (!isOpener(piece.lead)) heading = null;
+      return;
+    }
+    let run = runs.at(-1);
+    if (run?.to !== index || isOpener(piece.lead) || !continues(run, piece)) {
+      run = { heading, items: [], from: index, to: index };
+      runs.push(run);
+    }
+    run.items.push({
+      ...piece,
+      mayContain: run.heading === 'mayContain',
+      drugActive: run.heading === 'active',
+    });
+    run.to = index + 1;
+    if (piece.verdict === 'name') heading = null;
+  });
+  return runs.filter((run) => namesIn(run).length > 0);
+}

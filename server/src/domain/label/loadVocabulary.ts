@@ -1,0 +1,10 @@
+import { parseLabelText } from './parseLabelText.ts';
+import { guide } from './vocabulary/guide.ts';
+
+/** Builds the tables that are otherwise built on first use, so that the first scan need not wait. */
+export function loadVocabulary(): void {
+  const needsEveryTable = 'Aqua Glycerin Rosa Canina Fruit Oil';
+  parseLabelText(needsEveryTable);
+  guide.listLikeness(needsEveryTable);
+  guide.proseLikeness(needsEveryTable);
+}

@@ -1,0 +1,235 @@
+import { FUNCTION_WORDS, HEADING_WORDS } from '../vocabulary/data/prose.ts';
+import { grammar, type Context } from '../vocabulary/grammar.ts';
+import { wordsOf, type Word } from '../vocabulary/words.ts';
+import { isDigit, type Letter } from './letters.ts';
+import { matchWords, type Match } from './matchWords.ts';
+import { costOfStrangeLetter } from './strangeWords.ts';
+
+/**
+ * A stretch of letters and what it is taken for. Within a name: a `word` of the vocabulary, a
+ * `strange` word that it lacks, or a `figure` kept as read. Outside: a `prose` word, or `noise`.
+ */
+export interface Token {
+  kind: 'word' | 'strange' | 'figure' | 'prose' | 'noise';
+  start: number;
+  end: number;
+  opensName: boolean;
+  word?: Word;
+  proseWord?: string;
+  /** The cost of the misreadings that it supposes. */
+  mending: number;
+}
+
+/** The cheapest way found to explain the letters up to a point and be left in a given state. */
+interface Path {
+  cost: number;
+  token: Token | null;
+  previous: Path | null;
+}
+
+/** A path that is ready for a name's next word. */
+interface Opening {
+  path: Path;
+  cost: number;
+  context: Context;
+  opensName: boolean;
+}
+
+const COST = {
+  switchBetweenNamesAndProse: 6,
+  proseAfterComma: 2,
+  functionWord: 5,
+  proseWord: 8,
+  noise: 2,
+  noiseLetter: 2.9,
+  strangeWord: 5,
+  strangeFirstLetters: 2.8,
+  /** A strange word that touches a known one is more likely all one word. */
+  strangeWordUnparted: 3,
+  strength: 2,
+  conjunction: 4,
+};
+const BEAM = 12;
+const LONGEST_FIGURE = 10;
+const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 0.05 };
+const FUNCTION = new Set(wordsOf(FUNCTION_WORDS));
+const HEADINGS = new Set(wordsOf(HEADING_WORDS));
+
+export const isHeadingWord = (token: Token | null | undefined): boolean =>
+  HEADINGS.has(token?.proseWord ?? '');
+
+const cheapest = <Option extends { cost: number }>(options: (Option | null)[]) =>
+  options.reduce((best, option) => (option && option.cost < (best?.cost ?? Infinity) ? option : best), null);
+
+const tokenOf = (kind: Token['kind'], start: number, end: number, opensName = false): Token => ({
+  kind,
+  start,
+  end,
+  opensName,
+  mending: 0,
+});
+
+/** A Viterbi search, letter by letter. A state is the grammar's context, or `null` in prose. */
+class Decoder {
+  private readonly grammar = grammar();
+  private readonly arrivals: Map<Context | null, Path>[];
+  /** The unfinished strange word and stretch of noise that reach the current letter. */
+  private strange: Path | null = null;
+  private noise: Path | null = null;
+
+  constructor(private readonly letters: Letter[]) {
+    this.arrivals = letters.map(() => new Map<Context | null, Path>());
+    this.arrivals[0]?.set(null, { cost: 0, token: null, previous: null });
+  }
+
+  run(): Token[] {
+    const end = this.letters.length - 1;
+    this.letters.slice(0, end).forEach((letter, at) => this.advance(letter, at));
+    const tokens: Token[] = [];
+    const best = cheapest([this.closeName(end), this.arrivals[end]?.get(null) ?? null]);
+    for (let path = best; path?.token; path = path.previous) tokens.push(path.token);
+    return tokens.reverse();
+  }
+
+  private advance(letter: Letter, at: number): void {
+    const closed = this.closeName(at);
+    const openings = this.openingsAt(letter, at, closed);
+    const prose = this.proseAt(letter, at, closed);
+    if (openings.length || prose) {
+      for (const match of matchWords(this.letters, at)) {
+        this.addNameWords(at, match, openings);
+        if (prose) this.addProseWord(at, match, prose);
+      }
+      if (isDigit(letter.code)) this.addFigures(at, openings);
+    }
+    this.growStrangeWord(letter, at, openings);
+    this.growNoise(at, prose);
+  }
+
+  private isCheapest(state: Context | null, end: number, cost: number): boolean {
+    return cost < (this.arrivals[end]?.get(state)?.cost ?? Infinity);
+  }
+
+  private arrive(state: Context | null, previous: Path | null, token: Token, cost: number): Path {
+    const path = { cost, token, previous };
+    if (this.isCheapest(state, token.end, cost)) this.arrivals[token.end]?.set(state, path);
+    return path;
+  }
+
+  private closeName(at: number): Path | null {
+    return cheapest(
+      Array.from(this.arrivals[at] ?? [], ([context, path]) =>
+        context ? { ...path, cost: path.cost + this.grammar.cost(context, null) } : null,
+      ),
+    );
+  }
+
+  private openingsAt(letter: Letter, at: number, closed: Path | null): Opening[] {
+    const prose = this.arrivals[at]?.get(null);
+    const isInvited = at === 0 || isHeadingWord(prose?.token);
+    const leavingProse = isInvited ? 0 : COST.switchBetweenNamesAndProse + letter.betweenNames / 2;
+    const fresh = cheapest([
+      closed && { path: closed, cost: closed.cost + letter.betweenNames },
+      prose ? { path: prose, cost: prose.cost + leavingProse } : null,
+    ]);
+    const openings = fresh ? [{ ...fresh, context: this.grammar.start, opensName: true }] : [];
+    for (const [context, path] of this.arrivals[at] ?? []) {
+      const cost = path.cost + letter.betweenWords;
+      if (context) openings.push({ path, cost, context, opensName: false });
+    }
+    const limit = (cheapest(openings)?.cost ?? 0) + BEAM;
+    return openings.filter(({ cost }) => cost < limit);
+  }
+
+  private proseAt(letter: Letter, at: number, closed: Path | null): Path | null {
+    const prose = this.arrivals[at]?.get(null);
+    const leavingList =
+      COST.switchBetweenNamesAndProse +
+      (letter.gap.includes(',') ? COST.proseAfterComma : letter.betweenNames);
+    const toNextWord = letter.gap || at === 0 ? 0 : letter.betweenWords / 2;
+    return cheapest([
+      closed && { ...closed, cost: closed.cost + leavingList },
+      prose ? { ...prose, cost: prose.cost + toNextWord } : null,
+    ]);
+  }
+
+  private addNameWords(start: number, match: Match, openings: Opening[]): void {
+    const { end, cost: mending } = match;
+    for (const word of match.spelling.nameWords) {
+      if (word.class === 'number' && !this.fitsNumber(word, start, end)) continue;
+      for (const { path, cost, context, opensName } of openings) {
+        const isConjunction = opensName && word.text === 'and';
+        const next = isConjunction ? context : this.grammar.advance(context, word);
+        const total = cost + mending + (isConjunction ? COST.conjunction : this.grammar.cost(context, word));
+        if (!this.isCheapest(next, end, total)) continue;
+        this.arrive(next, path, { ...tokenOf('word', start, end, opensName), word, mending }, total);
+      }
+    }
+  }
+
+  /** A lost mark may be restored within a number, but one that was read is never ignored. */
+  private fitsNumber(word: Word, start: number, end: number): boolean {
+    const marks = this.letters.slice(start + 1, end).filter(({ gap }) => gap.trim()).length;
+    return marks < word.text.split(/\D/).length;
+  }
+
+  /** Any number may stand in a name, and a strength may stand anywhere in it. */
+  private addFigures(start: number, openings: Opening[]): void {
+    for (let end = start + 1; end <= start + LONGEST_FIGURE; end++) {
+      const { gap = '', code = -1 } = this.letters[end] ?? {};
+      if (!gap && isDigit(code)) continue;
+      for (const { path, cost, context, opensName } of openings) {
+        const token = tokenOf('figure', start, end, opensName);
+        if (gap.includes('%')) this.arrive(context, path, token, cost + COST.strength);
+        const asNumber = cost + this.grammar.cost(context, ANY_NUMBER);
+        this.arrive(this.grammar.advance(context, ANY_NUMBER), path, token, asNumber);
+      }
+      if (!isDigit(code) || !/^[-/.,]$/.test(gap)) return;
+    }
+  }
+
+  private addProseWord(start: number, { spelling, end, cost }: Match, prose: Path): void {
+    const { proseWord } = spelling;
+    if (!proseWord) return;
+    const rarity = FUNCTION.has(proseWord) ? COST.functionWord : COST.proseWord;
+    const token = { ...tokenOf('prose', start, end), proseWord, mending: cost };
+    this.arrive(null, prose, token, prose.cost + cost + rarity);
+  }
+
+  private growStrangeWord(letter: Letter, at: number, openings: Opening[]): void {
+    const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
+    const begun = openings.map(({ path, cost, context, opensName }) => ({
+      cost: cost + this.grammar.costOfStranger(context) + COST.strangeWord + COST.strangeFirstLetters + (at ? unparted(letter) : 0),
+      token: tokenOf('strange', at, at + 1, opensName),
+      previous: path,
+    }));
+    this.strange = cheapest([this.lengthen(this.strange, letter.withinWord + this.letterCost(at)), ...begun]);
+    if (!this.strange?.token) return;
+    const { cost, token, previous } = this.strange;
+    this.arrive(this.grammar.afterStranger, previous, token, cost + unparted(this.letters[at + 1] ?? letter));
+  }
+
+  private letterCost(at: number): number {
+    if (at - (this.strange?.token?.start ?? at) < 2) return COST.strangeFirstLetters;
+    const codeAt = (index: number) => this.letters[index]?.code ?? 0;
+    return costOfStrangeLetter(codeAt(at - 2), codeAt(at - 1), codeAt(at));
+  }
+
+  private growNoise(at: number, prose: Path | null): void {
+    const begun = prose && {
+      cost: prose.cost + COST.noise + COST.noiseLetter,
+      token: tokenOf('noise', at, at + 1),
+      previous: prose,
+    };
+    this.noise = cheapest([this.lengthen(this.noise, COST.noiseLetter), begun]);
+    if (this.noise?.token) this.arrive(null, this.noise.previous, this.noise.token, this.noise.cost);
+  }
+
+  private lengthen(path: Path | null, cost: number): Path | null {
+    if (!path?.token) return null;
+    return { ...path, cost: path.cost + cost, token: { ...path.token, end: path.token.end + 1 } };
+  }
+}
+
+/** The likeliest way to divide the letters into names, prose and noise. */
+export const decode = (letters: Letter[]): Token[] => new Decoder(letters).run();

@@ -1,0 +1,173 @@
+import type { Glyph, Guess, Line } from '#server/domain/reader/types.ts';
+import { gapCosts, type GapCosts } from './gaps.ts';
+
+export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz0123456789';
+const FIRST_DIGIT = ALPHABET.indexOf('0');
+
+/** A character's place in the alphabet, or -1 for a space or mark. */
+export const codeOf = (char: string): number =>
+  char ? ALPHABET.indexOf(char.normalize('NFD').charAt(0).toLowerCase()) : -1;
+
+export const isDigit = (code: number): boolean => code >= FIRST_DIGIT;
+
+/** What it costs to suppose that the reader erred here. The arrays run by letter code. */
+interface EditCosts {
+  replace: number[];
+  insertBefore: number[];
+  drop: number;
+}
+
+/** A letter or digit of the print, with the spaces and marks that stand before it. */
+export interface Letter extends EditCosts, GapCosts {
+  char: string;
+  code: number;
+  probability: number;
+  gap: string;
+  /** The index of its line or, in typed text, of the character itself. */
+  place: number;
+}
+
+const SURE = 0.9;
+const LOOK_ALIKES = ['o0', 'dq0o', 'il1', 'it', 'lt', 'ij', 'ft', 's5', 'b8', 'g6', 'z2', 'ce', 'cg', 'uv', 'vy'];
+const THIN_LETTERS = [...'ilt'].map(codeOf);
+const COST = {
+  lookAlike: 4.5,
+  digitForLetter: 2,
+  replaceUnsure: 5,
+  replaceSure: 7.5,
+  dropSure: 7,
+  dropStroke: 4.5,
+  insertAmidUnsure: 3.2,
+  insertAmidSure: 6,
+  insertOutOfSight: 2.5,
+  insertDouble: 2.5,
+  thinLetterDiscount: 1,
+};
+/** Below this mean probability nearby, the reader is losing letters freely. */
+const UNSURE_STRETCH = 0.8;
+const NEIGHBOURS = 3;
+
+const LOOK_ALIKE_CODES = [...ALPHABET].map((char) =>
+  [...LOOK_ALIKES.filter((group) => group.includes(char)).join('')].map(codeOf),
+);
+const NEVER = [...ALPHABET].map(() => Infinity);
+const NO_EDITS: EditCosts = { replace: NEVER, insertBefore: NEVER, drop: Infinity };
+
+/** A digit is never guessed: it must look like what was read, or have been nearly read. */
+const forAnyLetter = (cost: number) => NEVER.slice().fill(cost, 0, FIRST_DIGIT);
+
+function lower(costs: number[], code: number, cost: number): void {
+  if (code >= 0) costs[code] = Math.min(costs[code] ?? Infinity, cost);
+}
+
+const costAgainst = (glyph: Glyph, rival: Guess) =>
+  Math.max(0, Math.log(glyph.probability / rival.probability));
+
+function replaceCosts(glyph: Glyph, code: number): number[] {
+  const isSure = glyph.probability >= SURE;
+  const costs = forAnyLetter(isSure ? COST.replaceSure : COST.replaceUnsure);
+  for (const other of LOOK_ALIKE_CODES[code] ?? []) {
+    lower(costs, other, isDigit(other) || isDigit(code) ? COST.digitForLetter : COST.lookAlike);
+  }
+  for (const rival of glyph.alternatives) {
+    const other = codeOf(rival.char);
+    if (!(isSure && isDigit(code) && isDigit(other))) lower(costs, other, costAgainst(glyph, rival));
+  }
+  return costs;
+}
+
+function dropCost(glyph: Glyph, code: number): number {
+  if (isDigit(code) && glyph.probability >= SURE) return Infinity;
+  const mark = glyph.alternatives.find(({ char }) => codeOf(char) < 0);
+  // A slash or a bracket is often read as one of these.
+  const blind = /[IlJ]/.test(glyph.char) ? COST.dropStroke : COST.dropSure;
+  return mark ? Math.min(blind, costAgainst(glyph, mark)) : blind;
+}
+
+function insertCosts(blind: number, previousCode: number, faint: Guess[]): number[] {
+  const costs = forAnyLetter(blind);
+  THIN_LETTERS.forEach((code) => lower(costs, code, blind - COST.thinLetterDiscount));
+  if (!isDigit(previousCode)) lower(costs, previousCode, COST.insertDouble);
+  faint.forEach(({ char, probability }) => lower(costs, codeOf(char), -Math.log(probability) / 2));
+  return costs;
+}
+
+function blindInsertCost(glyphs: Glyph[], at: number): number {
+  const near = glyphs.slice(Math.max(0, at - NEIGHBOURS), at + NEIGHBOURS);
+  const mean = near.reduce((sum, { probability }) => sum + probability, 0) / near.length;
+  const sureness = Math.max(0, (mean - UNSURE_STRETCH) / (1 - UNSURE_STRETCH));
+  return COST.insertAmidUnsure + sureness * (COST.insertAmidSure - COST.insertAmidUnsure);
+}
+
+/** It follows the last letter and holds the marks after it. */
+const endMark = (gap: string, place: number, insertBefore: number[]): Letter => ({
+  char: '',
+  code: -1,
+  probability: 1,
+  gap,
+  place,
+  ...NO_EDITS,
+  insertBefore,
+  ...gapCosts('.', '', []),
+});
+
+export function lettersOfLines(lines: Line[]): Letter[] {
+  const letters: Letter[] = [];
+  let gap = '';
+  let faint: Guess[] = [];
+  let isOutOfSight = false;
+  lines.forEach((line, place) => {
+    isOutOfSight ||= line.start !== 'clear';
+    line.glyphs.forEach((glyph, at) => {
+      const { char, probability } = glyph;
+      const code = codeOf(char);
+      faint.push(...glyph.missedBefore);
+      if (code < 0) {
+        gap += char;
+        faint.push(...glyph.alternatives);
+        return;
+      }
+      const previous = letters.at(-1);
+      const blind = isOutOfSight ? COST.insertOutOfSight : blindInsertCost(line.glyphs, at);
+      letters.push({
+        char,
+        code,
+        probability,
+        gap,
+        place,
+        replace: replaceCosts(glyph, code),
+        insertBefore: insertCosts(blind, previous?.code ?? -1, faint),
+        drop: dropCost(glyph, code),
+        ...gapCosts(gap, (previous?.char ?? '') + char, faint),
+      });
+      [gap, faint, isOutOfSight] = ['', [], false];
+    });
+    gap += '\n';
+    isOutOfSight = line.end !== 'clear';
+  });
+  const blind = isOutOfSight ? COST.insertOutOfSight : COST.insertAmidSure;
+  return [...letters, endMark(gap, lines.length - 1, insertCosts(blind, -1, faint))];
+}
+
+/** Typed letters are certain, so that nothing can be mended into another name. */
+export function lettersOfText(text: string): Letter[] {
+  const letters: Letter[] = [];
+  for (let place = 0; place < text.length; place++) {
+    const char = text.charAt(place);
+    const code = codeOf(char);
+    if (code < 0) continue;
+    const gap = text.slice((letters.at(-1)?.place ?? -1) + 1, place);
+    const costs = gap
+      ? { ...gapCosts(gap, '', []), withinWord: /\d/.test(char) ? 0 : Infinity }
+      : { withinWord: 0, betweenWords: Infinity, betweenNames: Infinity };
+    letters.push({ char, code, probability: 1, gap, place, ...NO_EDITS, ...costs });
+  }
+  return [...letters, endMark(text.slice((letters.at(-1)?.place ?? -1) + 1), text.length, NEVER)];
+}
+
+/** The letters from `start` up to `end`, as they were read. */
+export const printOf = (letters: Letter[], start: number, end: number): string =>
+  letters
+    .slice(start, end)
+    .map(({ gap, char }, index) => (index ? gap + char : char))
+    .join('');

@@ -1,0 +1,66 @@
+import type { Line } from '#server/domain/reader/types.ts';
+import type { Span } from '../list/cuts.ts';
+import { decode, isHeadingWord } from './decode.ts';
+import { lettersOfLines, printOf, type Letter } from './letters.ts';
+import { passagesOf, type Passage } from './passages.ts';
+import { isInCapitals, writeName } from './writeName.ts';
+
+/** The reader's lines as someone would have typed them, with the source of every part. */
+export interface Transcript {
+  text: string;
+  passages: (Passage & Span)[];
+  letters: Letter[];
+  lines: Line[];
+}
+
+const NAMES_IN_A_ROW = 3;
+const MOST_LETTERS_AFTER_HEADING = 40;
+const PARAGRAPH = '\n\n';
+/** Names after these words belong to the sentence: "made without parabens, silicones, dyes". */
+const LEADS_TO_NAMES = /(?:\b(?:no|without|from|of|with|and|or|contains?|sans|sin|ohne|senza|avec)|\b0)$/i;
+
+function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: boolean): string {
+  const heading = tokens.findLast(isHeadingWord);
+  const headsList = isBeforeList && heading && to - heading.end <= MOST_LETTERS_AFTER_HEADING;
+  return tokens
+    .map((token, index) => {
+      const print = printOf(letters, token.start, token.end);
+      const mended = isInCapitals(print) ? token.proseWord?.toUpperCase() : token.proseWord;
+      const gap = index ? letters[token.start]?.gap || ' ' : '';
+      return gap + (token.mending ? mended : print) + (headsList && token === heading ? ':' : '');
+    })
+    .join('');
+}
+
+/** Restores spaces, commas and misread letters, so that a photo can be parsed like typed text. */
+export function mendLines(lines: Line[]): Transcript {
+  const letters = lettersOfLines(lines);
+  const found = passagesOf(decode(letters), letters);
+  const isRow = (from: number) =>
+    from >= 0 && found.slice(from, from + NAMES_IN_A_ROW).filter(({ isName }) => isName).length === NAMES_IN_A_ROW;
+
+  let text = '';
+  function gapBefore(passage: Passage, index: number): string {
+    const previous = found[index - 1];
+    const gap = letters[passage.from]?.gap ?? '';
+    if (!previous) return '';
+    if (passage.isName && /\+.?-|\+\/|±/.test(gap)) return ' +/- ';
+    if (passage.isName && previous.isName) return ', ';
+    const asRead = (previous.isName ? gap.replace(/[%)\]]/g, '') : gap.replace(/\($/, '')) || ' ';
+    if (passage.isName) {
+      if (LEADS_TO_NAMES.test(text.slice(-10))) return asRead;
+      return isRow(index) || previous.tokens.at(-1)?.kind === 'noise' ? asRead + PARAGRAPH : asRead;
+    }
+    const [first] = passage.tokens;
+    if (first?.proseWord === 'free' && !/^(?:from|of)$/.test(passage.tokens[1]?.proseWord ?? '')) return asRead;
+    return isRow(index - NAMES_IN_A_ROW) || first?.kind === 'noise' ? PARAGRAPH + asRead : asRead;
+  }
+
+  const passages = found.map((passage, index) => {
+    text += gapBefore(passage, index);
+    const start = text.length;
+    text += passage.isName ? writeName(passage, letters) : writeProse(passage, letters, isRow(index + 1));
+    return { ...passage, start, end: text.length };
+  });
+  return { text, passages, letters, lines };
+}

@@ -1,0 +1,73 @@
+import { identify, type Family } from '@dewprint/core/ingredients';
+import type { Category } from '@dewprint/core/records';
+import { foldText } from '@dewprint/core/text';
+import type { ListedIngredient } from '../types.ts';
+
+type Cues = [Category, RegExp][];
+
+/** In order of precedence: a "Moisturiser SPF 30" is a sunscreen, an "Acne Wash" a cleanser. */
+const KIND_WORDS: Cues = [
+  ['other', /\b(?:shampoo\w*|champu|sampon|conditioner|hair|deodorant|anti-?perspirant|toothpaste|mouthwash|mascara|lipstick|eau de (?:toilette|parfum)|shaving)\b/],
+  ['sunscreen', /\b(?:spf ?\d+|sun ?(?:screen|block|cream|lotion|milk|fluid|stick|gel)|broad spectrum)\b/],
+  ['cleanser', /\b(?:cleanser|cleansing|(?:face|facial|body|hand|foaming|acne|gel|daily) ?wash|soap(?![ -]free)|micellar|shower|scrub|make-?up remover|nettoyant|douche|ducha|dusch\w*)\b/],
+  ['serum', /\b(?:serum|ampoule|essence|booster|concentrate|(?:face|facial) oil)\b/],
+  ['treatment', /\b(?:treatment|peel(?:ing)?(?! (?:oil|extract))|exfoliant|exfoliating|mas(?:k|que)|toner|tonic|spot (?:gel|cream|corrector))\b/],
+  ['moisturizer', /\b(?:moisturi[sz]er|cream|creme|crema|lotion|balm|body (?:butter|milk)|emulsion|ointment|water gel)\b/],
+];
+
+const USE_WORDS: Cues = [
+  ['sunscreen', /before sun exposure|helps prevent sunburn/],
+  ['cleanser', /\blather\b|(?:wet|damp)[^.]{0,80}\brinse\b/],
+];
+
+/** Directions name other products: "after cleansing", "follow with a moisturiser and SPF 30". */
+const MENTION_OF_ANOTHER =
+  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|wear|apply|with) (?:a|an|your)|(?:use|wear) (?=sun|spf))[^.\n]{0,80}/g;
+
+const LEADING_INGREDIENTS = 6;
+const HAIR_OR_ORAL_CARE = /(?:behen|ce)trimonium chloride|amodimethicone|pyrithione|fluoride|chlorohydr(?:ate|ex)/i;
+
+const firstCue = (cues: Cues, text: string) => cues.find(([, cue]) => cue.test(text))?.[0];
+
+export const categoryOfName = (name: string): Category | undefined =>
+  firstCue(KIND_WORDS, foldText(name));
+
+const countIn = (ingredients: ListedIngredient[], ...families: Family[]) =>
+  ingredients.filter(({ name }) =>
+    identify(name)?.families.some((family) => families.includes(family)),
+  ).length;
+
+function categoryOfActives(ingredients: ListedIngredient[]): Category | undefined {
+  const actives = ingredients.filter(({ drugActive }) => drugActive);
+  return countIn(actives, 'organicFilter', 'mineralFilter') ? 'sunscreen' : undefined;
+}
+
+function categoryOfFormula(ingredients: ListedIngredient[]): Category {
+  const sure = ingredients.filter(({ mayContain }) => !mayContain);
+  const leading = sure.slice(0, LEADING_INGREDIENTS);
+  const upper = sure.slice(0, 2 * LEADING_INGREDIENTS);
+  if (countIn(upper, 'organicFilter') > 1 || countIn(leading, 'organicFilter')) return 'sunscreen';
+  if (sure.some(({ name }) => HAIR_OR_ORAL_CARE.test(name))) return 'other';
+  if (countIn(leading, 'harshSurfactant', 'mildSurfactant')) return 'cleanser';
+  if (sure.slice(0, 3).some(({ name }) => /zinc oxide/i.test(name))) return 'sunscreen';
+  if (countIn(leading, 'aha', 'bha', 'benzoylPeroxide')) return 'treatment';
+  if (countIn(upper, 'fattyAlcohol', 'occlusive', 'oil', 'plantOil') > 1) return 'moisturizer';
+  if (countIn(leading, 'fattyAlcohol', 'occlusive')) return 'moisturizer';
+  return countIn(leading, 'humectant') ? 'serum' : 'other';
+}
+
+/** Goes by the product's name, then by the rest of the print, and last by the formula. */
+export function findCategory(
+  name: string | null,
+  prose: string,
+  ingredients: ListedIngredient[],
+): Category {
+  const print = prose.split('\n').map(foldText).join('\n');
+  return (
+    categoryOfName(name ?? '') ??
+    categoryOfActives(ingredients) ??
+    firstCue(KIND_WORDS, print.replace(MENTION_OF_ANOTHER, '')) ??
+    firstCue(USE_WORDS, print) ??
+    categoryOfFormula(ingredients)
+  );
+}
