@@ -1,5 +1,6 @@
 import { pathOf, type RecordKind } from '@dewprint/core/records';
 import { countOf } from '@dewprint/core/text';
+import { formatDate } from '@dewprint/core/titles';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '#app/components/base/Icon.tsx';
@@ -8,7 +9,6 @@ import { Sheet } from '#app/components/base/Sheet.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
 import { useIsConnected } from '#app/hooks/useIsConnected.ts';
-import { formatDate } from '#app/lib/dates.ts';
 import { useSyncStatus, type QueuedWrite } from '#app/store/records/index.ts';
 import { spacing, type Ink } from '#app/theme/index.ts';
 import { RefusedNotice } from './RefusedNotice.tsx';

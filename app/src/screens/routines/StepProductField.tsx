@@ -1,5 +1,6 @@
 import type { Scan } from '@dewprint/core/records';
 import { foldText } from '@dewprint/core/text';
+import { CATEGORY_TITLES, formatDate } from '@dewprint/core/titles';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#app/components/base/IconButton.tsx';
@@ -9,8 +10,6 @@ import { SearchField } from '#app/components/base/SearchField.tsx';
 import { Sheet } from '#app/components/base/Sheet.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
-import { formatDate } from '#app/lib/dates.ts';
-import { CATEGORY_TITLES } from '#app/lib/titles.ts';
 import { useRecords } from '#app/store/records/index.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 

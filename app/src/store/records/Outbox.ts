@@ -37,9 +37,14 @@ export class Outbox {
     return this.get(write.kind, write.key) === write;
   }
 
+  /** A write follows on from the one that it replaces, which may still be on its way to the server. */
   add(write: Omit<Write, 'origin'>): void {
     this.sequence += 1;
-    this.put({ ...write, origin: { writer: this.writer, sequence: this.sequence } });
+    const replaced = this.get(write.kind, write.key)?.origin;
+    const origin = replaced
+      ? { writer: replaced.writer, sequence: replaced.sequence + 1 }
+      : { writer: this.writer, sequence: this.sequence };
+    this.put({ ...write, origin });
   }
 
   put(write: QueuedWrite): void {

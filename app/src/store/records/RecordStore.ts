@@ -98,9 +98,10 @@ export class RecordStore {
     this.queue({ kind, key, updatedAt: this.nextStamp(kind, key), fields: null });
   }
 
-  /** Keeps a scan that came as the reply to another call. */
+  /** Keeps a scan that came as the reply to another call, unless it has been deleted since. */
   receiveScan({ report, ...scan }: ScanWithReport): void {
     const { id: key, updatedAt } = scan;
+    if (this.replica.isDeleted('scans', key)) return;
     this.replica.apply({
       kind: 'scans',
       key,

@@ -33,6 +33,10 @@ export class Replica {
     return typeof held === 'object' ? held.updatedAt : held;
   }
 
+  isDeleted(kind: RecordKind, key: string): boolean {
+    return typeof this.table(kind).get(key) === 'string';
+  }
+
   everything(): Change[] {
     return RECORD_KINDS.flatMap((kind) =>
       this.table(kind)
