@@ -1,8 +1,10 @@
+import { memoised } from '../ingredients/caching.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { complete } from '../ingredients/names.ts';
 import { keyOfName } from '../ingredients/spelling.ts';
+import { avoidanceSchema } from '../records/index.ts';
 import { capitalise, listOf } from '../text/index.ts';
-import { concernNames } from './concerns.ts';
+import { concernNames, type ConcernName } from './concerns.ts';
 import { listingOf } from './listing.ts';
 import { findTag } from './matchTag.ts';
 import { readTag } from './readTag.ts';
@@ -51,7 +53,9 @@ function describeCatch(tag: string): string {
   return `${catches.replace(/\.$/, '')}.${strays}`;
 }
 
-export function describeTag(tag: string): TagDescription {
+export const isKnownTag = (tag: string): boolean => readTag(tag).every(({ isKnown }) => isKnown);
+
+export const describeTag = memoised((tag): TagDescription => {
   const terms = readTag(tag);
   const unknown = terms.find(({ isKnown }) => !isKnown);
   if (!unknown) return { isKnown: true, summary: describeCatch(tag), didYouMean: null };
@@ -62,11 +66,23 @@ export function describeTag(tag: string): TagDescription {
     summary: `${isWhole ? 'This' : `“${unknown.text}”`} matches no ingredient that Dewprint knows, so reports can’t rule it out.`,
     didYouMean: isWhole && guess ? displayed(guess) : null,
   };
+});
+
+function suggestionFor({ name, key, concern }: ConcernName): TagSuggestion {
+  if (keyOfName(concern.title) === key) return { tag: concern.title, detail: null };
+  // An abbreviation's letters would also flag unrelated names, as "MI" does Niacinamide.
+  const isAbbreviation = name === name.toUpperCase();
+  return isAbbreviation && avoidanceSchema.safeParse(concern.title).success
+    ? { tag: concern.title, detail: name }
+    : { tag: displayed(name), detail: concern.title };
 }
 
 /** Known tags that complete what has been typed. */
-export const suggestTags = (typed: string, limit: number): TagSuggestion[] =>
-  complete(concernNames(), typed, limit).map(({ name, key, concern }) => ({
-    tag: displayed(name),
-    detail: keyOfName(concern.title) === key ? null : concern.title,
-  }));
+export function suggestTags(typed: string, limit: number): TagSuggestion[] {
+  const suggestions = complete(concernNames(), typed, limit)
+    .map(suggestionFor)
+    .filter(({ tag }) => avoidanceSchema.safeParse(tag).success);
+  return suggestions.filter(
+    ({ tag }, at) => suggestions.findIndex((one) => one.tag === tag) === at,
+  );
+}

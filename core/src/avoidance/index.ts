@@ -6,10 +6,12 @@ export {
 } from './checkAvoidances.ts';
 export {
   describeTag,
+  isKnownTag,
   suggestTags,
   type TagDescription,
   type TagSuggestion,
 } from './describeTag.ts';
 export { suspectTag, type Suspicion } from './doubts.ts';
+export { addTags, splitTags } from './editTags.ts';
 export { listingOf, type Listing } from './listing.ts';
 export { findTag, matchTag, type Finding } from './matchTag.ts';
