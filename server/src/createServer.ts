@@ -1,5 +1,6 @@
 import type { Express } from 'express';
 import { ROUTES } from './api/routes.ts';
+import { loadVocabulary } from './domain/label/index.ts';
 import { createApp } from './global/http/app.ts';
 import { httpsOnly, listen } from './global/http/listen.ts';
 import { migrateDatabase } from './global/migrate.ts';
@@ -9,7 +10,7 @@ import { startWorker } from './worker.ts';
 export interface Server {
   /** Answers every request, with 404 where no route matches: mount it last. */
   api: Express;
-  /** Migrates the database and checks the image store. Call it first. */
+  /** Migrates the database, checks the image store and loads the vocabulary. Call it first. */
   prepare(): Promise<void>;
   /** Serves the API behind its HTTPS check, or else the app given. Resolves to the port. */
   listen(app?: Express): Promise<number>;
@@ -26,6 +27,7 @@ export function createServer(services: Services): Server {
     async prepare() {
       await migrateDatabase(services.settings.DATABASE_URL);
       await services.images.check();
+      loadVocabulary();
     },
     async listen(app = httpsOnly(services, api)) {
       const { port, stop } = await listen(services.settings, app);

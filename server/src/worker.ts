@@ -1,6 +1,7 @@
 import { dropExpiredCodes } from './domain/account/codes.ts';
 import { dropExpiredMarkers, eraseAccount, resumeErasures } from './domain/account/deletion.ts';
 import { dropExpiredSessions } from './domain/account/sessions.ts';
+import { readScan, requeueSilentScans } from './domain/scan/readScan.ts';
 import { eraseStrayImages } from './global/images/lifecycle.ts';
 import { dropAbandonedJobs, runJobs } from './global/jobs.ts';
 import { dropExpiredCounts } from './global/rateLimits.ts';
@@ -12,6 +13,7 @@ const SWEEP_INTERVAL = 5 * SECOND;
 
 /** Each is safe to run in several processes at once. */
 const CHORES = [
+  requeueSilentScans,
   resumeErasures,
   eraseStrayImages,
   dropExpiredCodes,
@@ -31,9 +33,11 @@ export async function sweep(services: Services): Promise<void> {
 }
 
 export async function startWorker(services: Services): Promise<() => Promise<void>> {
-  const stopJobs = await runJobs(services, { eraseAccount });
+  await services.labelReader.start();
+  const stopJobs = await runJobs(services, { readScan, eraseAccount });
   const stopSweeping = repeat(SWEEP_INTERVAL, () => sweep(services));
   return async () => {
     await Promise.all([stopJobs(), stopSweeping()]);
+    await services.labelReader.close();
   };
 }

@@ -3,12 +3,14 @@ import { accountRoutes } from './account/routes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { recordRoutes } from './records/routes.ts';
+import { scanRoutes } from './scans/routes.ts';
 
 /** The API, by the headings of its OpenAPI document. */
 export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   Health: healthRoutes,
   'Sign-in': authRoutes,
   Account: accountRoutes,
+  Scans: scanRoutes,
   Records: recordRoutes,
 };
 

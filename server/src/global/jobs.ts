@@ -3,7 +3,7 @@ import { Logger, run, type Task } from 'graphile-worker';
 import { openPool, type Queries } from './database.ts';
 import type { Services } from './services.ts';
 
-export type JobName = 'eraseAccount';
+export type JobName = 'readScan' | 'eraseAccount';
 export type Jobs = Record<JobName, (services: Services, id: string) => Promise<void>>;
 
 /** One connection listens for new jobs and the other fetches them. */

@@ -6,6 +6,8 @@ import type { Settings } from './settings.ts';
 import { SECOND } from './time.ts';
 
 const SMTP_TIMEOUT = 10 * SECOND;
+/** These outrank anything that the address's query asks for. */
+const TLS_ONLY = { requireTLS: true, ignoreTLS: false, opportunisticTLS: false };
 
 export interface Mail {
   to: string;
@@ -19,7 +21,7 @@ export interface Mailer {
 
 export const smtpOptions = (url: string) => ({
   url,
-  requireTLS: !isLoopback(urlToHttpOptions(new URL(url)).hostname ?? ''),
+  ...(!isLoopback(urlToHttpOptions(new URL(url)).hostname ?? '') && TLS_ONLY),
   connectionTimeout: SMTP_TIMEOUT,
   greetingTimeout: SMTP_TIMEOUT,
   socketTimeout: SMTP_TIMEOUT,

@@ -1,3 +1,4 @@
+import { createLabelReader, type LabelReader } from '#server/domain/scan/labelReader.ts';
 import { openDatabase, type Database } from './database.ts';
 import { createFolderStore } from './images/folderStore.ts';
 import type { ImageStore } from './images/imageStore.ts';
@@ -12,6 +13,7 @@ export interface Services {
   db: Database;
   images: ImageStore;
   mailer: Mailer;
+  labelReader: LabelReader;
   now: () => Date;
 }
 
@@ -34,6 +36,7 @@ export async function createServices(
     db: openDatabase(settings, log),
     images: await createImageStore(settings),
     mailer: createMailer(settings),
+    labelReader: createLabelReader(),
     now: () => new Date(),
     ...handedIn,
   };

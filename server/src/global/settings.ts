@@ -12,6 +12,12 @@ const address = (protocol: RegExp, example: string) =>
 const oneOf = <const Values extends readonly string[]>(values: Values) =>
   z.enum(values, `must be one of ${values.join(', ')}`);
 
+const proxy = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const proxies = text.refine(
+  (list) => list.split(',').every((entry) => proxy.safeParse(entry.trim()).success),
+  'must list addresses, CIDR ranges or "loopback", with commas between them',
+);
+
 const fields = z.object({
   ROLE: oneOf(['all', 'api', 'worker']).default('all'),
   HOST: text.default('127.0.0.1'),
@@ -21,7 +27,7 @@ const fields = z.object({
   SECRET_KEY: text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
   TLS_CERT_FILE: text.optional(),
   TLS_KEY_FILE: text.optional(),
-  TRUSTED_PROXIES: text.optional(),
+  TRUSTED_PROXIES: proxies.optional(),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
   MAIL_FROM: text.includes('@', 'must hold an email address'),
   IMAGE_DIR: text.optional(),

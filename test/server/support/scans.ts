@@ -8,13 +8,16 @@ import { photoForm, type Client } from './client.ts';
 export const LABEL_TEXT = 'Ingredients: Aqua, Glycerin, Niacinamide, Panthenol, Parfum';
 
 /** Resolves to the first truthy result of `check`. */
-export async function until<Result>(check: () => Result | Promise<Result>, timeout = 45_000) {
+export async function until<Result>(
+  check: () => Result | Promise<Result>,
+  { timeout = 45_000, interval = 20 } = {},
+) {
   const deadline = Date.now() + timeout;
   for (;;) {
     const result = await check();
     if (result) return result;
     if (Date.now() > deadline) throw new Error(`Still waiting for ${check}`);
-    await sleep(20);
+    await sleep(interval);
   }
 }
 
@@ -29,11 +32,18 @@ export const uploadScan = (client: Client, photos: Buffer[], id: string = random
   client.post('/scans', photoForm(photos, { id }));
 
 /** Polls a scan until it is ready or has failed. */
-export const finishedScan = (client: Client, id: string): Promise<ScanWithReport> =>
-  until(async () => {
-    const { body } = await client.get(`/scans/${id}`);
-    return !isInProgress(body) && body;
-  });
+export const finishedScan = (
+  client: Client,
+  id: string,
+  interval?: number,
+): Promise<ScanWithReport> =>
+  until(
+    async () => {
+      const { body } = await client.get(`/scans/${id}`);
+      return !isInProgress(body) && body;
+    },
+    { interval },
+  );
 
 /** A ready scan, made without the reader. */
 export async function typedScan(client: Client, labelText = LABEL_TEXT): Promise<ScanWithReport> {

@@ -5,6 +5,7 @@ import { sweep } from '@dewprint/server/worker.ts';
 import type { Express } from 'express';
 import { createAccount, type AccountOptions } from './accounts.ts';
 import { createClient } from './client.ts';
+import { until } from './scans.ts';
 import { createSurroundings } from './surroundings.ts';
 
 interface Options {
@@ -27,6 +28,8 @@ export async function startTestServer({ worker = false, mount, ...given }: Optio
   const server = createServer(services);
   const url = `http://127.0.0.1:${await server.listen(mount?.(server.api))}`;
   if (worker) await server.startWorker();
+  const query = async (text: string, values?: unknown[]) =>
+    (await services.db.$client.query(text, values)).rows;
 
   return {
     ...createClient(url),
@@ -35,10 +38,11 @@ export async function startTestServer({ worker = false, mount, ...given }: Optio
     mailbox,
     imageKeys,
     createAccount: (options?: AccountOptions) => createAccount(services, url, options),
-    query: async (text: string, values?: unknown[]) =>
-      (await services.db.$client.query(text, values)).rows,
+    query,
     advanceClock: (ms: number) => void (clockOffset += ms),
     startWorker: server.startWorker,
+    /** Waits until no job is left. */
+    idle: () => until(async () => !(await query('select from graphile_worker.jobs')).length),
     /** Does now what a worker does every few seconds, such as erasing discarded images. */
     sweep: () => sweep(services),
     async stop() {

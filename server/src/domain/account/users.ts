@@ -21,12 +21,17 @@ export async function createUser(db: Queries, user: typeof users.$inferInsert): 
  * Makes an account's writes take turns. Every transaction takes this lock before it touches the
  * account's other rows, so none can deadlock, and none can write once deletion has been requested.
  */
-export async function lockAccount(tx: Transaction, userId: string): Promise<UserRow> {
+export async function lockAccountIfLive(tx: Transaction, userId: string) {
   const [user] = await tx
     .select()
     .from(users)
     .where(and(eq(users.id, userId), isLiveAccount))
     .for('no key update');
+  return user;
+}
+
+export async function lockAccount(tx: Transaction, userId: string): Promise<UserRow> {
+  const user = await lockAccountIfLive(tx, userId);
   if (!user) throw new Refusal('signed_out');
   return user;
 }

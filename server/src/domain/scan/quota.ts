@@ -25,12 +25,13 @@ export async function requireQuota(db: Queries, userId: string, now: Date): Prom
   if (!left) throw new Refusal('scan_limit', { resetAt });
 }
 
-/** Exact under parallel uploads, because the caller holds the account's lock. */
+/** Counts a scan once. Exact under parallel uploads, because the caller holds the account's lock. */
 export async function takeQuota(
   tx: Transaction,
   { id, userId }: Pick<ScanRow, 'id' | 'userId'>,
   now: Date,
 ): Promise<void> {
+  if (await tx.$count(scanLedger, eq(scanLedger.scanId, id))) return;
   await requireQuota(tx, userId, now);
   await tx.insert(scanLedger).values({ scanId: id, userId, countedAt: now });
 }

@@ -3,15 +3,12 @@ import { MAX_LABEL_TEXT_LENGTH, MAX_PHOTO_BYTES } from '@dewprint/core/records';
 import { countOf } from '@dewprint/core/text';
 import type { Request, Response } from 'express';
 import multer from 'multer';
-import pLimit from 'p-limit';
 import { normalisePhoto, PhotoRefused } from '#server/domain/photo/normalisePhoto.ts';
+import { inImageQueue } from '../images/queue.ts';
 import { Refusal } from '../refusal.ts';
 
 const MAX_FIELDS = 10;
 const MAX_UTF8_BYTES = 4;
-
-/** Two at a time bound the memory, and leave threads free for passwords, files and compression. */
-export const inImageQueue = pLimit(2);
 
 function explain(error: unknown, mostPhotos: number): Refusal {
   const code = error instanceof multer.MulterError ? error.code : undefined;
