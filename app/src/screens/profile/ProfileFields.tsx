@@ -12,6 +12,7 @@ import { Section } from '#app/components/base/Section.tsx';
 import { Segments } from '#app/components/base/Segments.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { AvoidanceField } from '#app/components/domain/AvoidanceField.tsx';
 import { GOAL_TITLES, SENSITIVITY_TITLES, SKIN_TYPE_TITLES } from './titles.ts';
 import { toggled } from '#app/lib/toggled.ts';
 import { spacing } from '#app/theme/index.ts';
@@ -75,6 +76,15 @@ export function ProfileFields({ answers, onChange }: Props) {
             />
           ))}
         </Wrap>
+      </Section>
+      <Section
+        title="Anything to avoid?"
+        hint="Every report checks for these, under any of their names."
+      >
+        <AvoidanceField
+          tags={answers.avoidances}
+          onChange={(avoidances) => onChange({ avoidances })}
+        />
       </Section>
     </>
   );
