@@ -28,6 +28,14 @@ CREATE TABLE "users" (
 	"deletion_requested_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "journal_photos" (
+	"user_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"photo_id" uuid NOT NULL,
+	"image_key" text NOT NULL,
+	CONSTRAINT "journal_photos_user_id_entry_id_photo_id_pk" PRIMARY KEY("user_id","entry_id","photo_id")
+);
+--> statement-breakpoint
 CREATE TABLE "records" (
 	"user_id" uuid NOT NULL,
 	"kind" text NOT NULL,
@@ -92,6 +100,7 @@ CREATE TABLE "stray_images" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journal_photos" ADD CONSTRAINT "journal_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "revision_marks" ADD CONSTRAINT "revision_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_ledger" ADD CONSTRAINT "scan_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { Route } from '#server/global/http/route.ts';
 import { accountRoutes } from './account/routes.ts';
 import { authRoutes } from './auth/routes.ts';
 import { healthRoutes } from './health/routes.ts';
+import { journalPhotoRoutes } from './journalPhotos/routes.ts';
 import { recordRoutes } from './records/routes.ts';
 import { scanRoutes } from './scans/routes.ts';
 
@@ -12,6 +13,7 @@ export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   Account: accountRoutes,
   Scans: scanRoutes,
   Records: recordRoutes,
+  'Journal photos': journalPhotoRoutes,
 };
 
 export const ROUTES = Object.values(ROUTE_GROUPS).flat();

@@ -1,10 +1,22 @@
+import type { Day } from '@dewprint/core/calendar';
+import type { EntryKind } from '@dewprint/core/records';
 import type { Area } from '#app/app/routes.ts';
+import { JournalUpkeep } from '#app/journal/JournalUpkeep.tsx';
+import { EntryScreen } from './entry/EntryScreen.tsx';
+import { EntryFormScreen } from './form/EntryFormScreen.tsx';
+import { PhotoScreen } from './photos/PhotoScreen.tsx';
 
+export { DayCheckIn } from './DayCheckIn.tsx';
 export { JournalScreen } from './JournalScreen.tsx';
 
 export type JournalRoutes = {
-  EntryForm: { entryId?: string } | undefined;
+  /** Edits an entry or, without an id, starts one from the other values. */
+  EntryForm: { entryId?: string; kind?: EntryKind; date?: Day; scanId?: string } | undefined;
   Entry: { entryId: string };
+  EntryPhoto: { entryId: string; photoId: string };
 };
 
-export const journalArea: Area = { screens: {} };
+export const journalArea: Area = {
+  screens: { EntryForm: EntryFormScreen, Entry: EntryScreen, EntryPhoto: PhotoScreen },
+  Upkeep: JournalUpkeep,
+};

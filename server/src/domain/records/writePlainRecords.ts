@@ -2,6 +2,7 @@ import { pathOf } from '@dewprint/core/records';
 import { judgeWrite, linkedScanIds, linkedStepIds, withoutScans } from '@dewprint/core/sync';
 import { and, eq, inArray, or } from 'drizzle-orm';
 import type { Transaction } from '#server/global/database.ts';
+import { discardUnlistedPhotos } from '../journalPhotos/discardUnlistedPhotos.ts';
 import { scans } from '../scan/tables.ts';
 import { nextRevision } from './revisions.ts';
 import { recordChange, saveRows } from './rows.ts';
@@ -101,5 +102,6 @@ export async function writePlainRecords(
   );
   const changed = [...found.own.values()].filter(({ revision }) => revision >= firstRevision);
   await saveRows(tx, changed);
+  await discardUnlistedPhotos(tx, userId, changed);
   return results;
 }

@@ -1,0 +1,19 @@
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const sum = (numbers: readonly number[]): number =>
+  numbers.reduce((total, number) => total + number, 0);
+
+export const mean = (numbers: readonly number[]): number =>
+  numbers.length ? sum(numbers) / numbers.length : 0;
+
+/** By code unit, which unlike `localeCompare` is quick and the same on every phone. */
+export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
