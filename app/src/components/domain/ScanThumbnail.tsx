@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { useApi } from '#app/api/useApi.ts';
 import type { IconName } from '#app/components/base/Icon.tsx';
 import { IconTile } from '#app/components/base/IconTile.tsx';
+import { thumbnailName } from '#app/history/thumbnails.ts';
 import { useStoredPhoto } from '#app/hooks/useStoredPhoto.ts';
 
 const CATEGORY_ICONS: Record<Category, IconName> = {
@@ -14,8 +15,6 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
   other: 'flask-outline',
 };
 
-export const THUMBNAIL_PREFIX = 'thumbnail-';
-
 interface Props {
   scan: Pick<Scan, 'id' | 'photoCount' | 'category'>;
   size?: number;
@@ -24,7 +23,7 @@ interface Props {
 export function ScanThumbnail({ scan, size = 56 }: Props) {
   const api = useApi();
   const uri = useStoredPhoto(
-    THUMBNAIL_PREFIX + scan.id,
+    thumbnailName(scan.id),
     scan.photoCount > 0 ? api.scans.thumbnailSource(scan.id) : null,
   );
   if (!uri) return <IconTile icon={CATEGORY_ICONS[scan.category]} size={size} />;

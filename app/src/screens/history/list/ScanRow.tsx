@@ -1,0 +1,135 @@
+import { bandTitleOf, isScored, type Hit, type Links } from '@dewprint/core/history';
+import { isInProgress, type Scan } from '@dewprint/core/records';
+import { CATEGORY_TITLES, formatDate } from '@dewprint/core/titles';
+import { memo } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StatusPill } from '#app/components/base/StatusPill.tsx';
+import { Text } from '#app/components/base/Text.tsx';
+import { TickMark } from '#app/components/base/TickMark.tsx';
+import { Touchable } from '#app/components/base/Touchable.tsx';
+import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
+import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { colours, spacing } from '#app/theme/index.ts';
+import { FailedScanActions } from './FailedScanActions.tsx';
+import { marksOf } from './marks.ts';
+import { ScoreTile } from './ScoreTile.tsx';
+
+const THUMBNAIL = 56;
+const STAGE_LINES = { uploading: 'Uploading…', reading: 'Reading label…', analysing: 'Analysing…' };
+
+interface Props extends Hit {
+  links: Links;
+  avoidances: readonly string[];
+  /** Undefined unless scans are being selected. */
+  selected: boolean | undefined;
+  onPress: (scan: Scan) => void;
+  onLongPress?: (scan: Scan) => void;
+}
+
+function subtitleOf(scan: Scan): string {
+  if (isInProgress(scan)) return STAGE_LINES[scan.stage ?? 'uploading'];
+  const what = scan.status === 'failed' ? 'Failed' : CATEGORY_TITLES[scan.category];
+  return `${what} · ${formatDate(scan.createdAt)}`;
+}
+
+export const ScanRow = memo(function ScanRow(props: Props) {
+  const { scan, why, links, avoidances, selected, onPress, onLongPress } = props;
+  const { productName, summary } = scan;
+  const hasFailed = scan.status === 'failed';
+  const subtitle = subtitleOf(scan);
+  const caution = hasFailed ? scan.failReason : props.doubt;
+  const marks = isScored(scan) ? marksOf(scan, links, avoidances) : [];
+  const score = summary && `score ${summary.overall}, ${bandTitleOf(summary)}`;
+  const spoken = [productName, ...marks.map(({ label }) => label), why, caution, score, subtitle];
+
+  return (
+    <View style={styles.frame}>
+      <Touchable
+        role={selected === undefined ? 'button' : 'checkbox'}
+        aria-checked={selected}
+        aria-label={spoken.filter(Boolean).join(', ')}
+        testID="scan-row"
+        onPress={() => onPress(scan)}
+        onLongPress={onLongPress && (() => onLongPress(scan))}
+        style={styles.row}
+      >
+        <View>
+          <ScanThumbnail scan={scan} size={THUMBNAIL} />
+          <View style={styles.corner}>
+            {selected === undefined ? (
+              <UnsentMark kind="scans" recordKey={scan.id} />
+            ) : (
+              <TickMark ticked={selected} />
+            )}
+          </View>
+        </View>
+        <View style={styles.body}>
+          <View style={styles.head}>
+            <View style={styles.titles}>
+              <Text variant="strong" numberOfLines={3}>
+                {productName}
+              </Text>
+              <Text variant="caption" ink="secondary">
+                {subtitle}
+              </Text>
+            </View>
+            {isInProgress(scan) ? (
+              <ActivityIndicator aria-hidden color={colours.violet} />
+            ) : (
+              summary && <ScoreTile summary={summary} />
+            )}
+          </View>
+          {why ? (
+            <Text variant="label" ink="accent" numberOfLines={3}>
+              {why}
+            </Text>
+          ) : null}
+          {caution ? (
+            <Text variant="caption" ink="mixed">
+              {caution}
+            </Text>
+          ) : null}
+          {marks.length > 0 && (
+            <View style={styles.marks}>
+              {/* Keyed by place, so that a recycled row reuses its pills. */}
+              {marks.map((mark, place) => (
+                <StatusPill key={place} {...mark} />
+              ))}
+            </View>
+          )}
+        </View>
+      </Touchable>
+      {hasFailed && selected === undefined && (
+        <View style={styles.actions}>
+          <FailedScanActions key={scan.id} scanId={scan.id} />
+        </View>
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: {
+    marginHorizontal: spacing.gutter,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.divider,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  corner: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    borderRadius: THUMBNAIL,
+    backgroundColor: colours.white,
+  },
+  body: { flex: 1, gap: 6 },
+  head: { minHeight: THUMBNAIL, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  actions: { paddingLeft: THUMBNAIL + spacing.md, paddingBottom: spacing.md },
+});

@@ -1,0 +1,17 @@
+export { addedAvoidances, avoidedIn } from './avoided.ts';
+export { candidatesOf, FEWEST_COMPARED, MOST_COMPARED, type Candidate } from './candidates.ts';
+export { describeDeletion } from './deletion.ts';
+export { describeRescan } from './describeRescan.ts';
+export * from './filters.ts';
+export * from './groups.ts';
+export { historyCsv } from './historyCsv.ts';
+export { ingredientTable, type IngredientLine, type Presence } from './ingredientTable.ts';
+export * from './links.ts';
+export { recommend, subScoreOf } from './recommend.ts';
+export { findRescans, notableRescans, type Rescan } from './rescans.ts';
+export { ScanIndex } from './ScanIndex.ts';
+export { bandTitleOf, isScored, type ScoredScan } from './scored.ts';
+export * from './screening.ts';
+export { searchScans, withDoubts } from './search.ts';
+export { shareText } from './shareText.ts';
+export { inUseFirst, SORT_TITLES, sortScans, type Sort } from './sorts.ts';
