@@ -5,5 +5,5 @@ export { familiesOf, identify, ingredientKey } from './identify.ts';
 export { KINDS, type Kind } from './kinds.ts';
 export { knownNames, suggestIngredients, type KnownName } from './names.ts';
 export { plantGenera, plants } from './plants.ts';
-export { rowsOf } from './tables.ts';
+export { namesIn, rowsOf } from './tables.ts';
 export { LEVELS, type Identity, type Level, type Plant } from './types.ts';

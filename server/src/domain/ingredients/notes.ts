@@ -1,5 +1,13 @@
-import { lazy, rowsOf } from '@dewprint/core/ingredients';
+import { lazy, namesIn, rowsOf } from '@dewprint/core/ingredients';
 import type { Evidence } from '@dewprint/core/report';
+import { ACTIVES } from './texts/actives.ts';
+import { BASES } from './texts/bases.ts';
+import { BOTANICALS } from './texts/botanicals.ts';
+import { FILTERS } from './texts/filters.ts';
+import { FRAGRANCE } from './texts/fragrance.ts';
+import { HAIR_AND_NAILS } from './texts/hairAndNails.ts';
+import { MOISTURISERS } from './texts/moisturisers.ts';
+import { PRESERVATION } from './texts/preservation.ts';
 
 /** An ingredient's own text. */
 export interface Note {
@@ -11,15 +19,29 @@ export interface Note {
   caution: string | null;
 }
 
-const TABLES: string[] = [];
+const TABLES = [
+  MOISTURISERS,
+  ACTIVES,
+  FILTERS,
+  BASES,
+  PRESERVATION,
+  FRAGRANCE,
+  BOTANICALS,
+  HAIR_AND_NAILS,
+];
 
-/** Rows are `name | evidence | why it matters | what to watch for`; the tests check them. */
+/**
+ * Rows are `names | evidence | why it matters | what to watch for`, and the tests check them
+ * against a schema. Only near twins, such as two salts of one acid, share a row.
+ */
 export const allNotes = (): Note[] =>
-  TABLES.flatMap(rowsOf).map(([inci = '', evidence, why = '', caution]) => ({
-    inci,
-    evidence: evidence ? (evidence as Evidence) : null,
-    why,
-    caution: caution ?? null,
-  }));
+  TABLES.flatMap(rowsOf).flatMap(([names, evidence, why = '', caution]) =>
+    namesIn(names).map((inci) => ({
+      inci,
+      evidence: evidence ? (evidence as Evidence) : null,
+      why,
+      caution: caution ?? null,
+    })),
+  );
 
 export const notesByName = lazy(() => new Map(allNotes().map((note) => [note.inci, note])));
