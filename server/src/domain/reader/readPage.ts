@@ -3,7 +3,7 @@ import { sharpnessOf } from './image/sharpness.ts';
 import { turnedView } from './image/view.ts';
 import { groupBlocks } from './layout/groupBlocks.ts';
 import { joinFragments } from './layout/joinFragments.ts';
-import { printDirection, QUARTER_TURN } from './layout/printDirection.ts';
+import { printDirection } from './layout/printDirection.ts';
 import { followLists, followProse, readHeadlines, sampleEvery } from './planReads.ts';
 import { Reading } from './Reading.ts';
 import type { Tasks } from './threads/tasks.ts';
@@ -17,7 +17,7 @@ export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promis
   const direction = printDirection(asTaken);
   const readings: Reading[] = [];
   for (const quarters of [0, 2]) {
-    const view = turnedView(photo, direction + quarters * QUARTER_TURN);
+    const view = turnedView(photo, direction + quarters * 90);
     const tracks = findLines(view, view.turn === 0 ? asTaken : await survey(tasks, view));
     const reading = new Reading(tasks, guide, view, groupBlocks(joinFragments(tracks)));
     await reading.follow(followLists, sampleEvery(4), sampleEvery(2));
@@ -31,7 +31,7 @@ export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promis
   return {
     width: Math.round(width),
     height: Math.round(height),
-    turn: Math.round((turn * 180) / Math.PI + 360) % 360,
+    turn: (turn + 360) % 360,
     sharpness: sharpnessOf(photo),
     blocks: best.blocks(),
   };

@@ -2,6 +2,8 @@ import type { Box } from '../types.ts';
 import { levelFor, type Pyramid } from './pyramid.ts';
 import { brightnessAt, newRaster, type Raster } from './raster.ts';
 
+const RADIANS = Math.PI / 180;
+
 export interface Point {
   x: number;
   y: number;
@@ -15,21 +17,21 @@ export interface View {
   photo: Pyramid;
   width: number;
   height: number;
-  /** How far the print is turned clockwise in the photo, in radians. */
+  /** How far the print is turned clockwise in the photo, in degrees. */
   turn: number;
 }
 
 export function turnedView(photo: Pyramid, turn: number): View {
   const { width, height } = photo[0];
-  const cos = Math.abs(Math.cos(turn));
-  const sin = Math.abs(Math.sin(turn));
+  const cos = Math.abs(Math.cos(turn * RADIANS));
+  const sin = Math.abs(Math.sin(turn * RADIANS));
   return { photo, turn, width: width * cos + height * sin, height: width * sin + height * cos };
 }
 
 /** Gives the function that finds a point of the page on the photo. */
 export function locator({ photo, width, height, turn }: View): (x: number, y: number) => Point {
-  const cos = Math.cos(turn);
-  const sin = Math.sin(turn);
+  const cos = Math.cos(turn * RADIANS);
+  const sin = Math.sin(turn * RADIANS);
   const centre = { x: photo[0].width / 2, y: photo[0].height / 2 };
   return (x, y) => ({
     x: centre.x + (x - width / 2) * cos - (y - height / 2) * sin,

@@ -97,16 +97,21 @@ export class Graph {
     this.replace(run, []);
   }
 
+  /** Leaves out whatever the output no longer depends on. */
   encode(): Uint8Array {
-    const used = new Set(this.nodes.flatMap(({ input }) => input));
     const anyShape = ({ name }: onnx.IValueInfoProto) => ({
       name,
       type: { tensorType: { elemType: TensorProto.DataType.FLOAT } },
     });
     const { name, input, output } = this.model.graph!;
+    const used = new Set(output!.map(({ name }) => name));
+    const isUsed = (node: Node) => used.has(node.output[0]);
+    for (const node of this.nodes.toReversed()) {
+      if (isUsed(node)) node.input.forEach((name) => used.add(name));
+    }
     const graph = {
       name,
-      node: this.nodes,
+      node: this.nodes.filter(isUsed),
       input: input!.map(anyShape),
       output: output!.map(anyShape),
       initializer: [...this.constants]

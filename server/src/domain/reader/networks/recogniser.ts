@@ -19,6 +19,7 @@ export async function loadRecogniser(stripHeight: number): Promise<Recogniser> {
   const classes = latinClasses(await readFile(models.dictionaryPath, 'utf8'));
   const graph = await loadGraph(models.recognitionPath);
   acceptHeight(graph, stripHeight);
+  skipFirstAttention(graph);
   keepClasses(
     graph,
     classes.map(({ index }) => index),
@@ -33,6 +34,17 @@ function acceptHeight(graph: Graph, height: number): void {
     intsAttribute('kernel_shape', window),
     intsAttribute('strides', window),
   ];
+}
+
+/**
+ * The network learnt from short lines. On the long ones of a list, its first attention layer makes
+ * it drop commas, spaces and even clear letters, so it reads far better without that layer.
+ */
+function skipFirstAttention(graph: Graph): void {
+  const attention = graph.nodes.slice(graph.nodes.indexOf(graph.all('Softmax')[0]!));
+  const merge = attention.find((node) => node.opType === 'Add' && !graph.weightsOf(node).length)!;
+  merge.opType = 'Identity';
+  merge.input.length = 1;
 }
 
 function keepClasses(graph: Graph, kept: number[]): void {

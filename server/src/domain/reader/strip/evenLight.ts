@@ -1,7 +1,6 @@
 import { clamp, median, movingMean } from '../numbers.ts';
-import { COLUMNS_PER_HEIGHT, type Strip } from './straighten.ts';
+import { type Strip } from './straighten.ts';
 
-const WINDOW_RADIUS = COLUMNS_PER_HEIGHT;
 /** A share of the line's usual contrast. Fainter stretches are blank, and their noise stays faint. */
 const FAINTEST_PRINT = 0.4;
 const NOISE = 2;
@@ -31,7 +30,7 @@ export function evenLight(strip: Strip): Strip {
   return { ...strip, values };
 }
 
-function measureLight({ width, height, values }: Strip) {
+function measureLight({ width, height, values, columnsPerHeight }: Strip) {
   const means = new Float32Array(width);
   const squares = new Float32Array(width);
   for (let row = 0, at = 0; row < height; row++) {
@@ -40,8 +39,8 @@ function measureLight({ width, height, values }: Strip) {
       squares[column]! += (values[at]! * values[at]!) / height;
     }
   }
-  const levels = movingMean(means, WINDOW_RADIUS);
-  const spreads = movingMean(squares, WINDOW_RADIUS).map((square, column) =>
+  const levels = movingMean(means, columnsPerHeight);
+  const spreads = movingMean(squares, columnsPerHeight).map((square, column) =>
     Math.sqrt(Math.max(0, square - levels[column]! ** 2)),
   );
   return { levels, spreads };

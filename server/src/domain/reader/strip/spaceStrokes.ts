@@ -1,15 +1,13 @@
 import { newRaster } from '../image/raster.ts';
 import { clamp, movingMean } from '../numbers.ts';
-import { COLUMNS_PER_HEIGHT, type Strip, STRIP_HEIGHT } from './straighten.ts';
+import type { Strip } from './straighten.ts';
 
 /** The recogniser gives at most one character for each frame of this many columns. */
 export const FRAME_WIDTH = 8;
 
-const COLUMNS_PER_STROKE = 13;
-const NATURAL_WIDTH = STRIP_HEIGHT / COLUMNS_PER_HEIGHT;
-const LEAST_STRETCH = 1.2;
+const COLUMNS_PER_STROKE = 10;
+const LEAST_STRETCH = 0.9;
 const MOST_STRETCH = 5;
-const WINDOW_RADIUS = COLUMNS_PER_HEIGHT;
 /** Shares of the strip's height at which small letters and capitals alike are crossed. */
 const COUNTED_ROWS = [0.42, 0.5, 0.58];
 /** The least change of brightness that is the side of a stroke. */
@@ -20,7 +18,8 @@ const SWING = 0.3;
  * that turns away round a bottle, would lose letters; wide print would waste time.
  */
 export function spaceStrokes(strip: Strip, widen = 1): Strip {
-  const radius = WINDOW_RADIUS,
+  const radius = strip.columnsPerHeight,
+    NATURAL_WIDTH = 32 / strip.columnsPerHeight,
     per = COLUMNS_PER_STROKE,
     least = LEAST_STRETCH;
   const density = movingMean(movingMean(countStrokes(strip), radius), radius);
@@ -63,7 +62,8 @@ function sourceColumns(widths: Float32Array): number[] {
   });
 }
 
-function pickColumns({ width, height, values, pageX }: Strip, sources: number[]): Strip {
+function pickColumns(strip: Strip, sources: number[]): Strip {
+  const { width, height, values, pageX } = strip;
   const picked = newRaster(sources.length, height);
   for (let row = 0, at = 0; row < height; row++) {
     for (const source of sources) {
@@ -72,5 +72,5 @@ function pickColumns({ width, height, values, pageX }: Strip, sources: number[])
       picked.values[at++] = left + (right - left) * (source - Math.floor(source));
     }
   }
-  return { ...picked, pageX: sources.map((source) => pageX[Math.round(source)]!) };
+  return { ...strip, ...picked, pageX: sources.map((source) => pageX[Math.round(source)]!) };
 }

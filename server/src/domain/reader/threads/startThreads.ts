@@ -1,6 +1,5 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
-import { range } from '../numbers.ts';
+import { Piscina } from 'piscina';
+import { importRuntime } from '../networks/runtime.ts';
 import type { Tasks } from './tasks.ts';
 
 export interface Threads extends Tasks {
@@ -9,28 +8,20 @@ export interface Threads extends Tasks {
 
 /** Runs each task on the next free thread. */
 export async function startThreads(count: number): Promise<Threads> {
-  const entry = new URL('./thread.mjs', import.meta.url);
-  const idle = range(count).map(() => new Worker(entry, { execArgv: [] }));
-  await Promise.all(idle.map((worker) => once(worker, 'message')));
-  const waiting: ((worker: Worker) => void)[] = [];
-  const take = async () => idle.pop() ?? new Promise<Worker>((resolve) => waiting.push(resolve));
-
-  async function run<Output>(name: keyof Tasks, input: unknown[]): Promise<Output> {
-    const worker = await take();
-    worker.postMessage({ name, input });
-    const [reply] = (await once(worker, 'message')) as [{ output: Output; error?: Error }];
-    if (waiting.length) waiting.shift()!(worker);
-    else idle.push(worker);
-    if (reply.error) throw reply.error;
-    return reply.output;
-  }
-
+  // Only the main thread's environment reaches native code, so telemetry is turned off from here.
+  await importRuntime();
+  const pool = new Piscina({
+    filename: new URL('./thread.mjs', import.meta.url).href,
+    minThreads: count,
+    maxThreads: count,
+    execArgv: [],
+  });
+  const remote = <Name extends keyof Tasks>(name: Name) =>
+    ((...input: unknown[]) => pool.run({ name, input })) as Tasks[Name];
   return {
-    decode: (...input) => run('decode', input),
-    detect: (...input) => run('detect', input),
-    recognise: (...input) => run('recognise', input),
-    close: async () => {
-      await Promise.all(range(count).map(async () => (await take()).terminate()));
-    },
+    decode: remote('decode'),
+    detect: remote('detect'),
+    recognise: remote('recognise'),
+    close: () => pool.close(),
   };
 }

@@ -5,9 +5,8 @@ import type { Track } from '../layout/track.ts';
 import { loadDetector } from '../networks/detector.ts';
 import { loadRecogniser } from '../networks/recogniser.ts';
 import { decodeFrames } from '../strip/decodeFrames.ts';
-import { evenLight } from '../strip/evenLight.ts';
-import { FRAME_WIDTH, spaceStrokes } from '../strip/spaceStrokes.ts';
-import { straighten, STRIP_HEIGHT } from '../strip/straighten.ts';
+import { FRAME_WIDTH } from '../strip/spaceStrokes.ts';
+import { prepareStrip, STRIP_HEIGHT } from '../strip/prepareStrip.ts';
 import type { Box } from '../types.ts';
 
 export type Tasks = Awaited<ReturnType<typeof loadTasks>>;
@@ -23,7 +22,7 @@ export async function loadTasks() {
       detector(drawRegion(view, region, width, height)),
 
     recognise: async (view: View, track: Track, widen = 1) => {
-      const strip = spaceStrokes(evenLight(straighten(view, track)), widen);
+      const strip = prepareStrip(view, track, widen);
       const xOf = (frame: number) => Math.round(strip.pageX[(frame + 0.5) * FRAME_WIDTH]!);
       return decodeFrames(await recogniser.run(strip), recogniser.alphabet, xOf);
     },
