@@ -1,4 +1,5 @@
 import { countOf } from '@dewprint/core/text';
+import { useWaitingPhotos } from '#app/journal/waitingPhotos.ts';
 import { askToConfirm } from '#app/store/overlays.ts';
 import { useSyncStatus } from '#app/store/records/index.ts';
 import { useSession } from '#app/store/session/hooks.ts';
@@ -7,7 +8,7 @@ import { useSession } from '#app/store/session/hooks.ts';
 export function useSignOut(): () => void {
   const session = useSession();
   const status = useSyncStatus();
-  const unsent = status.unsent + status.refused.length;
+  const unsent = status.unsent + status.refused.length + useWaitingPhotos().length;
 
   async function signOut() {
     const confirmed =

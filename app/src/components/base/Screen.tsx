@@ -2,10 +2,11 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { use, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, gradients, spacing } from '#app/theme/index.ts';
+import { FormScroller } from './FormScroller.tsx';
 import { ScreenHeader } from './ScreenHeader.tsx';
 
 interface Props {
@@ -17,7 +18,7 @@ interface Props {
   ground?: 'page' | 'white' | 'dark';
   /** False for a screen that brings its own list or fills the space; it then has no gutter. */
   scrolls?: boolean;
-  scrollRef?: Ref<ScrollView>;
+
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -29,7 +30,7 @@ export function Screen({
   back,
   ground = 'page',
   scrolls = true,
-  scrollRef,
+
   footer,
   children,
 }: Props) {
@@ -57,14 +58,7 @@ export function Screen({
           />
         )}
         {scrolls ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FormScroller contentStyle={styles.content}>{children}</FormScroller>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}

@@ -1,3 +1,4 @@
+import { addedAvoidances, isScored } from '@dewprint/core/history';
 import { skinProfileSchema, type SkinProfile } from '@dewprint/core/records';
 import { useState } from 'react';
 import type { ScreenProps } from '#app/app/routes.ts';
@@ -21,7 +22,12 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
     if (!trySaving(() => store.save('profile', answers))) return;
     allowLeaving();
     showSnackbar('Profile saved');
-    navigation.goBack();
+    const tags = addedAvoidances(saved.avoidances, answers.avoidances);
+    if (tags.length > 0 && store.list('scans').some(isScored)) {
+      navigation.replace('NewAvoidances', { tags });
+    } else {
+      navigation.goBack();
+    }
   }
 
   return (
