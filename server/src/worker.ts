@@ -34,7 +34,7 @@ export async function sweep(services: Services): Promise<void> {
 
 export async function startWorker(services: Services): Promise<() => Promise<void>> {
   await services.labelReader.start();
-  const stopJobs = await runJobs(services, { readScan, eraseAccount });
+  const stopJobs = runJobs(services, { readScan, eraseAccount });
   const stopSweeping = repeat(SWEEP_INTERVAL, () => sweep(services));
   return async () => {
     await Promise.all([stopJobs(), stopSweeping()]);

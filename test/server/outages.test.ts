@@ -1,6 +1,7 @@
 import { createServer, type Server } from '@dewprint/server/createServer.ts';
 import { createServices, type Services } from '@dewprint/server/global/services.ts';
 import { readSettings } from '@dewprint/server/global/settings.ts';
+import { sweep } from '@dewprint/server/worker.ts';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createAccount } from './support/accounts.ts';
 import {
@@ -52,6 +53,7 @@ it('answers 503 while the database is cut, and finishes the interrupted scan aft
   await services.db.$client.query(
     `update scans set heartbeat_at = heartbeat_at - interval '1 minute'`,
   );
+  await sweep(services);
   expect((await finishedScan(user, id)).status).toBe('ready');
 });
 

@@ -1,6 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { Logger, run, type Task } from 'graphile-worker';
+import {
+  Logger,
+  runTaskList,
+  type Task,
+  type WorkerPool,
+  type WorkerPoolOptions,
+} from 'graphile-worker';
 import { openPool, type Queries } from './database.ts';
+import type { Log } from './log.ts';
 import type { Services } from './services.ts';
 
 export type JobName = 'readScan' | 'eraseAccount';
@@ -30,8 +37,19 @@ export async function dropAbandonedJobs({ db }: Services): Promise<void> {
     ))`);
 }
 
+const queueOptions = (log: Log): WorkerPoolOptions => ({
+  concurrency: 1,
+  noHandleSignals: true,
+  // Unbatched, a job's end that cannot be recorded is an unhandled rejection. Batched, it only
+  // ends the pool.
+  preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+  logger: new Logger(() => (level: string, _message, meta) => {
+    if (level === 'error') log.warn({ error: meta?.error }, 'The job queue met an error');
+  }),
+});
+
 /** Runs jobs one at a time. The function returned waits for the current one and stops. */
-export async function runJobs(services: Services, jobs: Jobs): Promise<() => Promise<void>> {
+export function runJobs(services: Services, jobs: Jobs): () => Promise<void> {
   const { settings, log } = services;
   const tasks = Object.entries(jobs).map(([job, perform]): [string, Task] => [
     job,
@@ -41,20 +59,21 @@ export async function runJobs(services: Services, jobs: Jobs): Promise<() => Pro
       ),
   ]);
   const pgPool = openPool(settings.DATABASE_URL, QUEUE_POOL_SIZE, log);
-  const runner = await run({
-    pgPool,
-    taskList: Object.fromEntries(tasks),
-    parsedCronItems: [],
-    concurrency: 1,
-    noHandleSignals: true,
-    // Only in batches does the queue retry its bookkeeping through a database outage.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: new Logger(() => (level: string, _message, meta) => {
-      if (level === 'error') log.warn({ error: meta?.error }, 'The job queue met an error');
-    }),
-  });
-  return async () => {
-    await runner.stop();
+  let workers: WorkerPool;
+  let isWanted = true;
+
+  /** A database outage can end the pool, so another takes its place. */
+  async function keepRunning() {
+    while (isWanted) {
+      workers = runTaskList(queueOptions(log), Object.fromEntries(tasks), pgPool);
+      await workers.promise.catch((error: unknown) => log.warn({ error }, 'The job queue stopped'));
+    }
     await pgPool.end();
+  }
+
+  const running = keepRunning();
+  return async () => {
+    isWanted = false;
+    await Promise.allSettled([workers.gracefulShutdown(), running]);
   };
 }
