@@ -1,6 +1,7 @@
 import type { Route } from '#server/global/http/route.ts';
 import { accountRoutes } from './account/routes.ts';
 import { authRoutes } from './auth/routes.ts';
+import { coachRoutes } from './coach/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { journalPhotoRoutes } from './journalPhotos/routes.ts';
 import { recordRoutes } from './records/routes.ts';
@@ -14,6 +15,7 @@ export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   Scans: scanRoutes,
   Records: recordRoutes,
   'Journal photos': journalPhotoRoutes,
+  Coach: coachRoutes,
 };
 
 export const ROUTES = Object.values(ROUTE_GROUPS).flat();

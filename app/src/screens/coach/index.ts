@@ -1,5 +1,6 @@
 import type { Area } from '#app/app/routes.ts';
+import { CoachScreen } from './CoachScreen.tsx';
 
 export type CoachRoutes = { Coach: undefined };
 
-export const coachArea: Area = { screens: {} };
+export const coachArea: Area = { screens: { Coach: CoachScreen } };

@@ -1,6 +1,7 @@
-import type { SkinContext } from '@dewprint/core/context';
 import { checkAvoidances } from '@dewprint/core/avoidance';
+import type { Product, SkinContext } from '@dewprint/core/context';
 import { overallScore, type Report, type ReportIngredient } from '@dewprint/core/report';
+import { foldText } from '@dewprint/core/text';
 import { explain } from '#server/domain/ingredients/index.ts';
 import type { Label } from '#server/domain/label/types.ts';
 import { judgeClaims } from './claims/judgeClaims.ts';
@@ -9,11 +10,12 @@ import { adviserFor } from './forYou.ts';
 import { keyIngredientsOf } from './keyIngredients.ts';
 import { readPerson, type Person } from './person/person.ts';
 import { bestSlot } from './routine/bestSlot.ts';
-import { readRoutine, usageOf } from './routine/routine.ts';
+import { readRoutine, usageOf, type Routine } from './routine/routine.ts';
 import { scoreAcneFit } from './scores/acneFit.ts';
 import { scoreIrritation } from './scores/irritation.ts';
 import { scoreMarketing } from './scores/marketing.ts';
 import { scorePackaging } from './scores/packaging.ts';
+import { isSameFormula } from './scores/pastReactions.ts';
 import { scoreQuality } from './scores/quality.ts';
 import { scoreRoutineFit } from './scores/routineFit.ts';
 import { scoreSafety } from './scores/safety.ts';
@@ -44,12 +46,20 @@ function describeIngredients(formula: Formula, person: Person): ReportIngredient
   });
 }
 
+/** A product does not clash with its own place in the routine, also when it is scanned again. */
+function otherSteps(scanId: string, label: Label, context: SkinContext): Routine {
+  const names = label.ingredients.map(({ name }) => name);
+  const isItself = ({ id, productName, ingredients }: Product) =>
+    id === scanId ||
+    (foldText(productName) === foldText(label.productName) && isSameFormula(ingredients, names));
+  return readRoutine(context).filter(({ product }) => !product || !isItself(product));
+}
+
 export function buildReport(scanId: string, label: Label, context: SkinContext): Report {
   const formula = readFormula(label);
   const person = readPerson(context);
   const usage = usageOf(formula);
-  // A product does not clash with its own place in the routine.
-  const routine = readRoutine(context).filter((step) => step.scanId !== scanId);
+  const routine = otherSteps(scanId, label, context);
   const slot = bestSlot(routine, usage, label.productName);
   const claims = judgeClaims(label.prose, formula);
 

@@ -13,8 +13,9 @@ function cautionFor(component: Component, formula: Formula, person: Person): May
   const rinsed = formula.rinseOff ? ', though rinsing lowers the risk' : '';
 
   if (ACTIVES.some((active) => active !== 'scrub' && actsAs(component, active))) {
-    const trouble = recent.soreness ?? recent.reactions ?? recent.drySpells;
-    if (trouble) return `${trouble.fact}, so let your skin settle before using this.`;
+    const unsettled = recent.soreness ?? recent.reactions ?? recent.drySpells;
+    if (unsettled)
+      return 'Your journal shows unsettled skin, so let it calm down before using this.';
     return delicate && `With ${skin}, start twice a week and build up slowly.`;
   }
   if (isScent(component)) {
@@ -22,7 +23,7 @@ function cautionFor(component: Component, formula: Formula, person: Person): May
   }
   if (isStripping(component)) {
     if (delicate) return `At this amount it can leave ${skin} tight.`;
-    return recent.drySpells && `${recent.drySpells.fact}, and this can add to the dryness.`;
+    return recent.drySpells && 'It can add to the dry spells in your journal.';
   }
   if (belongsTo(component, 'dryingAlcohol', 'harshSurfactant', 'aha')) {
     return delicate && 'There is too little here to be likely to trouble your skin.';

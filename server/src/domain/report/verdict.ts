@@ -1,11 +1,13 @@
-import { bandOf, SUB_SCORE_WEIGHTS, type Band } from '@dewprint/core/report';
+import { bandOf, SUB_SCORE_WEIGHTS, type Band, type SubScoreKey } from '@dewprint/core/report';
 import { capitalise } from '@dewprint/core/text';
 import type { Formula } from './formula/formula.ts';
 import type { Person } from './person/person.ts';
 import type { Finding, Tally } from './scores/tally.ts';
 
-/** Points times the sub-score's weight: about one and a half points of the overall score. */
-const WORTH_A_MENTION = 120;
+/** Points times the sub-score's weight: about two points of the overall score. */
+const WORTH_A_MENTION = 200;
+/** A good pack or an honest label is no reason to use a product. */
+const SIDE_MATTERS: SubScoreKey[] = ['packaging', 'marketing'];
 const LEAST_RECOGNISED_SHARE = 0.5;
 
 const MATCHES: Record<Band, string> = {
@@ -14,10 +16,12 @@ const MATCHES: Record<Band, string> = {
   poor: 'a poor match',
 };
 
-function byImpact(tallies: readonly Tally[]): (Finding & { impact: number })[] {
+const gistOf = (finding?: Finding) => finding?.gist ?? finding?.says;
+
+function byImpact(tallies: readonly Tally[]) {
   return tallies
-    .flatMap(({ subScore, findings }) =>
-      findings.map((it) => ({ ...it, impact: it.points * SUB_SCORE_WEIGHTS[subScore.key] })),
+    .flatMap(({ subScore: { key }, findings }) =>
+      findings.map((it) => ({ ...it, key, impact: it.points * SUB_SCORE_WEIGHTS[key] })),
     )
     .sort((a, b) => b.impact - a.impact);
 }
@@ -33,9 +37,12 @@ function judge(tallies: readonly Tally[], overall: number, { skin }: Person): st
     return `probably too harsh for your ${skin}: ${irritation?.findings[0]?.says}`;
   }
 
-  const merits = findings.filter(({ impact }) => impact > 0);
-  const merit = (merits.find(({ headline }) => headline) ?? merits[0])?.says;
-  const concern = findings.findLast(({ impact }) => impact <= -WORTH_A_MENTION)?.says;
+  const merits = findings.filter(({ impact, key }) => impact > 0 && !SIDE_MATTERS.includes(key));
+  const concerns = findings.filter(({ impact }) => impact < 0).reverse();
+  const merit = gistOf(merits.find(({ headline }) => headline) ?? merits[0]);
+  const concern = gistOf(
+    concerns.find(({ impact, headline }) => impact <= -WORTH_A_MENTION || headline),
+  );
   const band = bandOf(overall);
   const match = band === 'good' && comfort === 'mixed' ? 'one to try slowly' : MATCHES[band];
   const grounds = merit && concern ? `${merit}, but ${concern}` : (merit ?? concern);

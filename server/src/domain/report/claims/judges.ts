@@ -19,14 +19,16 @@ const GENTLE_POINTS = { doubtful: 6, contradicted: 20 };
 export const judgeBenefit =
   (benefit: Benefit, purpose: string): Judge =>
   (formula) => {
-    const { level, from } = supportFor(formula, benefit);
+    const { level, from, hindrance } = supportFor(formula, benefit);
     if (level === 'good') return consistent(`${inWords(from)} can ${purpose}.`, from);
     if (formula.read === 'partial') return PARTLY_READ;
     if (level === 'slight') {
-      const catchIs = formula.rinseOff
-        ? 'it is soon rinsed off'
-        : 'the amount looks small or the evidence is limited';
-      return unclear(`${inWords(from)} may ${purpose}, but ${catchIs}.`, from);
+      const doubt = hindrance ?? 'the amount may be small or the evidence is limited';
+      // Of a wash, such a claim is taken to mean only that it is kinder than most.
+      return unclear(
+        `${inWords(from)} may ${purpose}, but ${doubt}.`,
+        formula.rinseOff ? [] : from,
+      );
     }
     const unknown = formula.components.filter(({ identity }) => !identity);
     return unknown.length

@@ -4,23 +4,33 @@ import type { Evidence } from '@dewprint/core/report';
 import { explain } from '#server/domain/ingredients/index.ts';
 import { taperedSum } from '../taper.ts';
 import { actsAs } from './actives.ts';
-import { belongsTo, isAboveTrace, weightOf, type Component, type Formula } from './formula.ts';
+import {
+  belongsTo,
+  isAboveTrace,
+  isMain,
+  weightOf,
+  type Component,
+  type Formula,
+} from './formula.ts';
 
 export type Benefit = Goal | 'soothing' | 'exfoliation' | 'antioxidant' | 'oilControl';
 
 export interface Support {
   level: 'good' | 'slight' | 'none';
-  /** The ingredients behind it, the most useful first. */
+  /** The chief ingredients behind it, the most useful first. */
   from: Component[];
+  /** A clause on what holds them back, apart from their amount and evidence. */
+  hindrance: string | null;
 }
 
 const EVIDENCE_WEIGHTS: Record<Evidence, number> = { strong: 1.2, moderate: 1, limited: 0.4 };
 const UNSTUDIED_WEIGHT = 0.2;
 const GOOD_SUPPORT = 0.6;
-const SLIGHT_SUPPORT = 0.05;
-const RINSE_OFF_SHARE = 0.35;
+const SOLVENT_SHARE = 0.25;
+const MOST_NAMED = 3;
 /** These work within the minute that a wash stays on. */
 const SURVIVES_RINSING: Benefit[] = ['acne', 'exfoliation', 'oilControl'];
+const COMFORTS: Benefit[] = ['hydration', 'barrier', 'soothing'];
 
 const worksInTraces = (component: Component): boolean =>
   actsAs(component, 'retinoid') || belongsTo(component, 'peptide', 'ceramide', 'hyaluronic');
@@ -46,10 +56,10 @@ const proven =
     belongsTo(component, ...families) ? promiseOf(component) : 0;
 
 function moisture(component: Component): number {
-  const mostlyForTexture =
-    component.identity?.kind === 'glycol' || !belongsTo(component, 'humectant', 'occlusive', 'oil');
-  if (!belongsTo(component, 'humectant', 'occlusive', 'emollient')) return 0;
-  return doseOf(component) * (mostlyForTexture ? 0.5 : 1);
+  if (belongsTo(component, 'exfoliant')) return 0;
+  if (component.identity?.kind === 'glycol') return doseOf(component) * SOLVENT_SHARE;
+  if (belongsTo(component, 'humectant', 'occlusive', 'oil')) return doseOf(component);
+  return belongsTo(component, 'emollient') ? doseOf(component) * GOOD_SUPPORT : 0;
 }
 
 const WORTH: Record<Benefit, (component: Component) => number> = {
@@ -64,12 +74,21 @@ const WORTH: Record<Benefit, (component: Component) => number> = {
   oilControl: (it) => (belongsTo(it, 'absorbent') ? weightOf(it) : proven('vitaminB3', 'bha')(it)),
 };
 
+const dries = (component: Component): boolean =>
+  isMain(component) &&
+  (belongsTo(component, 'dryingAlcohol', 'benzoylPeroxide') || actsAs(component, 'acid'));
+
+/** Why the right ingredients would do little in this formula, if so. */
+function hindranceTo(formula: Formula, benefit: Benefit): string | null {
+  if (formula.rinseOff && !SURVIVES_RINSING.includes(benefit)) return 'it is soon rinsed off';
+  const isUndone = COMFORTS.includes(benefit) && formula.components.some(dries);
+  return isUndone ? 'other ingredients work against that' : null;
+}
+
 function worthOf(component: Component, formula: Formula, benefit: Benefit): number {
-  const preventsSunDamage =
-    formula.sunscreen && belongsTo(component, 'uvFilter') && isAboveTrace(component);
-  if (preventsSunDamage) return benefit === 'anti-aging' || benefit === 'brightening' ? 1 : 0;
-  const share = formula.rinseOff && !SURVIVES_RINSING.includes(benefit) ? RINSE_OFF_SHARE : 1;
-  return WORTH[benefit](component) * share;
+  if (!belongsTo(component, 'uvFilter')) return WORTH[benefit](component);
+  const preventsIt = benefit === 'anti-aging' || benefit === 'brightening';
+  return preventsIt && formula.sunscreen && isAboveTrace(component) ? 1 : 0;
 }
 
 /** How well a formula backs a goal or a promise on its label. */
@@ -78,8 +97,9 @@ export function supportFor(formula: Formula, benefit: Benefit): Support {
     .map((component) => ({ component, worth: worthOf(component, formula, benefit) }))
     .filter(({ worth }) => worth > 0)
     .sort((a, b) => b.worth - a.worth);
+  const hindrance = hindranceTo(formula, benefit);
   const total = taperedSum(useful.map(({ worth }) => worth));
-  const from = useful.map(({ component }) => component);
-  if (total >= GOOD_SUPPORT) return { level: 'good', from };
-  return total >= SLIGHT_SUPPORT ? { level: 'slight', from } : { level: 'none', from: [] };
+  const from = useful.slice(0, MOST_NAMED).map(({ component }) => component);
+  if (total >= GOOD_SUPPORT && !hindrance) return { level: 'good', from, hindrance };
+  return { level: from.length ? 'slight' : 'none', from, hindrance };
 }

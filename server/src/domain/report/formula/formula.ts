@@ -23,10 +23,11 @@ export interface Formula {
 }
 
 const NAMES_IN_A_SENTENCE = 2;
+const ASIDES = /\([^()]*\)|\b\d[\d.,]{0,5} ?%|\*/g;
 const LEFT_ON = phrase('leave (on|in)\\b(?! for| \\d)|(no|not|dont|without|no need to) rins');
-const RINSED = phrase('rinse|wash off|shampoo|\\bscrub\\b|(body|face|hand) wash|shower gel');
-const EYE_WARNING =
-  /(eyes|contact|irritation)[^.]{0,80}(\.\s?(rinse with water to remove|if)[^.]*)?/g;
+const RINSED = phrase('rinse|wash off');
+const NAMED_AS_A_WASH = phrase('shampoo|\\bscrub\\b|\\bwash\\b|shower');
+const MISHAP = /\b(if|in case|should|accidental)\b|to remove/;
 const STATES_SPF = phrase('(spf|fps|lsf) \\d');
 
 export const belongsTo = (component: Component, ...families: Family[]): boolean =>
@@ -45,34 +46,55 @@ export const namesOf = (components: readonly Component[]): string[] => [
   ...new Set(components.map(({ name }) => name)),
 ];
 
+/** As printed but for brackets and strength, or the standard name where that is easier to read. */
+function shortNameOf({ name, identity }: Component): string {
+  const bare = name.replace(ASIDES, ' ').replace(/\s+/g, ' ').trim();
+  const isAwkward = /[/\\]/.test(bare) || bare === bare.toUpperCase();
+  return identity && isAwkward ? identity.inci : bare || name;
+}
+
 /** "Parfum, Linalool and 3 more". A last name is no longer than "1 more", so it is given. */
 export function inWords(components: readonly Component[]): string {
-  const names = namesOf(components);
+  const names = [...new Set(components.map(shortNameOf))];
   return names.length > NAMES_IN_A_SENTENCE + 1
     ? listOf(names, NAMES_IN_A_SENTENCE)
     : listOf(names);
 }
 
-function isRinsedOff(category: Category, text: string): boolean {
+function isRinsedOff(category: Category, name: string, text: string): boolean {
   if (LEFT_ON.test(text)) return false;
-  if (category === 'cleanser') return true;
-  const couldBeEither = category === 'treatment' || category === 'other';
-  return couldBeEither && RINSED.test(text.replace(EYE_WARNING, ''));
+  if (category !== 'treatment' && category !== 'other') return category === 'cleanser';
+  // "If it gets into your eyes, rinse" is on every kind of product.
+  const directions = text.split('.').filter((sentence) => !MISHAP.test(sentence));
+  return NAMED_AS_A_WASH.test(name) || directions.some((sentence) => RINSED.test(sentence));
+}
+
+/** An acid that a product is named for is there to exfoliate, wherever the list puts it. */
+function withNamesakeAcids(components: Component[], productName: string): Component[] {
+  return components.map((component) => {
+    const { identity, strength } = component;
+    const isNamesake =
+      belongsTo(component, 'aha', 'bha') &&
+      !!identity &&
+      productName.includes(foldProse(identity.inci));
+    return isNamesake && strength === null ? { ...component, amount: 'main' } : component;
+  });
 }
 
 export function readFormula(label: Omit<Label, 'gaps' | 'container'>): Formula {
-  const { category, read, productName } = label;
-  const text = foldProse(`${productName}.\n${label.prose}`);
+  const { category, read } = label;
+  const name = foldProse(label.productName);
+  const text = `${name}.\n${foldProse(label.prose)}`;
   const identified = label.ingredients.map((listed) => ({
     ...listed,
     identity: identify(listed.name),
     families: familiesOf(listed.name),
   }));
   return {
-    components: withAmounts(withAdvertisedStrengths(identified, text)),
+    components: withNamesakeAcids(withAmounts(withAdvertisedStrengths(identified, text)), name),
     category,
     read,
-    rinseOff: isRinsedOff(category, text),
-    sunscreen: category === 'sunscreen' || STATES_SPF.test(foldProse(productName)),
+    rinseOff: isRinsedOff(category, name, text),
+    sunscreen: category === 'sunscreen' || STATES_SPF.test(name),
   };
 }

@@ -35,6 +35,8 @@ const RINSE_OFF_SHARE = 0.55;
 /** Further members of a group add this share of their cost. */
 const FURTHER_MEMBER_SHARE = 0.25;
 const PEEL_PERCENT = { aha: 20, bha: 5 };
+/** A peel does its work before it is rinsed, so rinsing takes nothing off this. */
+const PEEL_POINTS = 58;
 const STRONG_RETINOL_PERCENT = 0.5;
 const STRONG_PEROXIDE_PERCENT = 5;
 const STING_POINTS: Record<Level, number> = { none: 0, low: 0, moderate: 11, high: 20 };
@@ -49,7 +51,7 @@ export function isPeelStrength(component: Component, { components }: Formula): b
 }
 
 function acidCost(acid: Component, formula: Formula): number {
-  if (isPeelStrength(acid, formula)) return formula.rinseOff ? 50 / RINSE_OFF_SHARE : 50;
+  if (isPeelStrength(acid, formula)) return PEEL_POINTS / (formula.rinseOff ? RINSE_OFF_SHARE : 1);
   if (belongsTo(acid, 'bha')) return 14 * weightOf(acid);
   return acid.strength === null ? 20 * weightOf(acid) : 8 + 1.6 * acid.strength;
 }
@@ -85,7 +87,7 @@ const RULES: IrritantRule[] = [
     label: 'Strong cleansing agents',
     verb: 'strip',
     find: strongCleansersOf,
-    cost: (it) => (it.identity?.irritant === 'high' ? 22 : 15) * weightOf(it),
+    cost: (it) => (it.identity?.irritant === 'high' ? 22 : 13) * weightOf(it),
     dries: true,
     actsInAWash: true,
   },
@@ -104,10 +106,10 @@ const RULES: IrritantRule[] = [
     actsInAWash: true,
   },
   {
-    label: 'Fragrance and essential oils',
+    label: 'Fragrance',
     verb: 'irritate',
     find: scentsOf,
-    cost: (it) => (isMain(it) ? 20 : 15),
+    cost: (it) => (isMain(it) ? 22 : 17),
   },
   {
     label: 'Cooling or warming agents',
@@ -116,10 +118,17 @@ const RULES: IrritantRule[] = [
     cost: (it) => (isAboveTrace(it) ? 12 : 8),
   },
   {
-    label: 'Frequent causes of rashes',
+    label: 'Common allergens',
     verb: 'inflame',
     find: ({ components }) => components.filter(isLeadingAllergen),
     cost: () => 12,
+  },
+  {
+    label: 'Chemical UV filters',
+    verb: 'sting',
+    find: (formula) => membersOf(formula, 'organicFilter').filter(isAboveTrace),
+    // The newer, larger filters have next to no reports against them.
+    cost: ({ identity }) => (identity?.allergen === 'none' ? 0 : 3),
   },
   {
     label: 'Fragrant plant extracts',
@@ -128,7 +137,7 @@ const RULES: IrritantRule[] = [
     cost: (it) => 6 * weightOf(it),
   },
   {
-    label: 'Other ingredients that can sting',
+    label: 'Stronger ingredients',
     verb: 'sting',
     find: ({ components }) => components.filter((it) => isAboveTrace(it) && !belongsTo(it, 'aha')),
     cost: (it) => STING_POINTS[it.identity?.irritant ?? 'none'] * weightOf(it),

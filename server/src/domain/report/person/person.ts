@@ -25,8 +25,8 @@ export const GOAL_NAMES: Record<Goal, string> = {
   barrier: 'barrier',
 };
 
-const REACTIVITY: Record<Sensitivity, number> = { low: 0.6, medium: 1, high: 2 };
-const SENSITIVE_TYPE_REACTIVITY: Record<Sensitivity, number> = { low: 1.3, medium: 1.7, high: 2.2 };
+const REACTIVITY: Record<Sensitivity, number> = { low: 0.7, medium: 1, high: 2.1 };
+const SENSITIVE_TYPE_REACTIVITY: Record<Sensitivity, number> = { low: 1.3, medium: 1.7, high: 2.4 };
 
 function describeSkin({ skinType, sensitivity }: SkinProfile): string {
   if (sensitivity !== 'high') return `${skinType} skin`;

@@ -1,8 +1,8 @@
 import { daysBetween } from '@dewprint/core/calendar';
 import type { Product, SkinContext } from '@dewprint/core/context';
+import { symptomsOf } from '@dewprint/core/insights';
 import type { EntryKind, Symptom } from '@dewprint/core/records';
 import { countOf, listOf } from '@dewprint/core/text';
-import { foldProse, leadInTo } from '../prose.ts';
 
 type Entry = SkinContext['journal'][number];
 
@@ -29,31 +29,10 @@ const USUAL_SEVERITY = 3;
 /** Two severe entries from today give a trouble its full weight. */
 const FULL_SEVERITY = 10;
 
-const SORE_WORDS: [Symptom, RegExp][] = [
-  ['stinging', /\b(sting(s|ing|y)?|stung|burn(s|ing|ed|t)?|sore|raw)\b/g],
-  ['peeling', /\b(peel(s|ing|ed)|flak(e|es|ed|y|ey|ing|iness))\b/g],
-  ['tightness', /\btight(ness)?\b/g],
-  ['redness', /\b(red(ness)?(?! wine| meat| light)|flush(ed|ing))\b/g],
-  ['itching', /\bitch(y|es|ed|ing|iness)?\b/g],
-];
-const DENIED =
-  /\b(no|not|never|without|didnt|doesnt|isnt|wasnt|zero|stopped)( (?!but|and)\w+){0,3} $/;
-const OVER = /^ (has |is |had )?(stopped|gone|cleared)/;
+const SORENESS: Symptom[] = ['stinging', 'peeling', 'tightness', 'redness', 'itching'];
 
-function mentions(note: string, words: RegExp): boolean {
-  return [...note.matchAll(words)].some(
-    ({ index, 0: word }) =>
-      !DENIED.test(leadInTo(note, index)) && !OVER.test(note.slice(index + word.length)),
-  );
-}
-
-function sorenessIn({ kind, note, symptoms }: Entry): Symptom[] {
-  if (kind === 'goodDay') return [];
-  const text = foldProse(note);
-  return SORE_WORDS.filter(
-    ([symptom, words]) => symptoms.includes(symptom) || mentions(text, words),
-  ).map(([symptom]) => symptom);
-}
+const sorenessIn = (entry: Entry): Symptom[] =>
+  entry.kind === 'goodDay' ? [] : symptomsOf(entry).filter((it) => SORENESS.includes(it));
 
 export const recentEntries = ({ journal, today }: SkinContext): Entry[] =>
   // A night's entry can be dated tomorrow while the routine's day has not yet turned.

@@ -28,6 +28,7 @@ function concerns(formula: Formula, { acneProneness }: Person): Finding[] {
       label: 'Rich, oily base',
       points: -4 * taperedSum(from.map(weightOf)) * weight,
       says: `its rich base of ${inWords(from)} can feel heavy on skin that breaks out`,
+      gist: 'its rich base may feel heavy',
       because,
     })),
     about(stripping, (from) => ({

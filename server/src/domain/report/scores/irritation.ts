@@ -8,7 +8,8 @@ import { pastReactionFinding } from './pastReactions.ts';
 import { tally, tapered, type Finding, type Tally } from './tally.ts';
 
 const START = 92;
-const DRY_SKIN_WEIGHT = 1.3;
+const DRY_SKIN_WEIGHT = 1.2;
+const MOST_FOR_ONE = 85;
 /** At its worst, a recent trouble adds this share to what the irritants cost. */
 const TROUBLE_SHARE = 0.6;
 const TROUBLE_POINTS = { least: 3, most: 18 };
@@ -18,8 +19,12 @@ function forProfile({ label, verb, points, dries, from }: Irritant, person: Pers
   const feelsDrier = dries && profile.skinType === 'dry';
   return {
     label,
-    points: -points * reactivity.weight * (feelsDrier ? DRY_SKIN_WEIGHT : 1),
+    points: -Math.min(
+      MOST_FOR_ONE,
+      points * reactivity.weight * (feelsDrier ? DRY_SKIN_WEIGHT : 1),
+    ),
     says: `${inWords(from)} may ${verb} your skin`,
+    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} may ${verb} skin like yours`,
     from,
     because: feelsDrier ? `You have ${skin}` : reactivity.fact,
   };
@@ -33,6 +38,7 @@ function forTrouble(label: string, trouble: Trouble | null, irritants: Irritant[
     label,
     points: -Math.min(TROUBLE_POINTS.most, Math.max(TROUBLE_POINTS.least, cost)),
     says: `your skin has been unsettled lately, and ${inWords(from)} may add to that`,
+    gist: 'it may be too much while your skin is unsettled',
     from,
     because: trouble.fact,
   };

@@ -2,10 +2,14 @@ import { listOf } from '@dewprint/core/text';
 import { supportFor, type Benefit } from '../formula/benefits.ts';
 import { inWords, isAboveTrace, isMain, membersOf, type Formula } from '../formula/formula.ts';
 import { scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
+import { findIrritants } from '../formula/irritants.ts';
+import { taperedSum } from '../taper.ts';
 import { GOAL_NAMES, isRaised, type Person } from '../person/person.ts';
 import { about, tally, tapered, type Finding, type Maybe, type Tally } from './tally.ts';
 
 const START = 55;
+const NOTABLE_HARSHNESS = 6;
+const MOST_FOR_HARSHNESS = 40;
 
 const MERITS: [benefit: Benefit, label: string, points: number, does: string][] = [
   ['anti-aging', 'Proven against signs of ageing', 18, 'soften signs of ageing'],
@@ -22,20 +26,24 @@ function merits(formula: Formula): Maybe<Finding>[] {
   const apartFromSun = { ...formula, sunscreen: false };
   return MERITS.map(([benefit, label, points, does]) => {
     const { level, from } = supportFor(apartFromSun, benefit);
-    return level === 'good' && { label, points, says: `${inWords(from)} can ${does}`, from };
+    const says = `${inWords(from)} can ${does}`;
+    return level === 'good' && { label, points, says, gist: `it can ${does}`, from };
   });
 }
 
 function asSunscreen(formula: Formula): Maybe<Finding> {
   const { all: from, coversUva, coversUvb } = sunFiltersOf(formula);
   if (coversUva && coversUvb) {
-    const says = `it filters both UVA and UVB with ${inWords(from)}`;
-    return { label: 'Filters UVA and UVB', points: 28, says, from };
+    const gist = 'it filters both UVA and UVB';
+    const says = `${gist} with ${inWords(from)}`;
+    return { label: 'Filters UVA and UVB', points: 28, says, gist, from, headline: true };
   }
   if (formula.read === 'partial') return null;
   if (!from.length) {
     const says = 'no UV filter is in this list, so look for a separate panel of active ingredients';
-    return { label: 'No UV filter listed', points: -20, says };
+    const alert =
+      'This looks like a sunscreen, but the list has no UV filter. Do not rely on it in the sun unless the pack names its filters elsewhere.';
+    return { label: 'No UV filter listed', points: -20, says, alert };
   }
   const missing = coversUva ? 'UVB' : 'UVA';
   const says = `it lists no filter that is strong against ${missing}`;
@@ -54,6 +62,7 @@ function asCleanser(formula: Formula): Maybe<Finding> {
     label: 'Mild cleansing base',
     points: 24,
     says: `it cleans mildly, with ${inWords(from)}`,
+    gist: 'it cleans mildly',
   }));
   return strong ?? mild;
 }
@@ -68,7 +77,7 @@ function forGoals(formula: Formula, { profile }: Person): Maybe<Finding> {
       label: 'Serves your goals',
       points: 5 + 3 * served.length,
       says: `it serves your ${goalsInWords(served)}`,
-      from: served.flatMap((goal) => supportFor(formula, goal).from.slice(0, 3)),
+      from: served.flatMap((goal) => supportFor(formula, goal).from),
       because: `You set the ${goalsInWords(served)}`,
       headline: true,
     };
@@ -80,6 +89,7 @@ function forGoals(formula: Formula, { profile }: Person): Maybe<Finding> {
       points: -8,
       says: `it does little for your ${goalsInWords(profile.goals)}`,
       because: `You set the ${goalsInWords(profile.goals)}`,
+      headline: true,
     }
   );
 }
@@ -106,10 +116,33 @@ function forDryness(formula: Formula, { profile, recent }: Person): Maybe<Findin
   ];
 }
 
-function flaws(formula: Formula, { reactivity }: Person): Maybe<Finding>[] {
+/** Skin gets nothing from a formula that it cannot keep using. */
+function forSensitivity(formula: Formula, { reactivity }: Person): Maybe<Finding> {
+  const irritants = findIrritants(formula);
+  const harshness = taperedSum(irritants.map(({ points }) => points));
+  if (!isRaised(reactivity)) return null;
+  if (harshness < NOTABLE_HARSHNESS) {
+    return (
+      formula.read === 'complete' && {
+        label: 'Kept mild enough for sensitive skin',
+        points: 6,
+        says: 'it is mild enough for sensitive skin',
+        because: reactivity.fact,
+      }
+    );
+  }
+  return {
+    label: 'Not made with sensitive skin in mind',
+    points: -Math.min(MOST_FOR_HARSHNESS, harshness * (reactivity.weight - 1)),
+    says: 'it is not formulated with sensitive skin in mind',
+    from: irritants.flatMap(({ from }) => from.slice(0, 2)),
+    because: reactivity.fact,
+  };
+}
+
+function flaws(formula: Formula): Maybe<Finding>[] {
   const medicines = membersOf(formula, 'prescription');
   const withdrawn = membersOf(formula, 'banned').filter((it) => !medicines.includes(it));
-  const sensitive = isRaised(reactivity);
   return [
     about(withdrawn, (from) => ({
       label: 'Out-of-date formula',
@@ -123,9 +156,8 @@ function flaws(formula: Formula, { reactivity }: Person): Maybe<Finding>[] {
     })),
     about(scentsOf(formula), () => ({
       label: 'Scent that does nothing for skin',
-      points: sensitive ? -14 : -5,
+      points: -7,
       says: 'its scent adds some risk and no benefit',
-      because: sensitive ? reactivity.fact : null,
     })),
   ];
 }
@@ -140,7 +172,8 @@ export function scoreQuality(formula: Formula, person: Person): Tally {
     !doesItsJob && job,
     forGoals(formula, person),
     ...forDryness(formula, person),
-    ...flaws(formula, person),
+    forSensitivity(formula, person),
+    ...flaws(formula),
   ];
   return tally(
     'ingredientQuality',

@@ -71,6 +71,7 @@ function allergyFindings(formula: Formula, { reactivity }: Person): (Finding | n
     label,
     points: -taperedSum(from.map(allergenPoints)) * (sensitive ? SENSITIVE_SKIN_WEIGHT : 1),
     says: `${inWords(from)} can cause a contact allergy in some people`,
+    gist: `it has ${label.toLowerCase()}`,
     because: sensitive ? reactivity.fact : null,
   });
   const others = formula.components.filter((it) => isKnownAllergen(it) && !isScent(it));

@@ -7,14 +7,16 @@ import { taperAt } from '../taper.ts';
 export interface Finding {
   label: string;
   points: number;
-  /** The finding as a clause, for the one-line reason and the verdict. */
+  /** The finding as a clause, for the sub-score's one-line reason. */
   says: string;
+  /** A plainer clause for the verdict, where that one is a string of names. */
+  gist?: string;
   from?: readonly Component[];
   /** The fact about the user that makes it count. */
   because?: string | null;
   /** For a serious finding, the sentence that stands at the top of the report. */
   alert?: string;
-  /** A merit so personal that the verdict leads with it. */
+  /** The verdict mentions it even if it moves few points. */
   headline?: boolean;
 }
 

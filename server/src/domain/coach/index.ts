@@ -1,0 +1,2 @@
+export { suggestChanges } from './suggestChanges.ts';
+export { loadUnsuitedProducts } from './unsuitedProducts.ts';
