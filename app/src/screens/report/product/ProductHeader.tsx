@@ -8,6 +8,7 @@ import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { spacing } from '#app/theme/index.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 import { CategorySheet, ContainerSheet } from './RebuildSheets.tsx';
 import { RenameSheet } from './RenameSheet.tsx';

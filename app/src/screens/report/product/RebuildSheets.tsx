@@ -1,6 +1,7 @@
 import type { RebuildRequest } from '@dewprint/core/api';
 import { CATEGORIES, type Scan } from '@dewprint/core/records';
 import { CONTAINER_NAMES, CONTAINERS, type Report } from '@dewprint/core/report';
+import { CATEGORY_TITLES } from '@dewprint/core/titles';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { ChoiceChip } from '#app/components/base/ChoiceChip.tsx';
