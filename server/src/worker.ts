@@ -3,9 +3,10 @@ import { dropExpiredMarkers, eraseAccount, resumeErasures } from './domain/accou
 import { dropExpiredSessions } from './domain/account/sessions.ts';
 import { readScan, requeueSilentScans } from './domain/scan/readScan.ts';
 import { eraseStrayImages } from './global/images/lifecycle.ts';
-import { dropAbandonedJobs, runJobs } from './global/jobs.ts';
+import { dropAbandonedJobs } from './global/jobs.ts';
 import { dropExpiredCounts } from './global/rateLimits.ts';
 import { repeat } from './global/repeat.ts';
+import { runJobs } from './global/runJobs.ts';
 import type { Services } from './global/services.ts';
 import { SECOND } from './global/time.ts';
 
