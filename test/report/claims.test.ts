@@ -153,7 +153,7 @@ describe('judging claims', () => {
     });
     const verdictWith = (...args) =>
       judge('Paraben-free', trailing('Urea'), withName(...args)).verdict;
-    expect(verdictWith('Mcthy1parab')).toBe('unclear');
+    expect(verdictWith('Mcthylparab')).toBe('unclear');
     expect(verdictWith('Xqzvw', true)).toBe('unclear');
     expect(verdictWith('Zorbitex Gel')).toBe('consistent');
   });

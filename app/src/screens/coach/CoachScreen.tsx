@@ -47,7 +47,12 @@ function Review({ review, answering, suggestions }: ReturnType<typeof useCoach>)
         From your profile, routine, scans and the last 30 days of your journal, most pressing first.
       </Text>
       {suggestions.map((suggestion) => (
-        <SuggestionCard key={suggestion.id} suggestion={suggestion} onAnswer={answering.mutate} />
+        <SuggestionCard
+          key={suggestion.id}
+          suggestion={suggestion}
+          busy={answering.isPending && answering.variables.id === suggestion.id}
+          onAnswer={answering.mutate}
+        />
       ))}
     </>
   );

@@ -20,10 +20,11 @@ const LOOKS: Record<CoachSuggestion['action'], { title: string; icon: IconName; 
 
 interface Props {
   suggestion: CoachSuggestion;
+  busy: boolean;
   onAnswer: (answer: Answer) => void;
 }
 
-export function SuggestionCard({ suggestion, onAnswer }: Props) {
+export function SuggestionCard({ suggestion, busy, onAnswer }: Props) {
   const { id, action, slot, text, reason, status } = suggestion;
   const { title, icon, tone } = LOOKS[action];
   return (
@@ -54,6 +55,7 @@ export function SuggestionCard({ suggestion, onAnswer }: Props) {
             label="Accept"
             spokenLabel={`Accept: ${text}`}
             kind="secondary"
+            busy={busy}
             compact
             style={styles.answer}
             onPress={() => onAnswer({ id, status: 'accepted' })}

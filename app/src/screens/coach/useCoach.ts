@@ -28,10 +28,12 @@ export function useCoach() {
   });
 
   /** Returns why the suggestion no longer applies, if it does not. */
-  function record({ id, status }: Answer): string | null {
-    // Read afresh, because a second tap can come before the screen has drawn the first.
+  async function record({ id, status }: Answer): Promise<string | null> {
+    // Another phone may have changed the routine, or answered already.
+    if (status === 'accepted') await store.syncNow();
     const suggestion = store.get('suggestions', id);
-    if (suggestion?.status !== 'open') return null;
+    if (!suggestion) return 'Your routine has moved on, and no longer needs that change.';
+    if (suggestion.status !== 'open') return null;
     if (status === 'accepted') {
       const acceptance = acceptSuggestion(suggestion, store.list('steps'), today);
       if (!acceptance.applies) return acceptance.reason;
@@ -43,7 +45,7 @@ export function useCoach() {
   }
 
   const answering = useMutation({
-    mutationFn: (answer: Answer) => Promise.resolve(record(answer)),
+    mutationFn: record,
     onSuccess: (movedOn) => {
       if (movedOn || !openSuggestions(store.list('suggestions')).length) void review.refetch();
     },

@@ -9,6 +9,7 @@ import {
 } from './formula/formula.ts';
 
 const MOST_KEY_INGREDIENTS = 5;
+const LEAST_IMPORTANCE = 0.35;
 /** Three ceramides are one idea, and would crowd out the rest. */
 const MOST_OF_A_KIND = 2;
 
@@ -38,7 +39,7 @@ function importanceOf(component: Component, formula: Formula): number {
 export function keyIngredientsOf(formula: Formula): Set<Component> {
   const ranked = formula.components
     .map((component) => ({ component, importance: importanceOf(component, formula) }))
-    .filter(({ importance }) => importance > 0)
+    .filter(({ importance }) => importance >= LEAST_IMPORTANCE)
     .sort((a, b) => b.importance - a.importance);
   const chosen: Component[] = [];
   for (const { component } of ranked) {

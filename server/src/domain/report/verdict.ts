@@ -33,8 +33,10 @@ function judge(tallies: readonly Tally[], overall: number, { skin }: Person): st
 
   const irritation = tallies.find(({ subScore }) => subScore.key === 'irritation');
   const comfort = bandOf(irritation?.subScore.score ?? overall);
+  const band = bandOf(overall);
   if (comfort === 'poor') {
-    return `probably too harsh for your ${skin}: ${irritation?.findings[0]?.says}`;
+    const credit = band === 'good' ? 'well made, but ' : '';
+    return `${credit}probably too harsh for your ${skin}: ${irritation?.findings[0]?.says}`;
   }
 
   const merits = findings.filter(({ impact, key }) => impact > 0 && !SIDE_MATTERS.includes(key));
@@ -43,10 +45,11 @@ function judge(tallies: readonly Tally[], overall: number, { skin }: Person): st
   const concern = gistOf(
     concerns.find(({ impact, headline }) => impact <= -WORTH_A_MENTION || headline),
   );
-  const band = bandOf(overall);
   const match = band === 'good' && comfort === 'mixed' ? 'one to try slowly' : MATCHES[band];
-  const grounds = merit && concern ? `${merit}, but ${concern}` : (merit ?? concern);
-  return `${match} for your ${skin}${grounds ? `: ${grounds}` : ''}`;
+  const opening = `${match} for your ${skin}`;
+  if (merit) return concern ? `${opening}: ${merit}, but ${concern}` : `${opening}: ${merit}`;
+  if (!concern) return opening;
+  return match === MATCHES.good ? `${opening}, though ${concern}` : `${opening}: ${concern}`;
 }
 
 /** One sentence on how the product suits this person, with its chief merit and concern. */

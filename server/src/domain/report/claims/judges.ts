@@ -32,7 +32,9 @@ export const judgeBenefit =
     }
     const unknown = formula.components.filter(({ identity }) => !identity);
     return unknown.length
-      ? unclear(`Nothing recognised is known to ${purpose}, but ${inWords(unknown)} might.`)
+      ? unclear(
+          `Nothing recognised is known to ${purpose}, but ${inWords(unknown)} could not be identified.`,
+        )
       : inconsistent(`Nothing in the list is known to ${purpose}.`);
   };
 

@@ -140,14 +140,24 @@ const PROMISES = [
 
 /** Directions and warnings name other products: "use a broad spectrum sunscreen". */
 const ADVICE = phrase(
-  '(\\b(use|wear|apply|using) (an?|your)\\b|\\b(use|wear|apply) (a )?(daily )?(sun|spf|broad)|\\b(use|wear) $|follow(ed)? (up )?(with|by)|\\b(with|any|using) other|\\bavoid|\\bif you|\\b(before|after|under) (your|an?|applying|using)\\b|\\b(before|after) $)[^\\n]*\\n?[^\\n]{0,25}$',
+  [
+    '\\b(use|wear|apply|using) (an?|your)\\b',
+    '\\b(use|wear|apply) (a )?(daily )?(sun|spf|broad)',
+    '\\b(use|wear|before|after) $',
+    '\\b(before|after|under) (your|an?|applying|using)\\b',
+    'follow(ed)? (up )?(with|by)',
+    '\\b(with|any|using) other',
+    '\\bavoid|\\bif you',
+  ].join('|'),
 );
+/** A line that stops on one of these words runs on into the next. */
+const FINISHED_LINE = /(?<!\b(?:an?|your|other|with|by|use|wear|spectrum|before|after))\n/;
 
 /** The promises that folded prose makes, in the order in which it makes them. */
 export function findPromises(text: string): { text: string; judge: Judge }[] {
   const isClaimed = ({ index }: { index: number }) => {
     const leadIn = leadInTo(text, index);
-    return !isNegated(leadIn) && !ADVICE.test(leadIn);
+    return !isNegated(leadIn) && !ADVICE.test(leadIn.split(FINISHED_LINE).at(-1) ?? '');
   };
   return PROMISES.flatMap((found) => {
     const match = [...text.matchAll(found.pattern)].find(isClaimed);

@@ -30,7 +30,6 @@ const SOLVENT_SHARE = 0.25;
 const MOST_NAMED = 3;
 /** These work within the minute that a wash stays on. */
 const SURVIVES_RINSING: Benefit[] = ['acne', 'exfoliation', 'oilControl'];
-const COMFORTS: Benefit[] = ['hydration', 'barrier', 'soothing'];
 
 const worksInTraces = (component: Component): boolean =>
   actsAs(component, 'retinoid') || belongsTo(component, 'peptide', 'ceramide', 'hyaluronic');
@@ -62,15 +61,20 @@ function moisture(component: Component): number {
   return belongsTo(component, 'emollient') ? doseOf(component) * GOOD_SUPPORT : 0;
 }
 
+/** Niacinamide is best proven for tone and the barrier. For the rest it only lends a hand. */
+const withNiacinamideAt =
+  (share: number, worth: (component: Component) => number) => (component: Component) =>
+    worth(component) * (belongsTo(component, 'vitaminB3') ? share : 1);
+
 const WORTH: Record<Benefit, (component: Component) => number> = {
   hydration: moisture,
   barrier: proven('barrierLipid', 'occlusive', 'vitaminB3', 'vitaminB5'),
   brightening: proven('brightening', 'vitaminC', 'aha'),
-  'anti-aging': proven('antiAging', 'vitaminC', 'aha'),
-  acne: proven('acneActive'),
+  'anti-aging': withNiacinamideAt(0.7, proven('antiAging', 'vitaminC', 'aha')),
+  acne: withNiacinamideAt(0.4, proven('acneActive')),
   soothing: proven('soothing'),
   exfoliation: (it) => (actsAs(it, 'scrub') ? weightOf(it) : proven('exfoliant')(it)),
-  antioxidant: proven('antioxidant'),
+  antioxidant: (it) => (belongsTo(it, 'antioxidant') ? weightOf(it) : 0),
   oilControl: (it) => (belongsTo(it, 'absorbent') ? weightOf(it) : proven('vitaminB3', 'bha')(it)),
 };
 
@@ -78,17 +82,28 @@ const dries = (component: Component): boolean =>
   isMain(component) &&
   (belongsTo(component, 'dryingAlcohol', 'benzoylPeroxide') || actsAs(component, 'acid'));
 
+const unsettles = (component: Component): boolean =>
+  dries(component) || actsAs(component, 'retinoid');
+
+const UNDONE_BY: Partial<Record<Benefit, (component: Component) => boolean>> = {
+  hydration: dries,
+  barrier: unsettles,
+  soothing: unsettles,
+};
+
 /** Why the right ingredients would do little in this formula, if so. */
 function hindranceTo(formula: Formula, benefit: Benefit): string | null {
   if (formula.rinseOff && !SURVIVES_RINSING.includes(benefit)) return 'it is soon rinsed off';
-  const isUndone = COMFORTS.includes(benefit) && formula.components.some(dries);
-  return isUndone ? 'other ingredients work against that' : null;
+  const undoes = UNDONE_BY[benefit];
+  return undoes && formula.components.some(undoes) ? 'other ingredients work against that' : null;
 }
 
 function worthOf(component: Component, formula: Formula, benefit: Benefit): number {
   if (!belongsTo(component, 'uvFilter')) return WORTH[benefit](component);
   const preventsIt = benefit === 'anti-aging' || benefit === 'brightening';
-  return preventsIt && formula.sunscreen && isAboveTrace(component) ? 1 : 0;
+  const blocksUva =
+    formula.sunscreen && belongsTo(component, 'uvaFilter') && isAboveTrace(component);
+  return preventsIt && blocksUva ? 1 : 0;
 }
 
 /** How well a formula backs a goal or a promise on its label. */

@@ -39,6 +39,7 @@ const PEEL_PERCENT = { aha: 20, bha: 5 };
 const PEEL_POINTS = 58;
 const STRONG_RETINOL_PERCENT = 0.5;
 const STRONG_PEROXIDE_PERCENT = 5;
+const STRONG_VITAMIN_C_PERCENT = 20;
 const STING_POINTS: Record<Level, number> = { none: 0, low: 0, moderate: 11, high: 20 };
 
 export function isPeelStrength(component: Component, { components }: Formula): boolean {
@@ -84,6 +85,12 @@ const RULES: IrritantRule[] = [
     dries: true,
   },
   {
+    label: 'Pure vitamin C',
+    verb: 'sting',
+    find: (formula) => sourcesOf(formula, 'vitaminC'),
+    cost: ({ strength }) => ((strength ?? 0) >= STRONG_VITAMIN_C_PERCENT ? 18 : 13),
+  },
+  {
     label: 'Strong cleansing agents',
     verb: 'strip',
     find: strongCleansersOf,
@@ -93,7 +100,7 @@ const RULES: IrritantRule[] = [
   },
   {
     label: 'Drying alcohol',
-    verb: 'dry out',
+    verb: 'strip',
     find: (formula) => membersOf(formula, 'dryingAlcohol').filter(isAboveTrace),
     cost: (it) => (isMain(it) ? 17 : 6),
     dries: true,

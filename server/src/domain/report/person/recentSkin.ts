@@ -1,6 +1,6 @@
 import { daysBetween } from '@dewprint/core/calendar';
 import type { Product, SkinContext } from '@dewprint/core/context';
-import { symptomsOf } from '@dewprint/core/insights';
+import { hasSymptom } from '@dewprint/core/insights';
 import type { EntryKind, Symptom } from '@dewprint/core/records';
 import { countOf, listOf } from '@dewprint/core/text';
 
@@ -32,7 +32,7 @@ const FULL_SEVERITY = 10;
 const SORENESS: Symptom[] = ['stinging', 'peeling', 'tightness', 'redness', 'itching'];
 
 const sorenessIn = (entry: Entry): Symptom[] =>
-  entry.kind === 'goodDay' ? [] : symptomsOf(entry).filter((it) => SORENESS.includes(it));
+  entry.kind === 'goodDay' ? [] : SORENESS.filter((symptom) => hasSymptom(entry, symptom));
 
 export const recentEntries = ({ journal, today }: SkinContext): Entry[] =>
   // A night's entry can be dated tomorrow while the routine's day has not yet turned.
@@ -59,14 +59,15 @@ export function readRecentSkin(context: SkinContext): RecentSkin {
 
   const counted = (kind: EntryKind, noun: string) =>
     trouble(ofKind(kind), countOf(ofKind(kind).length, noun));
-  const sore = entries.filter((entry) => sorenessIn(entry).length);
+  const symptoms = entries.map(sorenessIn);
+  const sore = entries.filter((_, index) => symptoms[index]?.length);
   const blamed = new Set(ofKind('reaction').flatMap(({ scanIds }) => scanIds));
 
   return {
     reactions: counted('reaction', 'reaction'),
     breakouts: counted('breakout', 'breakout'),
     drySpells: counted('drySpell', 'dry spell'),
-    soreness: trouble(sore, listOf([...new Set(sore.flatMap(sorenessIn))])),
+    soreness: trouble(sore, listOf([...new Set(symptoms.flat())])),
     reactedTo: context.products.filter(({ id }) => blamed.has(id)),
   };
 }

@@ -1,6 +1,6 @@
 import { supportFor } from '../formula/benefits.ts';
 import { inWords, type Formula } from '../formula/formula.ts';
-import type { Person } from '../person/person.ts';
+import { isRaised, type Person } from '../person/person.ts';
 import type { Trouble } from '../person/recentSkin.ts';
 import { taperedSum } from '../taper.ts';
 import { findIrritants, type Irritant } from '../formula/irritants.ts';
@@ -17,14 +17,15 @@ const TROUBLE_POINTS = { least: 3, most: 18 };
 function forProfile({ label, verb, points, dries, from }: Irritant, person: Person): Finding {
   const { reactivity, profile, skin } = person;
   const feelsDrier = dries && profile.skinType === 'dry';
+  const effect = `may ${verb} ${isRaised(reactivity) || feelsDrier ? 'your' : 'some'} skin`;
   return {
     label,
     points: -Math.min(
       MOST_FOR_ONE,
       points * reactivity.weight * (feelsDrier ? DRY_SKIN_WEIGHT : 1),
     ),
-    says: `${inWords(from)} may ${verb} your skin`,
-    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} may ${verb} skin like yours`,
+    says: `${inWords(from)} ${effect}`,
+    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} ${effect}`,
     from,
     because: feelsDrier ? `You have ${skin}` : reactivity.fact,
   };

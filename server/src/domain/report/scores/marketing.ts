@@ -4,7 +4,7 @@ import { notAssessed, tally, tapered, type Finding, type Tally } from './tally.t
 
 const START = 80;
 const CONTRADICTED = -45;
-const DOUBTFUL = -14;
+const DOUBTFUL = -10;
 const BORNE_OUT = { first: 12, further: 4, most: 20 };
 
 const quoted = (claims: readonly JudgedClaim[]): string =>

@@ -1,6 +1,13 @@
 import { listOf } from '@dewprint/core/text';
 import { supportFor, type Benefit } from '../formula/benefits.ts';
-import { inWords, isAboveTrace, isMain, membersOf, type Formula } from '../formula/formula.ts';
+import {
+  inWords,
+  isAboveTrace,
+  isMain,
+  membersOf,
+  type Component,
+  type Formula,
+} from '../formula/formula.ts';
 import { scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
 import { findIrritants } from '../formula/irritants.ts';
 import { taperedSum } from '../taper.ts';
@@ -8,15 +15,18 @@ import { GOAL_NAMES, isRaised, type Person } from '../person/person.ts';
 import { about, tally, tapered, type Finding, type Maybe, type Tally } from './tally.ts';
 
 const START = 55;
+/** One ingredient with many uses is still one ingredient. */
+const SECOND_CREDIT_SHARE = 0.4;
+const HARSHNESS_WEIGHT = 1.3;
 const NOTABLE_HARSHNESS = 6;
-const MOST_FOR_HARSHNESS = 40;
+const MOST_FOR_HARSHNESS = 35;
 
 const MERITS: [benefit: Benefit, label: string, points: number, does: string][] = [
-  ['anti-aging', 'Proven against signs of ageing', 18, 'soften signs of ageing'],
-  ['brightening', 'Proven for uneven tone', 17, 'even out skin tone'],
-  ['acne', 'Proven against spots', 17, 'help against spots'],
-  ['barrier', 'Supports the skin barrier', 19, 'support the skin barrier'],
-  ['hydration', 'Moisturising base', 14, 'keep skin moisturised'],
+  ['anti-aging', 'Proven against signs of ageing', 21, 'soften signs of ageing'],
+  ['brightening', 'Proven for uneven tone', 19, 'even out skin tone'],
+  ['acne', 'Proven against spots', 19, 'help against spots'],
+  ['hydration', 'Moisturising base', 15, 'keep skin moisturised'],
+  ['barrier', 'Supports the skin barrier', 14, 'support the skin barrier'],
   ['soothing', 'Soothing ingredients', 7, 'calm the skin'],
   ['antioxidant', 'Antioxidants', 6, 'add antioxidant protection'],
 ];
@@ -24,10 +34,13 @@ const MERITS: [benefit: Benefit, label: string, points: number, does: string][] 
 function merits(formula: Formula): Maybe<Finding>[] {
   // The filters earn their points as sun protection.
   const apartFromSun = { ...formula, sunscreen: false };
-  return MERITS.map(([benefit, label, points, does]) => {
+  const credited = new Set<Component | undefined>();
+  return MERITS.map(([benefit, label, worth, does]) => {
     const { level, from } = supportFor(apartFromSun, benefit);
-    const says = `${inWords(from)} can ${does}`;
-    return level === 'good' && { label, points, says, gist: `it can ${does}`, from };
+    if (level !== 'good') return null;
+    const points = worth * (credited.has(from[0]) ? SECOND_CREDIT_SHARE : 1);
+    credited.add(from[0]);
+    return { label, points, says: `${inWords(from)} can ${does}`, gist: `it can ${does}`, from };
   });
 }
 
@@ -47,7 +60,7 @@ function asSunscreen(formula: Formula): Maybe<Finding> {
   }
   const missing = coversUva ? 'UVB' : 'UVA';
   const says = `it lists no filter that is strong against ${missing}`;
-  return { label: `Little ${missing} cover`, points: -12, says, from };
+  return { label: `Little ${missing} cover`, points: -20, says, from };
 }
 
 function asCleanser(formula: Formula): Maybe<Finding> {
@@ -133,7 +146,7 @@ function forSensitivity(formula: Formula, { reactivity }: Person): Maybe<Finding
   }
   return {
     label: 'Not made with sensitive skin in mind',
-    points: -Math.min(MOST_FOR_HARSHNESS, harshness * (reactivity.weight - 1)),
+    points: -Math.min(MOST_FOR_HARSHNESS, harshness * HARSHNESS_WEIGHT * (reactivity.weight - 1)),
     says: 'it is not formulated with sensitive skin in mind',
     from: irritants.flatMap(({ from }) => from.slice(0, 2)),
     because: reactivity.fact,
