@@ -1,6 +1,6 @@
 import { daysBetween } from '@dewprint/core/calendar';
 import type { Product, SkinContext } from '@dewprint/core/context';
-import { hasSymptom } from '@dewprint/core/insights';
+import { symptomsOf } from '@dewprint/core/insights';
 import type { EntryKind, Symptom } from '@dewprint/core/records';
 import { countOf, listOf } from '@dewprint/core/text';
 
@@ -32,7 +32,7 @@ const FULL_SEVERITY = 10;
 const SORENESS: Symptom[] = ['stinging', 'peeling', 'tightness', 'redness', 'itching'];
 
 const sorenessIn = (entry: Entry): Symptom[] =>
-  entry.kind === 'goodDay' ? [] : SORENESS.filter((symptom) => hasSymptom(entry, symptom));
+  entry.kind === 'goodDay' ? [] : symptomsOf(entry).filter((it) => SORENESS.includes(it));
 
 export const recentEntries = ({ journal, today }: SkinContext): Entry[] =>
   // A night's entry can be dated tomorrow while the routine's day has not yet turned.
