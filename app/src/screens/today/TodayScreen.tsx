@@ -11,6 +11,7 @@ import { Wrap } from '#app/components/base/Wrap.tsx';
 import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
 import { useRoutine } from '#app/hooks/useRoutine.ts';
 import { BlockedRemindersNotice } from '#app/reminders/index.ts';
+import { DayCheckIn } from '#app/screens/journal/index.ts';
 import { useRecords } from '#app/store/records/index.ts';
 import { spacing } from '#app/theme/index.ts';
 import { AdherenceFigure } from './AdherenceFigure.tsx';
@@ -62,6 +63,7 @@ export function TodayScreen() {
         />
       ))}
       {due.length === 0 && <NoStepsPanel isToday={day === today} />}
+      {day === today && <DayCheckIn />}
       <BlockedRemindersNotice />
     </Screen>
   );

@@ -13,7 +13,8 @@ export interface QueuedWrite extends Write {
 /** The latest unsettled write to each record. It holds the content, so saving is one key write. */
 export class Outbox {
   private readonly table: Table<QueuedWrite>;
-  private readonly writes: Map<string, QueuedWrite>;
+  private readonly unsent = new Map<string, QueuedWrite>();
+  private readonly refused = new Map<string, QueuedWrite>();
   private sequence = 0;
 
   constructor(
@@ -21,15 +22,22 @@ export class Outbox {
     private readonly writer: string,
   ) {
     this.table = openTable('outbox');
-    this.writes = new Map(this.table.entries());
+    for (const [path, write] of this.table.entries()) this.hold(path, write);
+  }
+
+  get status() {
+    return { unsent: this.unsent.size, refused: [...this.refused.values()] };
   }
 
   get(kind: RecordKind, key: string): QueuedWrite | undefined {
-    return this.writes.get(pathOf(kind, key));
+    const path = pathOf(kind, key);
+    return this.unsent.get(path) ?? this.refused.get(path);
   }
 
-  all(): QueuedWrite[] {
-    return [...this.writes.values()];
+  keys(kind: RecordKind): string[] {
+    const prefix = pathOf(kind, '');
+    const paths = [...this.table.keys].filter((path) => path.startsWith(prefix));
+    return paths.map((path) => path.slice(prefix.length));
   }
 
   /** False once a later write to the same record has taken its place. */
@@ -50,23 +58,33 @@ export class Outbox {
   put(write: QueuedWrite): void {
     const path = pathOf(write.kind, write.key);
     this.table.set(path, write);
-    this.writes.set(path, write);
+    this.hold(path, write);
   }
 
   remove(kind: RecordKind, key: string): void {
-    this.table.remove(pathOf(kind, key));
-    this.writes.delete(pathOf(kind, key));
+    const path = pathOf(kind, key);
+    this.table.remove(path);
+    this.release(path);
   }
 
   nextBatch(): Write[] {
     const batch: Write[] = [];
     let characters = 0;
-    for (const write of this.writes.values()) {
-      if (write.refusal) continue;
+    for (const write of this.unsent.values()) {
       batch.push(write);
       characters += JSON.stringify(write).length;
       if (batch.length === MAX_SYNC_WRITES || characters > MAX_BATCH_CHARACTERS) break;
     }
     return batch;
+  }
+
+  private hold(path: string, write: QueuedWrite): void {
+    this.release(path);
+    (write.refusal ? this.refused : this.unsent).set(path, write);
+  }
+
+  private release(path: string): void {
+    this.unsent.delete(path);
+    this.refused.delete(path);
   }
 }

@@ -71,7 +71,7 @@ export class RecordStore {
   }
 
   readReport(scanId: string): Report | undefined {
-    return this.get('scans', scanId) && this.replica.reports.get(scanId);
+    return this.get('scans', scanId) && this.replica.readReport(scanId);
   }
 
   /** The write to a record that the server has yet to accept. */
@@ -89,7 +89,7 @@ export class RecordStore {
       key,
       updatedAt,
       fields: kind === 'scans' ? this.scanPatch(key, fields) : fields,
-      productNames: 'scanIds' in fields ? this.productNames(fields.scanIds) : undefined,
+      productNames: this.view.productNames(fields),
     });
   }
 
@@ -147,11 +147,6 @@ export class RecordStore {
     return { id, ...this.outbox.get('scans', id)?.fields, ...Object.fromEntries(edited) };
   }
 
-  private productNames(scanIds: readonly string[]): Write['productNames'] {
-    const scans = scanIds.flatMap((id) => this.get('scans', id) ?? []);
-    return Object.fromEntries(scans.map(({ id, productName }) => [id, productName]));
-  }
-
   private queue(write: Omit<Write, 'origin'>): void {
     this.outbox.add(write);
     this.changed(write.kind, write.key);
@@ -167,8 +162,6 @@ export class RecordStore {
   }
 
   private readStatus(): SyncStatus {
-    const queued = this.outbox.all();
-    const refused = queued.filter(({ refusal }) => refusal);
-    return { ...this.engine.progress, unsent: queued.length - refused.length, refused };
+    return { ...this.engine.progress, ...this.outbox.status };
   }
 }

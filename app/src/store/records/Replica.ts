@@ -4,8 +4,10 @@ import {
   type RecordKind,
   type RecordsByKind,
 } from '@dewprint/core/records';
+import type { Report } from '@dewprint/core/report';
 import type { Change } from '@dewprint/core/sync';
-import { Reports } from './Reports.ts';
+import { packReport, unpackReport, type PackedReport } from './packReport.ts';
+import { SharedValues } from './SharedValues.ts';
 import type { OpenTable, Table } from './tables.ts';
 
 /** A deleted record leaves just the stamp of its deletion. */
@@ -13,10 +15,12 @@ type Held = AnyRecord | string;
 
 /** The account's records as the server last gave them. */
 export class Replica {
-  readonly reports: Reports;
+  private readonly reports: Table<PackedReport>;
+  private readonly shared: SharedValues;
 
   constructor(private readonly openTable: OpenTable) {
-    this.reports = new Reports(openTable);
+    this.reports = openTable('reports');
+    this.shared = new SharedValues(openTable('shared'));
   }
 
   keys(kind: RecordKind): Iterable<string> {
@@ -26,6 +30,11 @@ export class Replica {
   get<Kind extends RecordKind>(kind: Kind, key: string): RecordsByKind[Kind] | undefined {
     const held = this.table(kind).get(key);
     return typeof held === 'object' ? (held as RecordsByKind[Kind]) : undefined;
+  }
+
+  readReport(scanId: string): Report | undefined {
+    const packed = this.reports.get(scanId);
+    return packed && unpackReport(packed, this.shared);
   }
 
   stampOf(kind: RecordKind, key: string): string | undefined {
@@ -55,7 +64,7 @@ export class Replica {
     if (record && 'revision' in record) {
       if (record.revision < (this.get('scans', key)?.revision ?? 0)) return;
     }
-    if (report) this.reports.set(key, report);
+    if (report) this.reports.set(key, packReport(report, this.shared));
     this.table(kind).set(key, record ?? updatedAt);
     if (kind === 'scans' && !report) this.reports.remove(key);
   }

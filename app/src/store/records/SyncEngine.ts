@@ -1,4 +1,3 @@
-import { WRITABLE_SCHEMAS } from '@dewprint/core/records';
 import type { SyncRequest, SyncResponse, Write, WriteRefusal } from '@dewprint/core/sync';
 import type { Outbox } from './Outbox.ts';
 import type { Replica } from './Replica.ts';
@@ -127,7 +126,7 @@ export class SyncEngine {
     const { replica, outbox, view } = this.parts;
     for (const { kind, key, updatedAt, record } of replica.everything()) {
       if (outbox.get(kind, key)) continue;
-      outbox.add({ kind, key, updatedAt, fields: record && WRITABLE_SCHEMAS[kind].parse(record) });
+      outbox.add({ kind, key, updatedAt, fields: record, productNames: view.productNames(record) });
       view.refresh(kind, key);
     }
     replica.forgetRevisions();

@@ -1,5 +1,10 @@
-import type { AnyRecord, RecordKind, RecordsByKind } from '@dewprint/core/records';
-import { SCAN_LINKING_KINDS, withoutScans } from '@dewprint/core/sync';
+import {
+  scanPatchSchema,
+  type AnyRecord,
+  type RecordKind,
+  type RecordsByKind,
+} from '@dewprint/core/records';
+import { SCAN_LINKING_KINDS, withoutScans, type Write } from '@dewprint/core/sync';
 import type { Outbox } from './Outbox.ts';
 import type { Replica } from './Replica.ts';
 
@@ -21,9 +26,7 @@ export class View {
     private readonly replica: Replica,
     private readonly outbox: Outbox,
   ) {
-    for (const { kind, key } of outbox.all()) {
-      if (kind === 'scans') this.trackDeletion(key);
-    }
+    for (const scanId of outbox.keys('scans')) this.trackDeletion(scanId);
   }
 
   get<Kind extends RecordKind>(kind: Kind, key: string): RecordsByKind[Kind] | undefined {
@@ -38,6 +41,13 @@ export class View {
       .map((key): AnyRecord | undefined => this.get(kind, key))
       .filter((record) => record !== undefined);
     return cache.list as readonly RecordsByKind[Kind][];
+  }
+
+  /** For a journal entry's write: the names to keep should its scans turn out to be deleted. */
+  productNames(fields: Write['fields']): Write['productNames'] {
+    if (!Array.isArray(fields?.scanIds)) return undefined;
+    const scans = fields.scanIds.flatMap((id: string) => this.get('scans', id) ?? []);
+    return Object.fromEntries(scans.map(({ id, productName }) => [id, productName]));
   }
 
   /** To be called when the replica or the outbox has changed at a key. */
@@ -68,13 +78,14 @@ export class View {
     const confirmed = this.replica.get(kind, key);
     const write = this.outbox.get(kind, key);
     if (!write) return confirmed;
-    if (!write.fields || (kind === 'scans' && !confirmed)) return undefined;
-    return { ...confirmed, ...write.fields, updatedAt: write.updatedAt } as AnyRecord;
+    if (!write.fields) return undefined;
+    const written = { ...write.fields, updatedAt: write.updatedAt };
+    if (kind !== 'scans') return written as AnyRecord;
+    return confirmed && { ...confirmed, ...scanPatchSchema.parse(written) };
   }
 
   private keysOf(kind: RecordKind): string[] {
-    const queued = this.outbox.all().flatMap((write) => (write.kind === kind ? write.key : []));
-    return [...new Set([...this.replica.keys(kind), ...queued])];
+    return [...new Set([...this.replica.keys(kind), ...this.outbox.keys(kind)])];
   }
 
   private cacheOf(kind: RecordKind): KindCache {
