@@ -6,8 +6,11 @@ import { plants } from '../ingredients/plants.ts';
 import { namesIn, rowsOf } from '../ingredients/tables.ts';
 import type { Plant } from '../ingredients/types.ts';
 import { capitalise } from '../text/index.ts';
-import { ABBREVIATIONS, GROUPS } from './groups.ts';
-import { isMember, isPreparation, listingOf, type Listing, type Members } from './listing.ts';
+import { ABBREVIATIONS } from './data/abbreviations.ts';
+import { EVERYDAY_GROUPS } from './data/everydayGroups.ts';
+import { PATCH_TEST_GROUPS } from './data/patchTestGroups.ts';
+import { listingOf, type Listing } from './listing.ts';
+import { isMember, isPreparation, type Members } from './members.ts';
 
 /** One thing that a tag can mean: a family, a plant or a single ingredient. */
 export interface Concern {
@@ -73,30 +76,33 @@ const namesOf = (concern: Concern, names: readonly string[]): ConcernName[] =>
 
 /** Every name by which something can be avoided: groups first, then by commonness. */
 export const concernNames = lazy((): readonly ConcernName[] => {
-  const groups = GROUPS.flatMap(({ called, one, ...members }) => {
-    const names = namesIn(called);
-    return namesOf(groupConcern(names[0] ?? called, one, members), names);
-  });
+  const groups = [...EVERYDAY_GROUPS, ...PATCH_TEST_GROUPS].flatMap(
+    ({ called, one, ...members }) => {
+      const names = namesIn(called);
+      return namesOf(groupConcern(names[0] ?? called, one, members), names);
+    },
+  );
   const families = (Object.keys(FAMILIES) as Family[]).flatMap((family) => {
     const { title, one, aliases } = FAMILIES[family];
     return namesOf(groupConcern(title, one, { families: [family] }), [title, ...aliases]);
   });
-  const singles = [
-    ...plants().map((plant) => ({
-      commonness: plant.commonness,
-      names: namesOf(plantConcern(plant), [...plant.common, plant.latin, ...plant.otherLatin]),
-    })),
-    ...catalogue().map(({ inci, synonyms, commonness }) => ({
-      commonness,
-      names: namesOf(ingredientConcern(inci), [inci, ...synonyms]),
-    })),
-  ]
+  const latinNames: ConcernName[] = [];
+  const plantNames = plants().map((plant) => {
+    const concern = plantConcern(plant);
+    latinNames.push(...namesOf(concern, [plant.latin, ...plant.otherLatin]));
+    return { commonness: plant.commonness, names: namesOf(concern, plant.common) };
+  });
+  const ingredientNames = catalogue().map(({ inci, synonyms, commonness }) => ({
+    commonness,
+    names: namesOf(ingredientConcern(inci), [inci, ...synonyms]),
+  }));
+  const singles = [...plantNames, ...ingredientNames]
     .sort((a, b) => b.commonness - a.commonness)
     .flatMap(({ names }) => names);
   const abbreviations = rowsOf(ABBREVIATIONS).flatMap(([inci = '', short]) =>
     namesOf(ingredientConcern(inci), namesIn(short)),
   );
-  return [...groups, ...families, ...singles, ...abbreviations];
+  return [...families, ...groups, ...singles, ...latinNames, ...abbreviations];
 });
 
 const concernsByKey = lazy(() => {
@@ -110,6 +116,9 @@ const concernsByKey = lazy(() => {
 
 /** Everything that goes by a name, in the singular or the plural. */
 export function concernsCalled(key: string): readonly Concern[] {
-  const forms = [key, `${key}s`, key.replace(/s$/, ''), key.replace(/es$/, '').replace(/i$/, 'y')];
-  return forms.map((form) => concernsByKey().get(form)).find(Boolean) ?? [];
+  const called = (form: string) => concernsByKey().get(form) ?? [];
+  // "BHA" is a preservative's name and also the singular of the BHAs.
+  const asTyped = [...called(`${key}s`).filter(({ kind }) => kind === 'group'), ...called(key)];
+  const otherForms = [`${key}s`, key.replace(/s$/, ''), key.replace(/es$/, '').replace(/i$/, 'y')];
+  return [asTyped, ...otherForms.map(called)].find(({ length }) => length) ?? [];
 }

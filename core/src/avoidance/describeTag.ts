@@ -33,13 +33,16 @@ function examplesOf(tag: string) {
   const find = findTag(tag);
   const caught: string[] = [];
   let stray: string | undefined;
+  const plantNames = readTag(tag)
+    .flatMap(({ concerns }) => concerns.filter(({ kind }) => kind === 'plant'))
+    .flatMap(({ samples }) => samples().map(({ printed }) => printed));
   for (const { inci } of catalogue()) {
     const finding = find(listingOf(inci));
     if (finding?.lettersOnly) stray ??= inci;
     else if (finding) caught.push(inci);
     if (caught.length > EXAMPLES_SHOWN) break;
   }
-  return { caught, stray };
+  return { caught: caught.length ? caught : plantNames, stray };
 }
 
 function describeCatch(tag: string): string {

@@ -2,8 +2,8 @@ import { memoised } from '../ingredients/caching.ts';
 import { identify } from '../ingredients/identify.ts';
 import { nearNames, searchableIngredients, slipsAllowedIn } from '../ingredients/names.ts';
 import { plantsIn } from '../ingredients/plants.ts';
-import { keyOf, numbersOf, tidy } from '../ingredients/spelling.ts';
-import { mendSpelling } from '../ingredients/vocabulary.ts';
+import { keyOf, keyOfName, numbersOf, tidy } from '../ingredients/spelling.ts';
+import { respellingsOf } from '../ingredients/vocabulary.ts';
 import {
   concernNames,
   concernsCalled,
@@ -11,7 +11,8 @@ import {
   plantConcern,
   type Concern,
 } from './concerns.ts';
-import { isPreparation, listingOf, spacedOut } from './listing.ts';
+import { listingOf, spacedOut } from './listing.ts';
+import { isPreparation } from './members.ts';
 
 /** One thing that a tag names. "Parabens & sulfates" has two. */
 export interface Term {
@@ -51,14 +52,16 @@ function guessAt(text: string, slips: number): Term['guess'] {
     (name) => numbersOf(name.key) === numbersOf(key),
   );
   if (nearest) return { name: nearest.name, concerns: concernsCalled(nearest.key) };
-  const mended = mendSpelling(text) === text ? null : identify(text);
+  const mended = respellingsOf(text).length ? identify(text) : null;
   return mended && { name: mended.inci, concerns: [ingredientConcern(mended.inci)] };
 }
 
 /** "Lavender oil" means any lavender, although the catalogue takes it for the usual species. */
 function plantsBehind(text: string, concerns: readonly Concern[]): Concern[] {
   const isOneIngredient = concerns.every(({ kind }) => kind === 'ingredient');
-  return isOneIngredient && isPreparation(listingOf(text)) ? plantsIn(text).map(plantConcern) : [];
+  return isOneIngredient && isPreparation(listingOf(text))
+    ? plantsIn(text).map((plant) => ({ ...plantConcern(plant), samples: () => [] }))
+    : [];
 }
 
 function knownTerm(text: string, concerns: readonly Concern[]): Term {
@@ -83,8 +86,10 @@ function unlistedTerm(typed: string): Term {
   if (isPartOfKnownName(text)) return knownTerm(text, []);
   const singular = text.replace(/s$/, '');
   if (isPartOfKnownName(singular)) return knownTerm(singular, []);
-  const identity = mendSpelling(text) === text ? identify(text) : null;
-  if (!identity)
+  const identity = identify(text);
+  const isAsTyped =
+    identity && (keyOfName(identity.inci) === keyOf(text) || !respellingsOf(text).length);
+  if (!isAsTyped)
     return {
       text,
       isKnown: false,

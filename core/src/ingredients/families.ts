@@ -30,7 +30,7 @@ const ACTIVES = {
   antioxidant: named('Antioxidants', 'an antioxidant'),
   peptide: named('Peptides', 'a peptide'),
   copperPeptide: named('Copper peptides', 'a copper peptide'),
-  retinoid: named('Retinoids', 'a retinoid, a form of vitamin A', 'vitamin A, retinols'),
+  retinoid: named('Retinoids', 'a retinoid, a form of vitamin A', 'vitamin A'),
   retinylEster: named('Retinyl esters', 'one of the weakest retinoids'),
   vitaminC: named('Vitamin C', 'a form of vitamin C', 'ascorbates'),
   vitaminE: named('Vitamin E', 'a form of vitamin E'),

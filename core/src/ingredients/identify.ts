@@ -1,6 +1,6 @@
 import { memoised } from './caching.ts';
 import { IMPLIED_FAMILIES, type Family } from './families.ts';
-import { familiesByName } from './familyPatterns.ts';
+import { familiesByName } from './familiesByName.ts';
 import { KINDS } from './kinds.ts';
 import { recognise } from './recognise.ts';
 import { keyOf, keyOfName, outsideBrackets, tidy } from './spelling.ts';
@@ -22,7 +22,7 @@ const USUAL_IRRITANT: UsualLevels = [
 const usualLevel = (levels: UsualLevels, families: readonly Family[]): Level =>
   levels.find(([, members]) => members.some((family) => families.includes(family)))?.[0] ?? 'none';
 
-const withImplied = (families: readonly Family[]): Family[] => [
+export const withImplied = (families: readonly Family[]): Family[] => [
   ...new Set(families.flatMap((family) => [family, ...(IMPLIED_FAMILIES[family] ?? [])])),
 ];
 

@@ -54,6 +54,7 @@ export const KINDS = {
   enzyme: kind('Enzyme'),
   antioxidant: kind('Antioxidant', 'antioxidant'),
   brightener: kind('Brightening active', 'brightening'),
+  mercury: kind('Illegal skin lightener'),
   acneActive: kind('Acne active', 'acneActive'),
   soother: kind('Soothing agent', 'soothing'),
   peptide: kind('Peptide', 'peptide', 'antiAging'),

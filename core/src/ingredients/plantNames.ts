@@ -1,13 +1,27 @@
 import { entriesByKey } from './catalogue.ts';
 import type { Family } from './families.ts';
 import type { Kind } from './kinds.ts';
-import { genusOf, looksLatin, plantAt, type PlantMention } from './plants.ts';
+import { genusOf, isOrIsWithin, looksLatin, plantAt, plants, type PlantMention } from './plants.ts';
 import { isPlantWord, plantDescriptions, plantForms, plantParts } from './plantWords.ts';
 import { keyOfName, titleOf, wordsOf } from './spelling.ts';
-import { shareOf } from './tables.ts';
+import { UNCOMMON } from './tables.ts';
 import type { Plant, Recognised } from './types.ts';
 
+const LATIN_BINOMIAL = / \w+(a|um|us|is|ii|ens|oides)$/;
 const FATTY_PARTS = /\b(seeds?|kernel|nut|hip)\b/;
+/** These hold no fatty oil, so an oil from them is distilled or else made by steeping. */
+const LEAN_PARTS = /\b(leaf|flower|herb|bud|bark|wood|twig|root|rhizome|gum|resin)\b/;
+const STEEPED = [
+  'Aloe',
+  'Arnica',
+  'Calendula',
+  'Camellia',
+  'Centella',
+  'Daucus',
+  'Hypericum',
+  'Lithospermum',
+  'Panax',
+];
 const UNSCENTED_PARTS = /\b(seeds?|kernel|fruit|hip|juice|pulp|bulb|root|rhizome|callus|cells?)\b/;
 const DISTILLED_PARTS = /\b(flower|leaf|twig)\b/;
 
@@ -40,8 +54,9 @@ function parse(words: readonly string[]): PlantName | null {
 
 function yieldsEssentialOil(plant: Plant, text: string): boolean {
   if (plant.group === 'spice' || text.includes('essential')) return true;
-  if (plant.group !== 'aromatic' || FATTY_PARTS.test(text)) return false;
-  return !(genusOf(plant) === 'Rosa' && /fruit|rosehip|(canina|rubiginosa) oil/.test(text));
+  if (FATTY_PARTS.test(text)) return false;
+  if (plant.group !== 'aromatic') return LEAN_PARTS.test(text) && !STEEPED.includes(genusOf(plant));
+  return !(genusOf(plant) === 'Rosa' && text.includes('fruit'));
 }
 
 function kindOf(plant: Plant, preparation: readonly string[], text: string): Kind {
@@ -73,8 +88,8 @@ function familiesOf(plant: Plant, kind: Kind, text: string): Family[] {
 function standardName({ mentions, preparation, hasVariety }: PlantName, text: string): string {
   const [plant, ...alternatives] = mentions[0]?.plants ?? [];
   if (!plant?.latin.includes(' ') || alternatives.length || hasVariety) return titleOf(text);
-  const isOnePlant = mentions.every(({ plants }) =>
-    plants.some((other) => genusOf(other) === genusOf(plant)),
+  const isOnePlant = mentions.every((mention) =>
+    mention.plants.some((other) => isOrIsWithin(plant, other.latin)),
   );
   if (!isOnePlant) return titleOf(text);
   const words = [...new Set(preparation)];
@@ -90,17 +105,17 @@ export function recognisePlantName(text: string): Recognised | null {
   const name = parse(wordsOf(text));
   const plant = name?.mentions[0]?.plants[0];
   if (!name || !plant) return null;
-  // Without a preparation, only a listed plant on its own is more than a stray word.
-  const isListed = plant.commonness > shareOf('1') || plant.common.length > 0;
-  if (!name.preparation.length && (name.mentions.length > 1 || !isListed)) return null;
+  // Without a preparation, "Iris Smith" would pass for a species.
+  const isSureName = (plants().includes(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);
+  if (!name.preparation.length && (name.mentions.length > 1 || !isSureName)) return null;
 
-  const inci = standardName(name, text);
+  const inci = standardName(name, text.replace(' essential ', ' '));
   const kind = kindOf(plant, name.preparation, text);
   return (
     entriesByKey().get(keyOfName(inci)) ?? {
       inci,
       kind,
-      commonness: Math.min(plant.commonness, shareOf('2')),
+      commonness: Math.min(plant.commonness, UNCOMMON),
       traits: { families: familiesOf(plant, kind, text) },
       general: true,
     }

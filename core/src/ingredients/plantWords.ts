@@ -13,13 +13,14 @@ const PARTS = `
 const DESCRIPTIONS = `
   sweet bitter wild red white black green blue yellow brown pink golden sea marine hybrid var ssp
   subsp x l japanese chinese indian korean australian bulgarian french moroccan african
+  himalayan turkish otto
   expressed distilled rectified terpeneless essential co2 dried
 `;
 
 const FORMS: Partial<Record<Kind, string>> = {
   plantExtract: `extract extracts ext juice sap gel nectar infusion tincture milk puree resin
     oleoresin balsam polyphenols flavonoids catechins isoflavones saponins polysaccharide
-    polysaccharides exopolysaccharides oligosaccharides lysate vesicles concentrate`,
+    polysaccharides exopolysaccharides oligosaccharides lysate filtrate vesicles concentrate`,
   plantOil: 'oil oils',
   essentialOil: 'absolute concrete',
   emollient: 'unsaponifiables oleosomes lipids',

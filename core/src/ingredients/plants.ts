@@ -1,11 +1,12 @@
-import { lazy } from './caching.ts';
+import { lazy, memoised } from './caching.ts';
+import { entriesByKey } from './catalogue.ts';
 import { AROMATIC_PLANTS, SPICES } from './data/aromaticPlants.ts';
-import { COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
+import { AROMATIC_GENERA, COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
 import { ALGAE, FUNGI, PLAIN_PLANTS } from './data/plainPlants.ts';
 import type { Family } from './families.ts';
 import { isPlantWord } from './plantWords.ts';
 import { keyOfName, titleOf, wordsOf } from './spelling.ts';
-import { namesIn, rowsOf, shareOf, tokensIn, traitsIn } from './tables.ts';
+import { namesIn, RARE, rowsOf, shareOf, tokensIn, traitsIn } from './tables.ts';
 import type { Plant, PlantGroup } from './types.ts';
 
 /** The families that follow a plant into anything made from it. */
@@ -18,7 +19,8 @@ export const ORIGIN_FAMILIES: readonly Family[] = [
 ];
 
 const LONGEST_NAME = 5;
-const LATIN_ENDING = /^[a-z]{2,}(a|ae|e|i|o|u|um|us|is|es|ns|as|os|ys|ps|on|or|er|ar|en|an|x)$/;
+const NOT_LATIN =
+  /[^aeiouy]{5}|^[^aeiouy]+$|q(?!u)|(ed|ing|ly)$|^(free|and|with|for|from|the|not)$/;
 // These genera are also words of chemistry or plain English.
 const NOT_ALONE = new Set(['glycine', 'beta', 'lens', 'tuber', 'phoenix']);
 
@@ -27,7 +29,8 @@ const DERIVATIVES: readonly [RegExp, string][] = [
   [/(^|[^a-z]|di|tri|poly)coc(o(?!a\b|a ?butter|s\b|on)|am|eth|ate)/, 'coconut'],
   [/oliv(ate|oyl|am|oam)/, 'olive'],
   [/\bshea ?(butter)?(ate|am)/, 'shea'],
-  [/macadami(ate|am)/, 'macadamia'],
+  [/macad[ae]mia[a-z]/, 'macadamia'],
+  [/hazel(nut|seed)[a-z]/, 'hazelnut'],
   [/almond(ate|am|oyl|eth)/, 'almond'],
   [/\bargan(ate|am|oyl)/, 'argan'],
   [/peanut(ate|am)/, 'peanut'],
@@ -42,6 +45,10 @@ const DERIVATIVES: readonly [RegExp, string][] = [
   [/glycyrrh[ie]/, 'liquorice'],
   [/madecass|asiaticoside|asiatic acid/, 'centella'],
 ];
+
+/** Whether a plant is the named species, or belongs to the named genus. */
+export const isOrIsWithin = (plant: Plant, latin: string): boolean =>
+  `${plant.latin} `.startsWith(`${latin} `);
 
 export const genusOf = ({ latin }: Pick<Plant, 'latin'>): string => latin.split(' ')[0] ?? latin;
 
@@ -70,7 +77,7 @@ const unlisted = (latin: string, group: PlantGroup, families: readonly Family[])
   latin,
   otherLatin: [],
   common: [],
-  commonness: shareOf('1'),
+  commonness: RARE,
   families,
   group,
 });
@@ -87,6 +94,7 @@ const genera = lazy(() => {
   );
   for (const { latin, plant } of named) if (!latin.includes(' ')) add(latin, plant);
   for (const name of tokensIn(OTHER_GENERA)) add(name, unlisted(name, 'plain', []));
+  for (const name of tokensIn(AROMATIC_GENERA)) add(name, unlisted(name, 'aromatic', []));
   for (const name of tokensIn(COMPOSITAE_GENERA)) {
     add(name, unlisted(name, 'plain', ['compositae']));
   }
@@ -136,7 +144,7 @@ export function plantAt(words: readonly string[], start: number): PlantMention |
     const next = words[start + 1] ?? '';
     if (genus && looksLatin(next)) {
       const latin = titleOf(`${key} ${next}`);
-      return { plants: [{ ...genus, latin, commonness: shareOf('1') }], wordCount: 2 };
+      return { plants: [{ ...genus, latin, commonness: RARE }], wordCount: 2 };
     }
     const named = byCommonName().get(key) ?? (genus && [genus]);
     if (named) return { plants: named, wordCount };
@@ -144,11 +152,20 @@ export function plantAt(words: readonly string[], start: number): PlantMention |
   return null;
 }
 
+/** Whether a word could name a species or variety: pronounceable, and with no other meaning here. */
 export const looksLatin = (word: string): boolean =>
-  LATIN_ENDING.test(word) && !isPlantWord(word) && !/[^aeiouy]{5}/.test(word);
+  /^[a-z]{3,}$/.test(word) &&
+  !NOT_LATIN.test(word) &&
+  !isPlantWord(word) &&
+  !entriesByKey().has(word);
+
+export function startsWithListedSpecies(text: string): boolean {
+  const words = wordsOf(text);
+  return words.some((_word, at) => species().has(words.slice(0, at + 1).join('')));
+}
 
 /** Every plant that a tidy name mentions or is made from. */
-export function plantsIn(text: string): Plant[] {
+export const plantsIn = memoised((text): readonly Plant[] => {
   const words = wordsOf(text);
   const found: Plant[] = [];
   for (let at = 0; at < words.length;) {
@@ -160,4 +177,4 @@ export function plantsIn(text: string): Plant[] {
     if (pattern.test(text)) found.push(...(byCommonName().get(name) ?? []));
   }
   return found;
-}
+});

@@ -2,60 +2,88 @@ import { MAX_INGREDIENT_NAME_LENGTH } from '../records/index.ts';
 import { recogniseBuiltName } from './builtNames.ts';
 import { memoised } from './caching.ts';
 import { entriesByKey } from './catalogue.ts';
+import type { Kind } from './kinds.ts';
 import { recognisePlantName } from './plantNames.ts';
-import { insideBrackets, keyOf, outsideBrackets, tidy } from './spelling.ts';
+import { isOrIsWithin, plantsIn, startsWithListedSpecies } from './plants.ts';
+import { plantForms } from './plantWords.ts';
+import { insideBrackets, keyOf, outsideBrackets, tidy, wordsOf } from './spelling.ts';
 import type { Recognised } from './types.ts';
-import { mendSpelling } from './vocabulary.ts';
+import { respellingsOf } from './vocabulary.ts';
 
 /** Words about grade and source, which leave the ingredient what it is. */
 const QUALIFIERS =
-  /\b(certified|organic|bio|pure|purified|natural|(extra )?virgin|cold[ -]pressed|(un)?refined|raw|fresh|fair ?trade|wild ?crafted|(non[ -]?)?(nano|gmo)|micronized|uncoated|encapsulated|anhydrous|(mono|di)hydrate|(plant|naturally)[ -](derived|based)|usp|nf|bp|ip)\b|^(and |(d|l|dl)[ -])/g;
+  /\b(certified|organic|bio|pure|purified|natural|(extra )?virgin|cold[ -]pressed|(un)?refined|raw|fresh|fair ?trade|wild ?crafted|(non[ -]?)?(nano|gmo)|micronized|uncoated|encapsulated|anhydrous|(mono|di)hydrate|(plant|naturally)[ -](derived|based)|usp|nf|bp|ip)\b|(?<=\w) sunscreen$|^(and |(d|l|dl)[ -](?!.*peptide))/g;
 const FRENCH_TRANSLATION =
   /\/(extraits?|huile|beurre|cire|eau|jus|poudre|proteines?|farine|amidon|gomme|feuille)\b[^/]*/g;
-/** In these names a slash joins the parts of one substance. */
-const COMPOUND = /polymer|ferment|lysate|\b(esters?|resin|aminopropanediol)$/;
-const SHORTEST_PLURAL = 6;
+/** One substance, although its name is made of other ingredients' names. */
+const COMPOUND = /peptide|^hydrolyzed|(polymer( ?-?\d+)?|ferment( \w+)*|esters?)$/;
+/** Brackets that are part of the name, as in Poly(C6-14 Olefin), and not a gloss on it. */
+const STRUCTURAL_BRACKET = /(^|\/|\b(poly|di|tri|tetra|hexa|hepta|sesqui|bis|tris|s?r)-?)\(/;
+const NEEDS_A_NOUN =
+  /((peg|ppg|polyglyceryl)[ -]?\d+|yl|ed|sorbitan)$|^(peg|ppg)[ -]?\d+ \w+(?<!ate)$/;
+const COLOURS: readonly Kind[] = ['pigment', 'dye', 'mineralFilter'];
+/** Labels print these in the singular and the plural alike. */
+const COUNTABLE =
+  /(ide|acid|lipid|ester|sterol|pherol|trienol|alkane|extract|oil|salt|protein|fragrance|flavor)s?$/;
 
 function fromCatalogue(text: string): Recognised | null {
   const key = keyOf(text);
-  const otherNumber = key.endsWith('s') ? key.slice(0, -1) : `${key}s`;
   const entry = entriesByKey().get(key);
-  if (entry || key.length < SHORTEST_PLURAL || key === 'alcohols') return entry ?? null;
-  return entriesByKey().get(otherNumber) ?? null;
+  if (entry || !COUNTABLE.test(text)) return entry ?? null;
+  return entriesByKey().get(key.endsWith('s') ? key.slice(0, -1) : `${key}s`) ?? null;
 }
 
-function fromOneName(text: string): Recognised | null {
-  const bare = text.replace(QUALIFIERS, '').replace(/ +/g, ' ').trim();
-  return (
-    fromCatalogue(text) ??
-    fromCatalogue(bare) ??
-    recognisePlantName(bare) ??
-    recogniseBuiltName(bare)
-  );
-}
+const withoutQualifiers = (text: string) => text.replace(QUALIFIERS, '').replace(/ +/g, ' ').trim();
 
-/** "Cera Alba/Beeswax": one ingredient under several names. */
-function fromAlternatives(text: string): Recognised | null {
-  if (!text.includes('/') || COMPOUND.test(text)) return null;
-  const [first, ...others] = text.split('/').map(fromOneName);
-  return first && others.every((other) => other?.kind === first.kind) ? first : null;
-}
+const fromOneName = (text: string): Recognised | null =>
+  fromCatalogue(text) ?? recognisePlantName(text) ?? recogniseBuiltName(text);
 
-/** "Aqua Water": the same, with the slash lost. */
-function fromRepeatedName(text: string): Recognised | null {
-  for (const { index } of text.matchAll(/[ -]/g)) {
-    const first = fromCatalogue(text.slice(0, index));
-    const rest = text.slice(index + 1);
-    if (first && first === (fromCatalogue(rest) ?? fromRepeatedName(rest))) return first;
+/** The two ingredients in a name such as "Linalool Citral", where a comma was lost. */
+export function runTogether(text: string): [Recognised, Recognised] | null {
+  for (const { index } of text.matchAll(/ /g)) {
+    const [before, after] = [text.slice(0, index), text.slice(index + 1)];
+    if (NEEDS_A_NOUN.test(before) || !(fromCatalogue(before) ?? fromCatalogue(after))) continue;
+    const [first, second] = [fromOneName(before), fromOneName(after)];
+    if (first && second) return [first, second];
   }
   return null;
 }
 
-function fromNames(text: string): Recognised | null {
-  const names = text.replace(FRENCH_TRANSLATION, '');
-  return (
-    fromCatalogue(names) ?? fromAlternatives(names) ?? fromOneName(names) ?? fromRepeatedName(names)
+function areOneIngredient(first: Recognised, other: Recognised): boolean {
+  const [name, otherName] = [first, other].map(({ inci }) => inci.replace(/ Extract$/, ''));
+  if (name === otherName) return true;
+  if ([first, other].every(({ kind }) => COLOURS.includes(kind))) return true;
+  const [plant] = plantsIn(tidy(first.inci));
+  const isSamePlant = plantsIn(tidy(other.inci)).some(
+    ({ latin }) => plant && isOrIsWithin(plant, latin),
   );
+  return first.kind === other.kind && isSamePlant;
+}
+
+/** "Cera Alba/Beeswax" or "Aqua - Water - Eau": one ingredient under several names. */
+function fromAlternatives(text: string, separator: RegExp): Recognised | null {
+  const [name = '', ...otherNames] = text.split(separator);
+  const first = otherNames.length ? fromOneName(name) : null;
+  if (!first) return null;
+  const others = otherNames.map(fromOneName);
+  return others.every((other) => other && areOneIngredient(first, other)) ? first : null;
+}
+
+function fromNames(text: string): Recognised | null {
+  const names = withoutQualifiers(text.replace(FRENCH_TRANSLATION, ''));
+  // Canadian labels print English, Latin and French, and the first of them is enough.
+  const english = text.match(FRENCH_TRANSLATION) ? names.replace(/\/.*/, '') : names;
+  const known =
+    fromCatalogue(text) ??
+    fromCatalogue(names) ??
+    fromCatalogue(english) ??
+    fromAlternatives(names, /[/,:]/) ??
+    recognisePlantName(names) ??
+    fromAlternatives(names, /[ /-]+/);
+  if (known) return known;
+  const pair = COMPOUND.test(names) ? null : runTogether(names);
+  if (!pair) return recogniseBuiltName(names);
+  return areOneIngredient(...pair) ? pair[0] : null;
 }
 
 /** "Vitamin B (Niacinamide)", or an unlisted Latin name: "Rosa Xyz (Rose) Flower Oil". */
@@ -63,19 +91,38 @@ function fromBrackets(text: string): Recognised | null {
   const [inside] = insideBrackets(text);
   if (!inside) return null;
   const after = outsideBrackets(text.slice(text.indexOf('(')));
-  return fromNames(`${inside} ${after}`.trim());
+  if (after || startsWithListedSpecies(inside))
+    return recognisePlantName(`${inside} ${after}`.trim());
+  const found = fromNames(inside);
+  return found?.general ? null : found;
 }
 
-const fromPrinted = (text: string) => fromCatalogue(text) ?? fromNames(outsideBrackets(text));
+function fromPrinted(text: string): Recognised | null {
+  const outside = outsideBrackets(text);
+  // In "Lavandula Angustifolia (Lavender Oil)", only the bracket gives the preparation.
+  const needsBracket = outside !== text && !wordsOf(outside).some((word) => plantForms().has(word));
+  return (
+    fromCatalogue(text) ?? (needsBracket ? recognisePlantName(text) : null) ?? fromNames(outside)
+  );
+}
+
+const isOnRecord = ({ general, inci }: Recognised) =>
+  !general || startsWithListedSpecies(tidy(inci));
+
+/** A slip is mended only when exactly one whole name on record comes of it. */
+function fromMisspelt(text: string): Recognised | null {
+  const [first, ...others] = respellingsOf(text)
+    .flatMap((respelt) => fromPrinted(respelt) ?? [])
+    .filter(isOnRecord);
+  return first && others.every(({ inci }) => inci === first.inci) ? first : null;
+}
 
 export const recognise = memoised((printedName): Recognised | null => {
   if (printedName.length > MAX_INGREDIENT_NAME_LENGTH) return null;
   const text = tidy(printedName);
+  if (STRUCTURAL_BRACKET.test(text)) return fromNames(text);
   const asPrinted = fromPrinted(text);
-  if (asPrinted && !asPrinted.general) return asPrinted;
-  // A misspelt species passes for an unlisted one, so a catalogue entry close by comes first.
-  const mended = mendSpelling(text);
-  const asMended = mended === text ? null : fromPrinted(mended);
-  if (asMended && !asMended.general) return asMended;
-  return asPrinted ?? asMended ?? fromBrackets(mended);
+  if (asPrinted && isOnRecord(asPrinted)) return asPrinted;
+  // A misspelt species passes for an unlisted one, so a listed one close by comes first.
+  return fromMisspelt(outsideBrackets(text)) ?? asPrinted ?? fromBrackets(text);
 });

@@ -15,16 +15,19 @@ const AMERICAN: Record<string, string> = {
   flavour: 'flavor',
   yoghurt: 'yogurt',
   ' hydrochloride': ' hcl',
+  ' hci': ' hcl',
   α: 'alpha',
   β: 'beta',
   γ: 'gamma',
 };
 const RESPELT = new RegExp(Object.keys(AMERICAN).join('|'), 'g');
 
-/** A printed name in lower case and INCI's spelling, without footnote marks or a strength. */
-export const tidy = (printed: string): string =>
-  foldText(printed.replace(FOOTNOTE_MARKS, ''))
-    .replace(RESPELT, (found) => AMERICAN[found] ?? found)
+const PLAIN_NAME = /^[a-z]+([ /-][a-z]+|-\d+)*$/i;
+
+const respelt = (text: string) => text.replace(RESPELT, (found) => AMERICAN[found] ?? found);
+
+const tidyThoroughly = (printed: string): string =>
+  respelt(foldText(printed.replace(FOOTNOTE_MARKS, '')))
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/[[{]/g, '(')
     .replace(/[\]}]/g, ')')
@@ -36,6 +39,10 @@ export const tidy = (printed: string): string =>
     .replace(/\( ?\)/g, '')
     .replace(/ {2,}/g, ' ')
     .replace(/^[ .,:;+/-]+|[ .,:;+/-]+$/g, '');
+
+/** A printed name in lower case and INCI's spelling, without footnote marks or a strength. */
+export const tidy = (printed: string): string =>
+  PLAIN_NAME.test(printed) ? respelt(printed.toLowerCase()) : tidyThoroughly(printed);
 
 export const wordsOf = (text: string): string[] => text.match(/[a-z0-9\u00c0-\uffff]+/g) ?? [];
 
@@ -51,7 +58,12 @@ export const numbersOf = (text: string): string => text.match(/\d+/g)?.join() ??
 const BRACKETED = /\(([^()]*)(?:\)|$)/g;
 
 export const outsideBrackets = (text: string): string =>
-  text.replace(BRACKETED, ' ').replace(BRACKETED, ' ').replace(/[ )]+/g, ' ').trim();
+  text
+    .replace(BRACKETED, ' ')
+    .replace(BRACKETED, ' ')
+    .replace(/[ )]+/g, ' ')
+    .replace(/ ?\/ ?/g, '/')
+    .trim();
 
 export const insideBrackets = (text: string): string[] =>
   [...text.matchAll(BRACKETED)].map((match) => match[1]?.trim() ?? '');

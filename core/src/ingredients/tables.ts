@@ -9,8 +9,11 @@ import type { Level, Traits } from './types.ts';
  */
 export type Tables = Partial<Record<Kind, string>>;
 
+export const RARE = 0.001;
+export const UNCOMMON = 0.004;
+
 /** The rough share of products that list an ingredient of tier 1 to 7. */
-const TIER_SHARES = [0.001, 0.004, 0.014, 0.04, 0.13, 0.32, 0.75];
+const TIER_SHARES = [RARE, UNCOMMON, 0.014, 0.04, 0.13, 0.32, 0.75];
 
 export const rowsOf = (table: string): string[][] =>
   table

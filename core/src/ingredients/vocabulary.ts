@@ -9,9 +9,12 @@ import { tokensIn } from './tables.ts';
 
 const LONGEST_PART = 11;
 const SHORTEST_MENDED = 5;
+const MOST_WORDS_MENDED = 2;
 const LONG_WORD = 13;
 // In chemistry the ending is the meaning: retinal and retinol, sulfite and sulfate.
 const MEANINGFUL_ENDING = /(al|ol|[aeio]ne|[ai]te|ide|[ao]se|yl|in|ic|eth)s?$/;
+
+const LOST_LAST_LETTER = /(en|on|id|at|[cn]o)$/;
 
 const roots = lazy(() => new Set(tokensIn(ROOTS)));
 const endings = lazy(() => new Set(tokensIn(ENDINGS)));
@@ -44,7 +47,7 @@ function isBuiltFromParts(word: string): boolean {
       }
     }
   }
-  return endingsBefore.has(word.length);
+  return endingsBefore.has(word.length) && !LOST_LAST_LETTER.test(word);
 }
 
 /** Whether a word can be part of an ingredient's name. Numbers and locants always can. */
@@ -56,19 +59,27 @@ export const isKnownWord = (word: string): boolean =>
 const sortedLetters = (word: string) => [...word].sort().join('');
 
 function isSlipOf(typed: string, word: string): boolean {
-  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 2) return false;
+  if (Math.abs(typed.length - word.length) > 2) return false;
   const edits = distance(typed, word);
   if (edits > 2) return false;
   const ending = MEANINGFUL_ENDING.exec(typed)?.[1];
   if (ending && !word.replace(/s$/, '').endsWith(ending) && typed !== `${word}e`) return false;
-  return edits === 1 || typed.length >= LONG_WORD || sortedLetters(typed) === sortedLetters(word);
+  const isLongAndAlike = typed.length >= LONG_WORD && typed.slice(0, 5) === word.slice(0, 5);
+  return edits === 1 || isLongAndAlike || sortedLetters(typed) === sortedLetters(word);
 }
 
-const mendWord = memoised((typed) => {
-  if (typed.length < SHORTEST_MENDED || isKnownWord(typed)) return typed;
-  const [word, rival] = [...listedWords()].filter((listed) => isSlipOf(typed, listed));
-  return word && (!rival || rival === `${word}s`) ? word : typed;
-});
+const wordsNear = memoised((typed): readonly string[] =>
+  typed.length < SHORTEST_MENDED || /\d/.test(typed) || isKnownWord(typed)
+    ? []
+    : [...listedWords()].filter((listed) => isSlipOf(typed, listed)),
+);
 
-/** Respells each unknown word that is a slip of exactly one listed word. */
-export const mendSpelling = (text: string): string => text.replace(/[a-z]+/g, mendWord);
+/** The ways of reading a name if its unknown words are slips of listed ones. */
+export function respellingsOf(text: string): string[] {
+  const slips = wordsOf(text).filter((word) => wordsNear(word).length > 0);
+  if (!slips.length || slips.length > MOST_WORDS_MENDED) return [];
+  return slips.reduce(
+    (texts, slip) => texts.flatMap((one) => wordsNear(slip).map((word) => one.replace(slip, word))),
+    [text],
+  );
+}

@@ -83,6 +83,8 @@ export const ACTIVES: Tables = {
     Cysteamine HCl | 1 | airSensitive irritant:moderate | Cysteamine
     Hydroquinone | 1 | banned prescription pregnancyCaution sunSensitising airSensitive lightSensitive allergen:moderate irritant:moderate
     Tetrahydropyranyloxy Phenol | 1 | banned pregnancyCaution | Deoxyarbutin
+  `,
+  mercury: `
     Mercury | 1 | banned pregnancyCaution allergen:moderate irritant:high
     Mercurous Chloride | 1 | banned pregnancyCaution allergen:moderate irritant:high | Calomel
     Ammoniated Mercury | 1 | banned pregnancyCaution allergen:moderate irritant:high
@@ -107,9 +109,10 @@ export const ACTIVES: Tables = {
     Cholecalciferol | 1 | banned | Vitamin D3; Vitamin D
     Ergocalciferol | 1 | banned | Vitamin D2
     Phytonadione | 1 | banned allergen:moderate | Vitamin K1; Vitamin K; Phytomenadione
+    Sodium Riboflavin Phosphate | 1
   `,
   antioxidant: `
-    Tocopherol | 6 | allergen:low | Vitamin E; Alpha-Tocopherol; Mixed Tocopherols
+    Tocopherol | 6 | allergen:low | Vitamin E; Vitamin E Oil; Alpha-Tocopherol; Mixed Tocopherols
     Tocopheryl Acetate | 6 | allergen:low | Vitamin E Acetate; Tocopherol Acetate; Alpha-Tocopheryl Acetate
     Ergothioneine | 3
     Ubiquinone | 3 | antiAging lightSensitive | Coenzyme Q10; CoQ10; Q10
@@ -164,6 +167,17 @@ export const ACTIVES: Tables = {
     Melatonin | 1
     Curcumin | 1 | | CI 75300
     Thiotaurine | 1
+    Baicalin | 1
+    Magnolol | 1
+    Honokiol | 1
+    Hydroxytyrosol | 1
+    Oxidized Glutathione | 1
+    Disodium Rutinyl Disulfate | 1
+    Troxerutin | 1
+    Chlorogenic Acids | 1
+    Totarol | 1
+    Naringenin | 1
+    Baicalein | 1
   `,
   soother: `
     Allantoin | 5
@@ -222,6 +236,20 @@ export const ACTIVES: Tables = {
     Tannic Acid | 1
     Melanin | 1
     Calcium Ketogluconate | 1
+    Methoxyphenyl t-Butylphenyl Propanediol | 2
+    Piperidinepropionic Acid | 1
+    Decyloxazolidinone | 1
+    Teprenone | 1
+    Tetrahydropiperine | 1
+    Dimethyl Sulfone | 1 | | MSM; Methylsulfonylmethane
+    Silanediol Salicylate | 1
+    Methylsilanol Hydroxyproline Aspartate | 1
+    7-Dehydrocholesterol | 1
+    Prolinamidoethyl Imidazole | 1
+    DNA | 1 | maybeAnimal
+    Xymenynic Acid | 1
+    Calcium Pantetheine Sulfonate | 1
+    Homarine HCl | 1
   `,
   medicine: `
     Hydrocortisone | 1

@@ -31,7 +31,7 @@ export const AROMATIC_PLANTS = `
   Cinnamomum Cassia | 3 | cinnamon; Chinese cinnamon
   Cinnamomum Zeylanicum; Cinnamomum Verum | 2 | cinnamon
   Cistus | 2 | rock rose; labdanum
-  Citrus | 2 | citrus; citrus fruit
+  Citrus | 5 | citrus; citrus fruit
   Citrus Aurantifolia | 3 | lime | phototoxic
   Citrus Aurantium | 1 | orange | phototoxic
   Citrus Aurantium Amara | 4 | bitter orange; orange; neroli; petitgrain | phototoxic
@@ -55,7 +55,7 @@ export const AROMATIC_PLANTS = `
   Cymbopogon Martini; Cymbopogon Martinii | 3 | palmarosa
   Cymbopogon Nardus | 1 | citronella
   Cymbopogon Schoenanthus | 2 | lemongrass
-  Eucalyptus | 2 | eucalyptus
+  Eucalyptus | 4 | eucalyptus
   Eucalyptus Globulus | 4
   Eugenia Caryophyllus; Syzygium Aromaticum; Eugenia Caryophyllata | 3 | clove
   Evernia | 1
@@ -67,7 +67,7 @@ export const AROMATIC_PLANTS = `
   Hedychium | 2
   Helichrysum | 2 | immortelle; everlasting | compositae
   Hyssopus Officinalis | 1 | hyssop
-  Jasminum | 2 | jasmine
+  Jasminum | 3 | jasmine
   Jasminum Grandiflorum | 1
   Jasminum Officinale | 3
   Jasminum Sambac | 2
@@ -76,7 +76,7 @@ export const AROMATIC_PLANTS = `
   Juniperus Virginiana | 2 | cedarwood
   Kunzea | 1 | kanuka
   Laurus Nobilis | 1 | bay laurel; laurel
-  Lavandula | 2 | lavender
+  Lavandula | 5 | lavender
   Lavandula Angustifolia; Lavandula Officinalis | 5 | English lavender
   Lavandula Hybrida; Lavandula Intermedia | 3 | lavandin
   Leptospermum | 2
@@ -86,7 +86,7 @@ export const AROMATIC_PLANTS = `
   Melaleuca | 1 | cajeput; niaouli
   Melaleuca Alternifolia | 3 | tea tree
   Melissa Officinalis | 3 | lemon balm; balm mint
-  Mentha | 2 | mint | cooling
+  Mentha | 4 | mint | cooling
   Mentha Arvensis | 2 | cornmint | cooling
   Mentha Piperita | 4 | peppermint | cooling
   Mentha Viridis; Mentha Spicata | 3 | spearmint | cooling
@@ -106,17 +106,17 @@ export const AROMATIC_PLANTS = `
   Pelargonium Graveolens | 4 | rose geranium
   Picea | 1 | spruce
   Pinus | 3 | pine
+  Pinus Mugo | 1 | mountain pine
+  Pinus Pumila | 1 | dwarf pine
   Pinus Sylvestris | 2 | Scots pine
   Plumeria | 1 | frangipani
   Pogostemon Cablin | 3 | patchouli
   Polianthes Tuberosa | 1 | tuberose
   Ravensara | 1
-  Rosa | 3 | rose
-  Rosa Canina | 4 | rosehip; dog rose
-  Rosa Centifolia | 3 | cabbage rose
-  Rosa Damascena | 4 | damask rose
+  Rosa | 5 | rose
+  Rosa Centifolia; Rose Centifolia | 3 | cabbage rose
+  Rosa Damascena; Rose Damascena | 4 | damask rose
   Rosa Moschata | 2 | musk rose; rosehip
-  Rosa Rubiginosa; Rosa Eglanteria | 2 | rosehip
   Rosmarinus Officinalis; Salvia Rosmarinus | 5 | rosemary | antioxidant
   Ruta Graveolens | 1 | rue | phototoxic
   Salvia | 1
@@ -125,7 +125,7 @@ export const AROMATIC_PLANTS = `
   Salvia Sclarea | 3 | clary sage; clary; sage
   Santalum | 1 | sandalwood
   Santalum Album | 3
-  Satureia | 1 | savory
+  Satureia; Satureja | 1 | savory
   Styrax | 1 | benzoin
   Tagetes | 1 | marigold | compositae phototoxic
   Tanacetum Annuum | 2 | blue tansy; tansy | compositae

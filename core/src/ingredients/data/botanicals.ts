@@ -103,7 +103,8 @@ export const BOTANICALS: Tables = {
     Centella Asiatica Leaf Extract | 2 | soothing antioxidant
   `,
   plantWater: `
-    Rosa Damascena Flower Water | 4 | fragrantPlant | Rosewater
+    Rosa Damascena Flower Water | 4 | fragrantPlant
+    Rose Water | 2 | fragrantPlant
     Hamamelis Virginiana Water | 3 | irritant:low | Witch Hazel
     Vitis Vinifera Fruit Water | 2
     Citrus Aurantium Amara Flower Water | 2 | fragrantPlant
@@ -168,5 +169,6 @@ export const BOTANICALS: Tables = {
     Caviar Extract | 1
     Placental Extract | 1
     Egg Yolk Extract | 1
+    Sea Cucumber Extract | 1
   `,
 };

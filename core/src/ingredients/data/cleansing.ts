@@ -64,6 +64,9 @@ export const CLEANSING: Tables = {
     Lauryl Hydroxysultaine | 1
     Sodium Cocoyl Apple Amino Acids | 1
     Sodium Cocoyl Alaninate | 1
+    Sodium Hydrolyzed Potato Starch Dodecenylsuccinate | 1
+    Disodium Coco-Glucoside Citrate | 1
+    Sodium Lauryl Glycol Carboxylate | 1
   `,
   surfactant: `
     Cocamide MEA | 2

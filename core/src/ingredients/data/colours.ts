@@ -28,6 +28,9 @@ export const COLOURS: Tables = {
     CI 77820 | 1 | | Silver
     CI 75120 | 1 | | Annatto
     CI 75170 | 1 | animalDerived | Guanine
+    Carbon | 1
+    Chlorophyll | 1
+    Beetroot Red | 1
   `,
   dye: `
     CI 19140 | 4 | | Yellow 5; Tartrazine; Acid Yellow 23

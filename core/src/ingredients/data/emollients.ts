@@ -129,6 +129,7 @@ export const EMOLLIENTS: Tables = {
     Dodecane | 1
     PPG-14 Butyl Ether | 1
     PPG-3 Benzyl Ether Myristate | 1
+    Dodecene | 1
   `,
   occlusive: `
     Petrolatum | 4 | | Petroleum Jelly; White Petrolatum; White Soft Paraffin; Vaseline

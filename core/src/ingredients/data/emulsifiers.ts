@@ -116,5 +116,7 @@ export const EMULSIFIERS: Tables = {
     Dicetyl Phosphate | 1
     Emulsifying Wax | 1
     Soy Lecithin | 1
+    Hydroxylated Lecithin | 1
+    TEA-Stearate | 1
   `,
 };

@@ -84,6 +84,16 @@ export const FRAGRANCE: Tables = {
     4-Terpineol | 1 | | Terpinen-4-ol
     Musk Ketone | 1 | restricted
     Musk Ambrette | 1 | banned allergen:high
+    Methyl Eugenol | 1
+    Dimethylhydroxy Furanone | 1
+    Longifolene | 1
+    Cedrol | 1
+    Hexenyl Acetate | 1
+    3-Hexenol | 1
+    Dimethyl Heptenal | 1
+    Beta-Ionone | 1
+    Sclareolide | 1
+    Musk | 1
   `,
   essentialOil: `
     Lavandula Angustifolia Oil | 4 | | Lavender Oil; Lavandula Angustifolia Flower Oil
@@ -151,5 +161,9 @@ export const FRAGRANCE: Tables = {
     Benzyl Nicotinate | 1
     Methyl Nicotinate | 1
     Capsaicin | 1 | irritant:high
+    Isopulegol | 1 | irritant:low
+    Menthanediol | 1 | irritant:low
+    Methyl Diisopropyl Propionamide | 1 | irritant:low
+    Hexyl Nicotinate | 1
   `,
 };

@@ -67,6 +67,11 @@ export const HUMECTANTS: Tables = {
     Lactamide MEA | 1
     Acetamidoethoxyethanol | 1
     Polyethylene Glycol | 1 | | Macrogol
+    Polyglucuronic Acid | 1
+    Biosaccharide Gum | 2
+    Levan | 1
+    Glucosamine | 1 | maybeAnimal
+    Polyphosphorylcholine Glycol Acrylate | 1
   `,
   glycol: `
     Butylene Glycol | 6 | | 1,3-Butylene Glycol; 1,3-Butanediol
@@ -159,6 +164,7 @@ export const HUMECTANTS: Tables = {
     Histidine HCl | 1
     Acetyl Tyrosine | 1
     Sodium Glutamate | 1
+    Glycyl Glycine | 1
   `,
   protein: `
     Whey Protein | 3
@@ -168,7 +174,7 @@ export const HUMECTANTS: Tables = {
     Hydrolyzed Silk | 3
     Glycine Soja Protein | 3 | | Soy Protein
     Hydrolyzed Wheat Protein | 3
-    Collagen | 3 | humectant
+    Collagen | 3 | humectant | Marine Collagen
     Sericin | 2
     Soluble Collagen | 2 | humectant
     Hydrolyzed Vegetable Protein | 2
@@ -192,5 +198,7 @@ export const HUMECTANTS: Tables = {
     Albumen | 1 | | Egg White
     Glycoproteins | 1 | maybeAnimal
     Zein | 1
+    Milk Protein Extract | 1
+    Lactoferricin | 1
   `,
 };

@@ -14,7 +14,7 @@ export const OILS: Tables = {
     Limnanthes Alba Seed Oil | 4 | | Meadowfoam Oil
     Argania Spinosa Kernel Oil | 4 | | Argan Oil; Argania Spinosa Oil; Moroccan Oil
     Ricinus Communis Seed Oil | 4 | | Castor Oil; Ricinus Communis Oil
-    Rosa Canina Fruit Oil | 3 | airSensitive | Rosehip Oil
+    Rosa Canina Fruit Oil | 3 | airSensitive | Rosehip Oil; Rosehip Seed Oil
     Prunus Armeniaca Kernel Oil | 3 | | Apricot Oil
     Oenothera Biennis Oil | 3 | airSensitive
     Borago Officinalis Seed Oil | 3 | airSensitive | Borage Oil
@@ -50,7 +50,7 @@ export const OILS: Tables = {
     Rosa Canina Seed Oil | 2 | airSensitive
     Rosa Moschata Seed Oil | 2 | airSensitive
     Echium Plantagineum Seed Oil | 2
-    Olus Oil | 2 | | Vegetable Oil; Huile Végétale
+    Olus Oil | 2 | | Vegetable Oil; Olus; Huile Végétale
     Aleurites Moluccana Seed Oil | 2
     Crambe Abyssinica Seed Oil | 2
     Gossypium Herbaceum Seed Oil | 2 | | Cottonseed Oil

@@ -31,5 +31,6 @@ export const PEPTIDES: Tables = {
     Palmitoyl Tripeptide-8 | 1 | soothing
     Hexapeptide-9 | 1
     Nonapeptide-1 | 1
+    Acetylarginyltryptophyl Diphenylglycine | 1
   `,
 };

@@ -14,7 +14,7 @@ const NUTS_AND_CEREALS = `
   Gevuina Avellana | 1 | Chilean hazelnut | treeNut
   Juglans | 1 | walnut | treeNut
   Juglans Regia | 2 | | treeNut
-  Macadamia | 1 | macadamia | treeNut
+  Macadamia | 3 | macadamia | treeNut
   Macadamia Integrifolia | 2 | | treeNut
   Macadamia Ternifolia | 3 | | treeNut
   Pistacia Vera | 1 | pistachio | treeNut
@@ -27,9 +27,9 @@ const NUTS_AND_CEREALS = `
   Hordeum | 2 | barley; malt | gluten
   Hordeum Vulgare | 4 | | gluten
   Secale Cereale | 1 | rye | gluten
-  Triticum | 1 | wheat; spelt | gluten
+  Triticum | 4 | wheat; spelt | gluten
   Triticum Vulgare; Triticum Aestivum | 4 | | gluten
-  Avena | 1 | oat; oats; oatmeal | soothing
+  Avena | 4 | oat; oats; oatmeal | soothing
   Avena Sativa | 4 | | soothing
   Oryza Sativa | 4 | rice
   Zea Mays | 3 | corn; maize
@@ -38,7 +38,7 @@ const NUTS_AND_CEREALS = `
 const DAISY_FAMILY = `
   Acmella Oleracea; Spilanthes Acmella | 3 | paracress | compositae
   Arctium | 2 | burdock | compositae
-  Arnica | 1 | arnica | compositae
+  Arnica | 4 | arnica | compositae
   Arnica Montana | 4 | | compositae
   Bellis Perennis | 2 | daisy | compositae
   Bidens Pilosa | 2 | | compositae
@@ -78,7 +78,7 @@ const OTHERS = `
   Alchemilla Vulgaris | 3 | lady's mantle
   Allium Cepa | 1 | onion
   Allium Sativum | 1 | garlic
-  Aloe | 1 | aloe | soothing
+  Aloe | 5 | aloe | soothing
   Aloe Barbadensis; Aloe Vera | 5 | aloe vera | soothing
   Althaea Officinalis | 3 | marshmallow | soothing
   Amaranthus | 2 | amaranth
@@ -145,7 +145,7 @@ const OTHERS = `
   Garcinia Mangostana | 2 | mangosteen | antioxidant
   Gentiana Lutea | 3 | gentian
   Ginkgo Biloba | 3 | ginkgo | antioxidant
-  Glycyrrhiza | 2 | liquorice; licorice | soothing brightening
+  Glycyrrhiza | 4 | liquorice; licorice | soothing brightening
   Glycyrrhiza Glabra | 4 | | soothing brightening
   Gossypium Herbaceum | 2 | cotton
   Hamamelis Virginiana | 4 | witch hazel
@@ -230,6 +230,8 @@ const OTHERS = `
   Rhodiola Rosea | 2 | roseroot
   Ribes Nigrum | 3 | blackcurrant
   Ricinus Communis | 4 | castor
+  Rosa Canina | 4 | rosehip; dog rose
+  Rosa Rubiginosa; Rosa Eglanteria | 2 | rosehip
   Rubus Chamaemorus | 2 | cloudberry | antioxidant
   Rubus Fruticosus | 2 | blackberry | antioxidant
   Rubus Idaeus | 4 | raspberry | antioxidant
@@ -276,9 +278,12 @@ export const PLAIN_PLANTS = NUTS_AND_CEREALS + DAISY_FAMILY + OTHERS;
 
 export const ALGAE = `
   Algae | 4 | algae; seaweed; microalgae
+  Agarum | 1
   Ahnfeltia | 2
   Ahnfeltiopsis | 1
   Alaria Esculenta | 2 | kelp
+  Aphanizomenon | 1
+  Aphanothece | 1
   Ascophyllum Nodosum | 2
   Asparagopsis Armata | 2
   Betaphycus | 1
@@ -290,6 +295,7 @@ export const ALGAE = `
   Codium | 1
   Corallina Officinalis | 3
   Cystoseira | 1
+  Dictyopteris | 1
   Dunaliella Salina | 3
   Durvillaea | 1
   Ecklonia | 1
@@ -298,15 +304,17 @@ export const ALGAE = `
   Euglena | 1
   Fucus | 3 | bladderwrack
   Furcellaria Lumbricalis | 2
-  Gelidiella Acerosa; Gellidiela Acerosa | 3
+  Gelidiella Acerosa; Gellidiela Acerosa; Gellidiella Acerosa | 3
   Gelidium | 2
   Gigartina | 1
+  Gloiopeltis | 1
   Gracilaria | 1
   Grateloupia | 1
   Haematococcus Pluvialis | 2 | | antioxidant
   Himanthalia | 1
   Hizikia | 1
   Hypnea Musciformis | 3
+  Isochrysis | 1
   Jania Rubens | 2
   Kappaphycus Alvarezii | 3
   Laminaria | 4 | kelp
@@ -320,6 +328,7 @@ export const ALGAE = `
   Phaeodactylum | 1
   Porphyra | 1 | nori
   Porphyridium | 2
+  Rhodophyceae | 1
   Saccharina | 2 | kelp
   Sargassum | 1
   Scenedesmus | 1

@@ -14,7 +14,7 @@ export const PRESERVATION: Tables = {
     Sorbic Acid | 4 | allergen:low
     Sodium Dehydroacetate | 4
     Ethylparaben | 3 | allergen:low | Ethyl Hydroxybenzoate
-    Methylisothiazolinone | 3 | rinseOffOnly restricted | 2-Methyl-4-Isothiazolin-3-One
+    Methylisothiazolinone | 3 | rinseOffOnly restricted | 2-Methyl-4-Isothiazolin-3-One; 2-Methyl-2H-Isothiazolin-3-One
     Chlorhexidine Digluconate | 3 | allergen:moderate | Chlorhexidine Gluconate
     DMDM Hydantoin | 3
     Butylparaben | 3 | allergen:low restricted
@@ -63,6 +63,8 @@ export const PRESERVATION: Tables = {
     Undecylenic Acid | 1
     Potassium Benzoate | 1
     Phenoxyisopropanol | 1
+    Glyoxal | 1
+    Formic Acid | 1
   `,
   booster: `
     Ethylhexylglycerin | 6 | allergen:low | Octoxyglycerin
@@ -134,6 +136,7 @@ export const PRESERVATION: Tables = {
     Benzophenone-1 | 1 | allergen:low
     Benzophenone-2 | 1 | allergen:low
     Sodium Thiosulfate | 1
+    Benzylidene Dimethoxydimethylindanone | 1
   `,
   phAdjuster: `
     Citric Acid | 6
@@ -167,7 +170,7 @@ export const PRESERVATION: Tables = {
     Sodium Borate | 1 | banned | Borax
   `,
   salt: `
-    Sodium Chloride | 5 | | Salt
+    Sodium Chloride | 5 | | Salt; Himalayan Salt; Rock Salt
     Magnesium Sulfate | 3 | | Epsom Salt
     Calcium Chloride | 3
     Calcium Gluconate | 3
@@ -187,7 +190,7 @@ export const PRESERVATION: Tables = {
   aid: `
     Maltodextrin | 4
     Dextrin | 4
-    Aluminum Hydroxide | 3
+    Aluminum Hydroxide | 3 | | CI 77002
     Cyclodextrin | 3
     Dextran | 3
     Hydroxypropyl Cyclodextrin | 3
@@ -196,6 +199,8 @@ export const PRESERVATION: Tables = {
     Sodium Propoxyhydroxypropyl Thiosulfate Silica | 2
     Denatonium Benzoate | 2
     Sodium Xylenesulfonate | 1
+    Disodium Carboxyethyl Siliconate | 1
+    Disodium Distyrylbiphenyl Disulfonate | 1
   `,
   sweetener: `
     Sodium Saccharin | 1

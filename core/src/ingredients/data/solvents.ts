@@ -43,6 +43,11 @@ export const SOLVENTS: Tables = {
     Perfluorodimethylcyclohexane | 1
     Methyl Perfluorobutyl Ether | 1
     Methyl Perfluoroisobutyl Ether | 1
+    Ethyl Perfluorobutyl Ether | 1
+    Ethyl Perfluoroisobutyl Ether | 1
+    Diethoxyethyl Succinate | 1
+    Propyl Acetate | 1
+    Dipropylene Glycol Dibenzoate | 1
   `,
   propellant: `
     Isobutane | 2
@@ -53,5 +58,8 @@ export const SOLVENTS: Tables = {
     Nitrogen | 1
     Carbon Dioxide | 1
     Hydrofluorocarbon 152a | 1
+    Pentafluoropropane | 1
+    Argon | 1
+    Oxygen | 1
   `,
 };

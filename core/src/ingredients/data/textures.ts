@@ -65,6 +65,13 @@ export const TEXTURES: Tables = {
     Lithium Magnesium Sodium Silicate | 1
     Dibutyl Ethylhexanoyl Glutamide | 1
     Rhizobian Gum | 1
+    Gelatin | 1
+    Sodium Carrageenan | 1
+    Potassium Carbomer | 1
+    TEA-Carbomer | 1
+    Sodium Magnesium Fluorosilicate | 1
+    Sodium Hydroxypropyl Starch Phosphate | 1
+    Hydroxypropyl Methylcellulose Stearoxy Ether | 1
   `,
   filmFormer: `
     Acrylates Copolymer | 4
@@ -134,6 +141,9 @@ export const TEXTURES: Tables = {
     Polypropylene | 1
     Polyethylene Terephthalate | 1
     PTFE | 1 | | Polytetrafluoroethylene
+    Oxidized Polyethylene | 1
+    Fluorphlogopite | 1
+    Dimethylimidazolidinone Rice Starch | 1 | absorbent
   `,
   clay: `
     Kaolin | 4 | | Kaolin Clay; China Clay; White Clay
@@ -148,6 +158,10 @@ export const TEXTURES: Tables = {
     Maris Limus | 1 | | Sea Silt; Dead Sea Mud
     Solum Fullonum | 1 | | Fuller's Earth; Multani Mitti
     Argilla | 1 | | Clay
+    Canadian Colloidal Clay | 1
+    Heilmoor Clay | 1
+    Volcanic Soil | 1
+    Peat | 1
   `,
   scrub: `
     Solum Diatomeae | 2 | | Diatomaceous Earth
@@ -156,6 +170,8 @@ export const TEXTURES: Tables = {
     Prunus Armeniaca Seed Powder | 2 | irritant:moderate
     Volcanic Ash | 2
     Perlite | 1
+    Volcanic Sand | 1
+    Lava Powder | 1
   `,
   mineral: `
     Zinc Gluconate | 3
@@ -182,5 +198,12 @@ export const TEXTURES: Tables = {
     Amber Extract | 1
     Magnesium Oxide | 1
     Hydroxyapatite | 1
+    Ruby Powder | 1
+    Platinum Powder | 1
+    Sapphire Powder | 1
+    Synthetic Sapphire | 1
+    Malachite | 1
+    Iron Powder | 1
+    Mineral Salts | 1
   `,
 };

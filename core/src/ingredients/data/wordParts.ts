@@ -16,13 +16,14 @@ export const ROOTS = `
   alan argin aspart cyst histid leuc lys methion prol sarcos ser taur threon tyros val carnit peptide
   ascorb tocopher retin panthen pantothen nicotin pyridox cholest ster sterol phyt sphing cer lan
   squal paraffin lecithin lipid abiet ros menth geran linal citronell terpin born eugen anis vanill
+  hydroxy carboxy nitril cholesteryl lignocer oat lacc rutin trimethylol fuc xylit ceteth laureth pareth montan coconut
   tallow soy sunflower seed shea butter almond avocad babassu castor cocoa cotton jojob kernel rape
   macadami meadowfoam rice bran wheat germ apricot sesam hemp mango argan canol safflower beeswax
 `;
 
 /** What joins and ends them. */
 export const ENDINGS = `
-  a e i o s y al an ane ate ates ene en ic id ide ides in ine ite ium oate oic ol one on ose oside
+  a e i o s al am ar an ane ate ates ene en ic id ide ides in ine ite ium oate oic ol one on ose oside
   oyl yl ylene ylidene
 `;
 
@@ -36,5 +37,6 @@ export const WORDS = `
   aspergillus bifidobacterium candida bombicola lactis acidophilus monascus pichia pseudozyma
   rhizopus streptococcus thermophilus vibrio vitreoscilla acetobacter gluconacetobacter kluyveromyces
   aureobasidium pullulans saccharomycopsis schizosaccharomyces sphingomonas zymomonas subtilis
+  epicola anhydride isoprene nitrile glycosides isomerized
   dna rna actin fibroin fibronectin gelatin gluten roe sponge membrane
 `;

@@ -148,6 +148,7 @@ export const KIND_TEXTS: Record<Kind, readonly [why: string, caution: string]> =
     'Used to fade dark marks, over two or three months.',
     'Usually well tolerated. Marks return without daily sunscreen.',
   ],
+  mercury: ['Mercury blocks pigment.', 'It passes through the skin and harms the body.'],
   acneActive: [
     'Used to reduce spots or oiliness.',
     'Can dry the skin, above all beside other actives.',

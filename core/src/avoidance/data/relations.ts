@@ -1,4 +1,6 @@
-import { FAMILIES, type Family } from '../ingredients/families.ts';
+import { FAMILIES, type Family } from '../../ingredients/families.ts';
+import type { Listing } from '../listing.ts';
+import { isMember, type Members } from '../members.ts';
 import {
   ACRYLATE_MONOMERS,
   ALKYL_GLUCOSIDES,
@@ -11,8 +13,7 @@ import {
   SORBATES,
   SORBITAN_ESTERS,
   SULFITES,
-} from './groups.ts';
-import { isMember, type Listing, type Members } from './listing.ts';
+} from './patchTestGroups.ts';
 
 type Test = (listing: Listing) => boolean;
 
@@ -134,7 +135,7 @@ export const RELATIONS: readonly Relation[] = [
   ),
   related(
     spelt(/butyrospermum|\bshea\b|cocos nucifera|orbignya/),
-    inFamily('treeNut'),
+    except(inFamily('treeNut'), isOnePlant),
     'is sometimes classed with tree nuts, though it seldom affects people with a nut allergy',
   ),
   related(
@@ -158,7 +159,10 @@ export const RELATIONS: readonly Relation[] = [
   crossReacting(inFamily('formaldehydeReleaser'), 'another source of formaldehyde'),
   crossReacting(inFamily('isothiazolinone'), 'another isothiazolinone'),
   crossReacting(inFamily('paraben'), 'another paraben'),
-  crossReacting(inFamily('compositae'), 'from another plant of the daisy family'),
+  crossReacting(
+    except(inFamily('compositae'), inFamily('plantOil')),
+    'from another plant of the daisy family',
+  ),
   crossReacting(inFamily('treeNut'), 'from another tree nut'),
   crossReacting(spelt(BENZOATES), 'another benzoate'),
   crossReacting(spelt(SORBATES), 'another sorbate'),
@@ -176,7 +180,7 @@ export const RELATIONS: readonly Relation[] = [
     spelt(/phenylenediamine|toluene \d \d diamine|aminophenol|benzocaine|procaine|\bpaba\b/),
     'another para-amino compound',
   ),
-  crossReacting(named('BHT', 'BHA', 'TBHQ'), 'a related antioxidant'),
+  related(named('BHA', 'TBHQ'), named('BHT', 'TBHQ'), 'is a closely related antioxidant'),
   crossReacting(
     named('Cetearyl Alcohol', 'Cetyl Alcohol', 'Stearyl Alcohol'),
     'one half of cetearyl alcohol',
