@@ -16,6 +16,10 @@ import { z } from 'zod';
 const LONG_AGO = '2000-01-01';
 
 const anyId = z.string();
+const anyNote = z
+  .string()
+  .nullish()
+  .transform((note) => note ?? '');
 
 const scanSchema = z.object({
   id: anyId,
@@ -36,19 +40,29 @@ const contextSchema = z.object({
         id: anyId,
         scanId: anyId.nullable().default(null),
         name: z.string().optional(),
+        note: anyNote,
         order: z.int().default(0),
         createdOn: daySchema.default(LONG_AGO),
       }),
     )
     .default([]),
   checks: z
-    .array(checkSchema.omit({ updatedAt: true }).extend({ stepId: anyId, done: z.boolean().default(true) }))
+    .array(
+      checkSchema
+        .omit({ updatedAt: true })
+        .extend({ stepId: anyId, done: z.boolean().default(true) }),
+    )
     .default([]),
   journal: z
     .array(
-      journalEntrySchema
+      z
+        .object(journalEntrySchema.shape)
         .omit({ createdAt: true, updatedAt: true })
-        .extend({ id: anyId.default(() => crypto.randomUUID()), scanIds: z.array(anyId).default([]) }),
+        .extend({
+          id: anyId.default(() => crypto.randomUUID()),
+          note: anyNote,
+          scanIds: z.array(anyId).default([]),
+        }),
     )
     .default([]),
 });
@@ -72,12 +86,13 @@ function productOf(scan: z.infer<typeof scanSchema>): Product[] {
 /** Reads the profile, routine and journal that the measuring commands take as JSON. */
 export function parseContext(json: unknown): SkinContext {
   const parsed = contextSchema.safeParse(json ?? {});
-  if (!parsed.success) throw new Error(`The context is not valid:\n${z.prettifyError(parsed.error)}`);
+  if (!parsed.success)
+    throw new Error(`The context is not valid:\n${z.prettifyError(parsed.error)}`);
   const { scans, steps, ...rest } = parsed.data;
   const nameOf = (scanId: string | null) => scans.find(({ id }) => id === scanId)?.productName;
   return {
     ...rest,
     products: scans.flatMap(productOf),
-    steps: steps.map((step) => ({ ...step, name: step.name ?? nameOf(step.scanId) ?? 'Step' })),
+    steps: steps.map((step) => ({ ...step, name: step.name ?? nameOf(step.scanId) ?? step.id })),
   };
 }

@@ -16,26 +16,29 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
 import { parseContext } from './contextFile.ts';
+import { printEach, readText, WORKING_DIRECTORY } from './eachFile.ts';
 
-const USAGE = 'Usage: npm run -s report -- FILE...\nA file is a photo, a .txt of label text or a .json.';
-
-/** npm runs a script in the project's root, and tells it where the user was. */
-const WORKING_DIRECTORY = process.env.INIT_CWD ?? process.cwd();
+const USAGE =
+  'Usage: npm run -s report -- FILE...\nA file is a photo, a .txt of label text or a .json.';
 
 const requestSchema = z
   .object({
-    photos: z.array(z.string()).max(MAX_SCAN_PHOTOS, `A scan takes up to ${MAX_SCAN_PHOTOS} photos`).default([]),
+    photos: z
+      .array(z.string())
+      .max(MAX_SCAN_PHOTOS, `A scan takes up to ${MAX_SCAN_PHOTOS} photos`)
+      .default([]),
     labelText: z.string().nullish(),
     category: z.enum(CATEGORIES).nullish(),
     context: z.unknown().optional(),
   })
-  .refine(({ photos, labelText }) => photos.length || typeof labelText === 'string', 'Give photos or labelText');
+  .refine(
+    ({ photos, labelText }) => photos.length || typeof labelText === 'string',
+    'Give photos or labelText',
+  );
 
 type ScanRequest = z.infer<typeof requestSchema>;
 
 let reader: Reader | undefined;
-
-const readText = async (file: string) => new TextDecoder().decode(await readFile(file));
 
 async function readRequest(file: string): Promise<ScanRequest> {
   const extension = path.extname(file).toLowerCase();
@@ -51,7 +54,10 @@ async function readRequest(file: string): Promise<ScanRequest> {
 }
 
 /** Typed text corrects a photo, so it is the one that counts where a request has both. */
-async function prepareReading({ photos, labelText }: ScanRequest): Promise<() => Promise<LabelOutcome>> {
+async function prepareReading({
+  photos,
+  labelText,
+}: ScanRequest): Promise<() => Promise<LabelOutcome>> {
   if (labelText || !photos.length) return () => Promise.resolve(parseLabelText(labelText ?? ''));
   const uploads = await Promise.all(photos.map((photo) => readFile(photo)));
   const loaded = (reader ??= await createReader());
@@ -69,7 +75,7 @@ const failure = (failReason: string, failTip: string | null = null, ms = 0) => (
 });
 
 async function scan(file: string) {
-  const request = await readRequest(path.resolve(WORKING_DIRECTORY, file));
+  const request = await readRequest(file);
   const context = parseContext(request.context);
   const read = await prepareReading(request);
 
@@ -80,23 +86,17 @@ async function scan(file: string) {
   const label = correctLabel(outcome.label, { category: request.category ?? undefined });
   const report = buildReport(randomUUID(), label, context);
   const { productName, category } = label;
-  return { status: 'ready', failReason: null, failTip: null, ms: elapsed(), productName, category, report };
+  return {
+    status: 'ready',
+    failReason: null,
+    failTip: null,
+    ms: elapsed(),
+    productName,
+    category,
+    report,
+  };
 }
 
-function reasonOf(error: unknown): string {
-  if (error instanceof z.ZodError) return z.prettifyError(error);
-  if (error instanceof SyntaxError) return `The file is not valid JSON: ${error.message}`;
-  return error instanceof Error ? error.message : String(error);
-}
-
-const files = process.argv.slice(2);
-if (!files.length) {
-  console.error(USAGE);
-  process.exit(2);
-}
 loadVocabulary();
-for (const file of files) {
-  const result = await scan(file).catch((error: unknown) => failure(reasonOf(error)));
-  console.log(JSON.stringify({ file, ...result }));
-}
+await printEach(USAGE, scan, failure);
 await reader?.close();

@@ -15,6 +15,7 @@ interface EditCosts {
   replace: number[];
   insertBefore: number[];
   drop: number;
+  cheapestEdit: number;
 }
 
 /** A letter or digit of the print, with the spaces and marks that stand before it. */
@@ -28,7 +29,23 @@ export interface Letter extends EditCosts, GapCosts {
 }
 
 const SURE = 0.9;
-const LOOK_ALIKES = ['o0', 'dq0o', 'il1', 'it', 'lt', 'ij', 'ft', 's5', 'b8', 'g6', 'z2', 'ce', 'cg', 'uv', 'vy'];
+const LOOK_ALIKES = [
+  'o0',
+  'dq0o',
+  'il1',
+  'it',
+  'lt',
+  'ij',
+  'ft',
+  's5',
+  'b8',
+  'g6',
+  'z2',
+  'ce',
+  'cg',
+  'uv',
+  'vy',
+];
 const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,
@@ -51,7 +68,12 @@ const LOOK_ALIKE_CODES = [...ALPHABET].map((char) =>
   [...LOOK_ALIKES.filter((group) => group.includes(char)).join('')].map(codeOf),
 );
 const NEVER = [...ALPHABET].map(() => Infinity);
-const NO_EDITS: EditCosts = { replace: NEVER, insertBefore: NEVER, drop: Infinity };
+const NO_EDITS: EditCosts = {
+  replace: NEVER,
+  insertBefore: NEVER,
+  drop: Infinity,
+  cheapestEdit: Infinity,
+};
 
 /** A digit is never guessed: it must look like what was read, or have been nearly read. */
 const forAnyLetter = (cost: number) => NEVER.slice().fill(cost, 0, FIRST_DIGIT);
@@ -71,7 +93,8 @@ function replaceCosts(glyph: Glyph, code: number): number[] {
   }
   for (const rival of glyph.alternatives) {
     const other = codeOf(rival.char);
-    if (!(isSure && isDigit(code) && isDigit(other))) lower(costs, other, costAgainst(glyph, rival));
+    if (!(isSure && isDigit(code) && isDigit(other)))
+      lower(costs, other, costAgainst(glyph, rival));
   }
   return costs;
 }
@@ -88,7 +111,7 @@ function insertCosts(blind: number, previousCode: number, faint: Guess[]): numbe
   const costs = forAnyLetter(blind);
   THIN_LETTERS.forEach((code) => lower(costs, code, blind - COST.thinLetterDiscount));
   if (!isDigit(previousCode)) lower(costs, previousCode, COST.insertDouble);
-  faint.forEach(({ char, probability }) => lower(costs, codeOf(char), -Math.log(probability) / 2));
+  faint.forEach(({ char, probability }) => lower(costs, codeOf(char), -Math.log(probability)));
   return costs;
 }
 
@@ -99,6 +122,13 @@ function blindInsertCost(glyphs: Glyph[], at: number): number {
   return COST.insertAmidUnsure + sureness * (COST.insertAmidSure - COST.insertAmidUnsure);
 }
 
+const editCosts = (replace: number[], insertBefore: number[], drop: number): EditCosts => ({
+  replace,
+  insertBefore,
+  drop,
+  cheapestEdit: Math.min(...replace, ...insertBefore, drop),
+});
+
 /** It follows the last letter and holds the marks after it. */
 const endMark = (gap: string, place: number, insertBefore: number[]): Letter => ({
   char: '',
@@ -106,8 +136,7 @@ const endMark = (gap: string, place: number, insertBefore: number[]): Letter => 
   probability: 1,
   gap,
   place,
-  ...NO_EDITS,
-  insertBefore,
+  ...editCosts(NEVER, insertBefore, Infinity),
   ...gapCosts('.', '', []),
 });
 
@@ -135,9 +164,11 @@ export function lettersOfLines(lines: Line[]): Letter[] {
         probability,
         gap,
         place,
-        replace: replaceCosts(glyph, code),
-        insertBefore: insertCosts(blind, previous?.code ?? -1, faint),
-        drop: dropCost(glyph, code),
+        ...editCosts(
+          replaceCosts(glyph, code),
+          insertCosts(blind, previous?.code ?? -1, faint),
+          dropCost(glyph, code),
+        ),
         ...gapCosts(gap, (previous?.char ?? '') + char, faint),
       });
       [gap, faint, isOutOfSight] = ['', [], false];

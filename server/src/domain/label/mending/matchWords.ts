@@ -58,6 +58,8 @@ const spellingTree = lazy(() => {
 const budgetAt = (length: number) =>
   Math.min(GREATEST_BUDGET, OPENING_BUDGET + BUDGET_PER_LETTER * Math.max(0, length - 3));
 
+const mostEditsAt = (length: number) => Math.min(4, 2 + Math.floor(length / 6));
+
 /** Every word that the letters from `start` could spell, allowing for misreadings. */
 export function matchWords(letters: Letter[], start: number): Match[] {
   const matches: Match[] = [];
@@ -74,26 +76,32 @@ export function matchWords(letters: Letter[], start: number): Match[] {
     }
   }
 
-  function search(node: Spelling, at: number, cost: number, isExact: boolean): void {
-    if (node.proseWord || node.nameWords.length) record(node, at, cost, isExact);
+  function search(node: Spelling, at: number, cost: number, edits: number): void {
+    if (node.proseWord || node.nameWords.length) record(node, at, cost, edits === 0);
     const letter = letters[at];
     if (!letter) return;
     const budget = budgetAt(node.length + 1);
     const isInNumber = isDigit(node.code) && isDigit(letter.code);
     const joined = at === start || isInNumber ? cost : cost + letter.withinWord;
 
+    if (joined <= budget) {
+      const same = node.longer.find(({ code }) => code === letter.code);
+      if (same) search(same, at + 1, joined, edits);
+    }
+    if (edits >= mostEditsAt(node.length + 1) || cost + letter.cheapestEdit > budget) return;
+
     for (const child of node.longer) {
-      const isSame = child.code === letter.code;
-      const replaced = isSame ? joined : joined + (letter.replace[child.code] ?? Infinity);
-      if (replaced <= budget) search(child, at + 1, replaced, isExact && isSame);
+      const replaced = joined + (letter.replace[child.code] ?? Infinity);
+      if (replaced <= budget && child.code !== letter.code)
+        search(child, at + 1, replaced, edits + 1);
       const inserted = cost + (letter.insertBefore[child.code] ?? Infinity);
-      if (inserted <= budget) search(child, at, inserted, false);
+      if (inserted <= budget) search(child, at, inserted, edits + 1);
     }
     const dropped = (letter.withinWord >= COST_OF_CROSSING_A_COMMA ? joined : cost) + letter.drop;
-    if (dropped <= budget) search(node, at + 1, dropped, false);
+    if (dropped <= budget) search(node, at + 1, dropped, edits + 1);
   }
 
-  search(spellingTree(), start, 0, true);
+  search(spellingTree(), start, 0, 0);
   return matches.filter(({ end, cost }) =>
     exact.every((word) => word.end !== end || cost <= word.cost + COST_OF_A_CLOSE_CALL),
   );
