@@ -1,12 +1,25 @@
-import { button, checkScreen, expect, field, shown, tap, test } from './support/index.ts';
+import {
+  button,
+  checkScreen,
+  createMember,
+  expect,
+  field,
+  shown,
+  submitSignIn,
+  tap,
+  test,
+} from './support/index.ts';
 
 const INPUT = 'Ingredient to avoid';
 
 test('the avoidance field suggests, explains, corrects and keeps what was typed', async ({
   page,
-  signIn,
+  server,
 }) => {
-  const account = await signIn({ profile: null });
+  const account = await createMember(server, { profile: null });
+  await page.goto(server.url);
+  await tap(page, 'Sign in');
+  await submitSignIn(page, account.email);
   const row = (tag: string) => page.getByRole('group', { name: tag, exact: true });
   await page.getByRole('radio', { name: /^Dry/ }).click();
 

@@ -91,6 +91,7 @@ describe('identify', () => {
   it.each([
     'Glutaric Acid',
     'Methyl Oleate',
+    'Marrow Extract',
     'Rutinyl Succinate',
     'Oatamidopropyl Betaine',
     'Abronia Villosa Leaf Extract',

@@ -59,7 +59,8 @@ export const isKnownWord = (word: string): boolean =>
 const sortedLetters = (word: string) => [...word].sort().join('');
 
 function isSlipOf(typed: string, word: string): boolean {
-  if (Math.abs(typed.length - word.length) > 2) return false;
+  const startsAlike = typed[0] === word[0] || typed === word.slice(1);
+  if (!startsAlike || Math.abs(typed.length - word.length) > 2) return false;
   const edits = distance(typed, word);
   if (edits > 2) return false;
   const ending = MEANINGFUL_ENDING.exec(typed)?.[1];
