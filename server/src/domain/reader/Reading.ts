@@ -1,30 +1,39 @@
 import { confidenceOf, describeLine, textOf } from './describeLine.ts';
 import type { View } from './image/view.ts';
+import { groupBlocks } from './layout/groupBlocks.ts';
 import { between, endOf, lengthOf, startOf, type Track } from './layout/track.ts';
 import { sum } from './numbers.ts';
 import type { Draft, Plan, PlannedRead } from './planReads.ts';
 import type { Tasks } from './threads/tasks.ts';
-import type { Block, Guide } from './types.ts';
+import type { Block, Glyph, Guide } from './types.ts';
 
 // In heights of the print.
-const END_PADDING = 0.5;
-const SAMPLE_LENGTH = 6;
+const END_PADDING = 0.7;
+const SAMPLE_LENGTH = 6.5;
 
+/** Letters that ran together often come apart when a line is read wider. */
+const REREAD_WIDENING = 1.4;
 const LIKELY = 0.5;
 const CONFIDENT = 0.85;
 
 /** The lines of one view of a photo, and what has been read of them so far. */
 export class Reading {
-  private readonly drafts: Draft[][];
+  private drafts: Draft[][] = [];
 
   constructor(
     private readonly tasks: Pick<Tasks, 'recognise'>,
     private readonly guide: Guide,
     readonly view: View,
-    blocks: Track[][],
+    lines: Track[],
   ) {
-    this.drafts = blocks.map((tracks) =>
-      tracks.map((track) => ({ track, read: 'none', glyphs: [], kind: 'other' })),
+    this.setLines(lines);
+  }
+
+  /** Lines that were there before keep what was read of them. */
+  setLines(lines: Track[]): void {
+    const known = new Map(this.drafts.flat().map((draft) => [draft.track, draft]));
+    this.drafts = groupBlocks(lines).map((block) =>
+      block.map((track) => known.get(track) ?? unread(track)),
     );
   }
 
@@ -40,8 +49,12 @@ export class Reading {
   amountOf(kind: Draft['kind']): number {
     const sure = this.drafts
       .flat()
-      .filter((draft) => draft.kind === kind && confidenceOf(draft.glyphs) >= CONFIDENT);
+      .filter((draft) => draft.kind === kind && draft.confidence >= CONFIDENT);
     return sum(sure.map(({ glyphs }) => glyphs.length));
+  }
+
+  tracks(kind?: Draft['kind']): Track[] {
+    return this.drafts.flat().flatMap((draft) => (!kind || draft.kind === kind ? draft.track : []));
   }
 
   blocks(): Block[] {
@@ -52,20 +65,37 @@ export class Reading {
 
   private async read({ draft, extent }: PlannedRead): Promise<void> {
     const { track } = draft;
-    const isWhole = extent === 'whole' || lengthOf(track) <= SAMPLE_LENGTH * track.height;
-    draft.glyphs = await this.tasks.recognise(this.view, isWhole ? padded(track) : middleOf(track));
-    draft.read = isWhole ? 'whole' : 'sample';
-    draft.kind = this.kindOf(textOf(draft.glyphs));
+    const isSample = extent === 'sample' && lengthOf(track) > SAMPLE_LENGTH * track.height;
+    draft.read = isSample ? 'sample' : 'whole';
+    draft.isReread = extent === 'again';
+    const glyphs = await this.tasks.recognise(
+      this.view,
+      isSample ? middleOf(track) : padded(track),
+      draft.isReread ? REREAD_WIDENING : 1,
+    );
+    const confidence = confidenceOf(glyphs);
+    if (draft.isReread && confidence < draft.confidence) return;
+    Object.assign(draft, { glyphs, confidence, kind: this.kindOf(glyphs) });
   }
 
-  private kindOf(text: string): Draft['kind'] {
+  private kindOf(glyphs: Glyph[]): Draft['kind'] {
+    const text = textOf(glyphs);
     if (this.guide.listLikeness(text) >= LIKELY) return 'list';
     return this.guide.proseLikeness(text) >= LIKELY ? 'prose' : 'other';
   }
 }
 
+const unread = (track: Track): Draft => ({
+  track,
+  read: 'none',
+  glyphs: [],
+  kind: 'other',
+  confidence: 0,
+  isReread: false,
+});
+
 /** A core stops short of its line's first and last letters. */
-export function padded(track: Track): Track {
+function padded(track: Track): Track {
   const padding = END_PADDING * track.height;
   return between(track, startOf(track).x - padding, endOf(track).x + padding);
 }

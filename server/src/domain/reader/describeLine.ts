@@ -17,7 +17,7 @@ export const textOf = (glyphs: Glyph[]): string => glyphs.map(({ char }) => char
 export const confidenceOf = (glyphs: Glyph[]): number =>
   mean(glyphs.map(({ probability }) => probability));
 
-export function describeLine(view: View, { track, glyphs, read }: Draft): Line {
+export function describeLine(view: View, { track, glyphs, confidence, read }: Draft): Line {
   const letters = read === 'whole' ? glyphs.filter(({ char }) => char !== ' ') : [];
   const margin = EDGE_MARGIN * track.height;
   const endAt = (x: number, inwards: Glyph[]): LineEnd => {
@@ -27,7 +27,7 @@ export function describeLine(view: View, { track, glyphs, read }: Draft): Line {
   return {
     text: textOf(glyphs),
     glyphs,
-    confidence: confidenceOf(glyphs),
+    confidence,
     read,
     box: boxAround([track]),
     height: track.height,

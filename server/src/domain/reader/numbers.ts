@@ -24,3 +24,9 @@ export function movingMean(values: ArrayLike<number>, radius: number): Float32Ar
     return (totals[to]! - totals[from]!) / (to - from);
   });
 }
+
+/** The same for values that stand in a circle. */
+export function circularMean(values: number[], radius: number): number[] {
+  const wrapped = [...values.slice(-radius), ...values, ...values.slice(0, radius)];
+  return [...movingMean(wrapped, radius).slice(radius, -radius)];
+}

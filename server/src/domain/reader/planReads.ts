@@ -9,16 +9,19 @@ export interface Draft {
   glyphs: Glyph[];
   /** What the guide made of the glyphs. */
   kind: 'list' | 'prose' | 'other';
+  confidence: number;
+  isReread: boolean;
 }
 
 export interface PlannedRead {
   draft: Draft;
-  extent: 'whole' | 'sample';
+  extent: 'sample' | 'whole' | 'again';
 }
 
 /** Given what is known so far, what to read next. A plan is done when it has nothing to add. */
 export type Plan = (blocks: Draft[][]) => PlannedRead[];
 
+const DOUBTFUL = 0.92;
 const HEADLINES = 4;
 const HEADLINE_SIZE = 1.25;
 /** In heights of the print. Shorter marks away from a list are mostly symbols. */
@@ -52,6 +55,11 @@ export const followLists: Plan = (blocks) => {
 };
 
 export const followProse: Plan = (blocks) => whole(near(blocks, 'prose', 1));
+
+export const rereadDoubtful: Plan = (blocks) =>
+  near(blocks, 'list', 0)
+    .filter(({ confidence, isReread }) => confidence < DOUBTFUL && !isReread)
+    .map((draft) => ({ draft, extent: 'again' }));
 
 /** The largest print, where the product's name is. */
 export const readHeadlines: Plan = (blocks) => {

@@ -1,38 +1,58 @@
-import { findLines, survey } from './findLines.ts';
+import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
-import { turnedView } from './image/view.ts';
-import { groupBlocks } from './layout/groupBlocks.ts';
-import { joinFragments } from './layout/joinFragments.ts';
-import { printDirection } from './layout/printDirection.ts';
-import { followLists, followProse, readHeadlines, sampleEvery } from './planReads.ts';
+import { likelyViews, type Sighting, upsideDown } from './likelyViews.ts';
+import { lookCloser } from './lookCloser.ts';
+import {
+  followLists,
+  followProse,
+  readHeadlines,
+  rereadDoubtful,
+  sampleEvery,
+} from './planReads.ts';
 import { Reading } from './Reading.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Guide, Page } from './types.ts';
 
-const ENOUGH_LIST = 30;
+// In characters read with confidence.
+const SURELY_A_LIST = 80;
+const SURELY_UPRIGHT = 40;
+
+/** What a character of a list is worth, against one of other text, in choosing a view. */
+const LIST_WORTH = 5;
+
+const FIND_LISTS = [followLists, sampleEvery(4), sampleEvery(2)];
 
 export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promise<Page> {
   const photo = await tasks.decode(jpeg);
-  const asTaken = await survey(tasks, turnedView(photo, 0));
-  const direction = printDirection(asTaken);
-  const readings: Reading[] = [];
-  for (const quarters of [0, 2]) {
-    const view = turnedView(photo, direction + quarters * 90);
-    const tracks = findLines(view, view.turn === 0 ? asTaken : await survey(tasks, view));
-    const reading = new Reading(tasks, guide, view, groupBlocks(joinFragments(tracks)));
-    await reading.follow(followLists, sampleEvery(4), sampleEvery(2));
-    readings.push(reading);
-    if (reading.amountOf('list') >= ENOUGH_LIST) break;
-  }
-  const worth = (reading: Reading) => 4 * reading.amountOf('list') + reading.amountOf('prose');
-  const best = readings.reduce((a, b) => (worth(b) > worth(a) ? b : a));
-  await best.follow(followLists, readHeadlines, followProse);
-  const { width, height, turn } = best.view;
+  const { reading, scale } = await findBestView(tasks, photo, guide);
+  if (reading.amountOf('list') < SURELY_A_LIST) await reading.follow(followLists, sampleEvery(1));
+  await lookCloser(tasks, reading, scale);
+  await reading.follow(...FIND_LISTS, readHeadlines, followProse, rereadDoubtful);
+  const { width, height, turn } = reading.view;
   return {
     width: Math.round(width),
     height: Math.round(height),
     turn: (turn + 360) % 360,
     sharpness: sharpnessOf(photo),
-    blocks: best.blocks(),
+    blocks: reading.blocks(),
   };
+}
+
+/** Samples one view after another until a list turns up, or else takes the most legible. */
+async function findBestView(tasks: Tasks, photo: Pyramid, guide: Guide) {
+  const trials: { reading: Reading; scale: number; worth: number }[] = [];
+  async function tryOut({ view, lines, scale }: Sighting) {
+    const reading = new Reading(tasks, guide, view, lines);
+    await reading.follow(...FIND_LISTS);
+    const [list, prose] = [reading.amountOf('list'), reading.amountOf('prose')];
+    trials.push({ reading, scale, worth: LIST_WORTH * list + prose });
+    return list + prose;
+  }
+
+  for await (const sighting of likelyViews(tasks, photo)) {
+    const legible = await tryOut(sighting);
+    if (legible < SURELY_UPRIGHT) await tryOut(upsideDown(sighting));
+    if (trials.some(({ reading }) => reading.amountOf('list') >= SURELY_A_LIST)) break;
+  }
+  return trials.reduce((best, trial) => (trial.worth > best.worth ? trial : best));
 }

@@ -19,6 +19,7 @@ export interface Glyph extends Guess {
   missedBefore: Guess[];
   /** Its centre on the page. */
   x: number;
+  y: number;
 }
 
 /**

@@ -1,33 +1,65 @@
+import type { Box } from '../types.ts';
+import { buildChains } from './chains.ts';
 import { boxAround, dropBetween, overlapOf, type Track } from './track.ts';
 
 // In heights of the print.
 const LEAST_DROP = 0.4;
-const MOST_DROP = 2.4;
+const MOST_DROP = 3.2;
 
-/** Follows lines down their columns. Blocks come from the top of the page down. */
-export function groupBlocks(lines: Track[]): Track[][] {
-  const links = lines
-    .flatMap((upper) => lines.flatMap((lower) => linkBetween(upper, lower) ?? []))
-    .sort((a, b) => a.cost - b.cost);
-  const next = new Map<Track, Track>();
-  const followers = new Set<Track>();
-  for (const { upper, lower } of links) {
-    if (next.has(upper) || followers.has(lower)) continue;
-    next.set(upper, lower);
-    followers.add(lower);
-  }
-  const from = (piece?: Track): Track[] => (piece ? [piece, ...from(next.get(piece))] : []);
-  return lines
-    .filter((piece) => !followers.has(piece))
-    .map(from)
-    .sort((a, b) => boxAround(a).top - boxAround(b).top);
+/** A line this many times further off than the nearest belongs to a later row. */
+const NEXT_ROW = 1.5;
+/** A mark with less than this share of two lines' overlap does not stand between them. */
+const STRAY_SHARE = 0.08;
+
+interface Link {
+  from: Track;
+  to: Track;
+  drop: number;
+  overlap: number;
 }
 
-function linkBetween(upper: Track, lower: Track) {
-  const overlap = overlapOf(upper, lower);
+/** Follows lines down their columns, and gives the blocks in reading order. */
+export function groupBlocks(lines: Track[]): Track[][] {
+  const links = lines.flatMap((from) => lines.flatMap((to) => linkBetween(from, to) ?? []));
+  const direct = links.filter((link) => !links.some((other) => isShortCut(other, link)));
+  return inReadingOrder(
+    buildChains(
+      lines,
+      direct.sort((a, b) => b.overlap - a.overlap),
+    ),
+  );
+}
+
+function linkBetween(from: Track, to: Track): Link | null {
+  const overlap = overlapOf(from, to);
   if (overlap <= 0) return null;
-  const height = (upper.height + lower.height) / 2;
-  const drop = dropBetween(upper, lower);
-  if (drop < LEAST_DROP * height || drop > MOST_DROP * height) return null;
-  return { upper, lower, cost: drop / overlap ** 0.15 };
+  const height = Math.min(from.height, to.height);
+  const drop = dropBetween(from, to);
+  return drop >= LEAST_DROP * height && drop <= MOST_DROP * height
+    ? { from, to, drop, overlap }
+    : null;
+}
+
+const isShortCut = (other: Link, link: Link): boolean =>
+  (other.from === link.from || other.to === link.to) &&
+  other.drop * NEXT_ROW < link.drop &&
+  other.overlap > STRAY_SHARE * link.overlap;
+
+/** Down a column first, then on to the column at its right. */
+function inReadingOrder(blocks: Track[][]): Track[][] {
+  const waiting = blocks
+    .map((lines) => ({ lines, box: boxAround(lines) }))
+    .sort((a, b) => a.box.top - b.box.top);
+  const ordered: Track[][] = [];
+  while (waiting.length) {
+    const free = waiting.findIndex(({ box }) => !waiting.some((other) => precedes(other.box, box)));
+    ordered.push(waiting.splice(Math.max(free, 0), 1)[0]!.lines);
+  }
+  return ordered;
+}
+
+function precedes(a: Box, b: Box): boolean {
+  const shareColumn = a.left < b.right && b.left < a.right;
+  const shareRows = a.top < b.bottom && b.top < a.bottom;
+  return shareColumn ? a.top < b.top : shareRows && a.left < b.left;
 }

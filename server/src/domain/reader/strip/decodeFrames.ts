@@ -1,5 +1,6 @@
 import { foldText } from '@dewprint/core/text';
 import type { Raster } from '../image/raster.ts';
+import type { Point } from '../image/view.ts';
 import { range } from '../numbers.ts';
 import type { Glyph, Guess } from '../types.ts';
 
@@ -14,7 +15,7 @@ const WORTH_TELLING = 0.02;
 export function decodeFrames(
   frames: Raster,
   alphabet: string[],
-  xOf: (frame: number) => number,
+  placeOf: (frame: number) => Point,
 ): Glyph[] {
   const runs = runsOf(frames, alphabet);
   const glyphs: Glyph[] = [];
@@ -29,7 +30,7 @@ export function decodeFrames(
       ...best!,
       alternatives: worthTelling(others),
       missedBefore: worthTelling(gap.filter(({ char }) => !echoes.includes(keyOf(char)))),
-      x: xOf(run.start + (run.frames.length - 1) / 2),
+      ...placeOf(run.start + (run.frames.length - 1) / 2),
     });
   });
   return glyphs;

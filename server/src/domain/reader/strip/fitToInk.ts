@@ -8,8 +8,8 @@ const ROWS = 48;
 const COLUMNS_PER_HEIGHT = 40;
 const ASCENDER_LEVEL = 0.15;
 const BASELINE_LEVEL = 0.5;
-const MARGIN_ABOVE = 0.2;
-const MARGIN_BELOW = 0.35;
+const MARGIN_ABOVE = 0.14;
+const MARGIN_BELOW = 0.3;
 
 /**
  * A core's thickness says as much about a line's length as about its print. The rows that upright

@@ -9,8 +9,8 @@ export const STRIP_HEIGHT = 32;
 /** Finer than the rows, so that narrow print keeps its strokes until it is stretched. */
 const COLUMNS_PER_HEIGHT = 72;
 
-export function prepareStrip(view: View, track: Track, widen = 1): Strip {
-  let fitted = fitToInk(view, track);
+export function prepareStrip(view: View, track: Track, widening: number): Strip {
+  const fitted = fitToInk(view, track);
   const level = straighten(view, fitted, STRIP_HEIGHT, COLUMNS_PER_HEIGHT);
-  return spaceStrokes(evenLight(level), widen);
+  return spaceStrokes(evenLight(level), widening);
 }

@@ -5,45 +5,59 @@ import type { Strip } from './straighten.ts';
 /** The recogniser gives at most one character for each frame of this many columns. */
 export const FRAME_WIDTH = 8;
 
-const COLUMNS_PER_STROKE = 10;
+const COLUMNS_PER_STROKE = 9;
 const LEAST_STRETCH = 0.9;
 const MOST_STRETCH = 5;
 /** Shares of the strip's height at which small letters and capitals alike are crossed. */
 const COUNTED_ROWS = [0.42, 0.5, 0.58];
 /** The least change of brightness that is the side of a stroke. */
-const SWING = 0.3;
+const SWING = 0.2;
+
+// In heights of the strip.
+const WINDOW = 0.6;
+const STROKE_REACH = 0.15;
 
 /**
  * Stretches and squeezes a strip until its strokes are evenly spaced. Narrow print, and print
  * that turns away round a bottle, would lose letters; wide print would waste time.
  */
-export function spaceStrokes(strip: Strip, widen = 1): Strip {
-  const radius = strip.columnsPerHeight,
-    NATURAL_WIDTH = 32 / strip.columnsPerHeight,
-    per = COLUMNS_PER_STROKE,
-    least = LEAST_STRETCH;
-  const density = movingMean(movingMean(countStrokes(strip), radius), radius);
-  const widths = density.map(
-    (strokes) => widen * clamp(strokes * per, least * NATURAL_WIDTH, MOST_STRETCH * NATURAL_WIDTH),
-  );
+export function spaceStrokes(strip: Strip, widening: number): Strip {
+  const unstretched = strip.height / strip.columnsPerHeight;
+  const widths = strokeDensity(strip).map((strokes) => {
+    const stretch = (strokes * COLUMNS_PER_STROKE) / unstretched;
+    return clamp(stretch, LEAST_STRETCH, MOST_STRETCH) * unstretched * widening;
+  });
   return pickColumns(strip, sourceColumns(widths));
+}
+
+/** Strokes for each column of print. Spaces are left out, or they would thin a line's ends. */
+function strokeDensity(strip: Strip): Float32Array {
+  const columns = (heights: number) => Math.round(heights * strip.columnsPerHeight);
+  const smooth = (values: Float32Array) =>
+    movingMean(movingMean(values, columns(WINDOW)), columns(WINDOW));
+  const strokes = countStrokes(strip);
+  const isPrint = movingMean(strokes, columns(STROKE_REACH)).map((near) => (near > 1e-6 ? 1 : 0));
+  const printShare = smooth(isPrint);
+  return smooth(strokes).map((count, column) =>
+    isPrint[column] ? count / printShare[column]! : count,
+  );
 }
 
 /** For each column, how many strokes it holds: half for each side of one. */
 function countStrokes({ width, height, values }: Strip): Float32Array {
   const strokes = new Float32Array(width);
-  const swing = SWING;
   for (const share of COUNTED_ROWS) {
     const row = values.subarray(Math.floor(share * height) * width);
     let direction = 1;
     let extreme = row[0]!;
     for (let column = 0; column < width; column++) {
       const advance = (row[column]! - extreme) * direction;
-      if (advance < -swing) {
+      const hasTurned = advance < -SWING;
+      if (advance > 0 || hasTurned) extreme = row[column]!;
+      if (hasTurned) {
         direction = -direction;
         strokes[column]! += 0.5 / COUNTED_ROWS.length;
       }
-      if (advance > 0 || advance < -swing) extreme = row[column]!;
     }
   }
   return strokes;

@@ -20,16 +20,12 @@ export function straighten(
 ): Strip {
   const columns = walk(track, track.height / columnsPerHeight);
   const rowStep = track.height / rows;
-  const { image, scale } = levelFor(view.photo, (track.height / columnsPerHeight) * 1);
+  const { image, scale } = levelFor(view.photo, track.height / columnsPerHeight);
   const locate = locator(view);
   const strip = newRaster(columns.length, rows);
-  const lean = 0.3;
-  columns.forEach(({ x, y, angle }, column) => {
+  columns.forEach(({ x, y }, column) => {
     const middle = locate(x, y);
-    const below = locate(
-      x - Math.sin(angle * lean) * rowStep,
-      y + Math.cos(angle * lean) * rowStep,
-    );
+    const below = locate(x, y + rowStep);
     for (let row = 0; row < rows; row++) {
       const rowsDown = row + 0.5 - rows / 2;
       strip.values[row * strip.width + column] = brightnessAt(
@@ -47,7 +43,7 @@ function walk(track: Track, stride: number) {
   const steps = [];
   for (let x = startOf(track).x; x <= endOf(track).x;) {
     const angle = Math.atan2(yAt(track, x + reach) - yAt(track, x - reach), 2 * reach);
-    steps.push({ x, y: yAt(track, x), angle });
+    steps.push({ x, y: yAt(track, x) });
     x += stride * Math.cos(angle);
   }
   return steps;

@@ -1,5 +1,6 @@
 import { Piscina } from 'piscina';
 import { importRuntime } from '../networks/runtime.ts';
+import { range } from '../numbers.ts';
 import type { Tasks } from './tasks.ts';
 
 export interface Threads extends Tasks {
@@ -18,7 +19,11 @@ export async function startThreads(count: number): Promise<Threads> {
   });
   const remote = <Name extends keyof Tasks>(name: Name) =>
     ((...input: unknown[]) => pool.run({ name, input })) as Tasks[Name];
+  const ready = remote('ready');
+  await Promise.all(range(count).map(() => ready()));
   return {
+    ready,
+    findPrint: remote('findPrint'),
     decode: remote('decode'),
     detect: remote('detect'),
     recognise: remote('recognise'),

@@ -1,7 +1,8 @@
 import { decodeGrey } from '../image/decodeGrey.ts';
+import { printedRegion } from '../detection/printedRegion.ts';
 import { buildPyramid } from '../image/pyramid.ts';
 import { drawRegion, type View } from '../image/view.ts';
-import type { Track } from '../layout/track.ts';
+import { type Track, yAt } from '../layout/track.ts';
 import { loadDetector } from '../networks/detector.ts';
 import { loadRecogniser } from '../networks/recogniser.ts';
 import { decodeFrames } from '../strip/decodeFrames.ts';
@@ -16,15 +17,22 @@ export async function loadTasks() {
   const detector = await loadDetector();
   const recogniser = await loadRecogniser(STRIP_HEIGHT);
   return {
+    ready: () => Promise.resolve(),
+
     decode: async (jpeg: Buffer) => buildPyramid(await decodeGrey(jpeg)),
+
+    findPrint: (view: View) => Promise.resolve(printedRegion(view)),
 
     detect: (view: View, region: Box, width: number, height: number) =>
       detector(drawRegion(view, region, width, height)),
 
-    recognise: async (view: View, track: Track, widen = 1) => {
-      const strip = prepareStrip(view, track, widen);
-      const xOf = (frame: number) => Math.round(strip.pageX[(frame + 0.5) * FRAME_WIDTH]!);
-      return decodeFrames(await recogniser.run(strip), recogniser.alphabet, xOf);
+    recognise: async (view: View, track: Track, widening: number) => {
+      const strip = prepareStrip(view, track, widening);
+      const placeOf = (frame: number) => {
+        const x = strip.pageX[(frame + 0.5) * FRAME_WIDTH]!;
+        return { x, y: yAt(track, x) };
+      };
+      return decodeFrames(await recogniser.run(strip), recogniser.alphabet, placeOf);
     },
   };
 }

@@ -1,12 +1,15 @@
 import type { Raster } from '../image/raster.ts';
+import { fitTrack, type Track } from '../layout/track.ts';
 import { mean, median } from '../numbers.ts';
-import type { Box } from '../types.ts';
-import { fitTrack, type Track } from './track.ts';
+import { type CoreMap, onPage, scaleOf } from './coreMap.ts';
 
 const ON_CORE = 0.3;
 const FAINTEST_CORE = 0.5;
 const SHORTEST_CORE = 4;
+const THINNEST_CORE = 1.5;
 const HEIGHT_PER_CORE = 2.5;
+/** Several times what a label holds. It bounds the time spent on a pattern that looks like print. */
+const MOST_CORES = 400;
 
 /** Where a core crosses one column of the detector's map. `bottom` is just past it. */
 interface Slice {
@@ -18,24 +21,23 @@ interface Slice {
   middle: number;
 }
 
-/** Follows the cores on the detector's map of `region`, and gives their tracks on the page. */
-export function traceCores(map: Raster, region: Box): Track[] {
-  const stepX = (region.right - region.left) / map.width;
-  const stepY = (region.bottom - region.top) / map.height;
+/** Follows the cores on a map, and gives their tracks on the page. */
+export function traceCores(map: CoreMap): Track[] {
   return chainSlices(map)
     .filter(isCore)
+    .sort((a, b) => b.length - a.length)
+    .slice(0, MOST_CORES)
     .map((slices) => {
-      const points = slices.map(({ column, middle }) => ({
-        x: region.left + (column + 0.5) * stepX,
-        y: region.top + middle * stepY,
-      }));
-      const thickness = median(slices.map(({ mass }) => mass));
-      return fitTrack(points, (thickness * HEIGHT_PER_CORE + 0) * stepY);
+      const points = slices.map(({ column, middle }) => onPage(map, column + 0.5, middle));
+      return fitTrack(points, (thicknessOf(slices) * HEIGHT_PER_CORE) / scaleOf(map));
     });
 }
 
+const thicknessOf = (slices: Slice[]): number => median(slices.map(({ mass }) => mass));
+
 const isCore = (slices: Slice[]): boolean =>
   slices.length >= SHORTEST_CORE &&
+  thicknessOf(slices) >= THINNEST_CORE &&
   mean(slices.map(({ mass, top, bottom }) => mass / (bottom - top))) >= FAINTEST_CORE;
 
 /** A chain ends where cores meet or part, so two lines that touch are not taken for one. */
