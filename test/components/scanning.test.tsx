@@ -79,7 +79,7 @@ it('carries on with a photo that was being picked when the system closed the app
   });
   await chooseFromLibrary();
   await relaunch(services);
-  expect(await screen.findByText('Crop to the list')).toBeOnTheScreen();
+  expect(await screen.findByText('Crop the photo')).toBeOnTheScreen();
 });
 
 it('explains a refused camera, and offers the library and the system settings', async () => {
@@ -91,6 +91,6 @@ it('explains a refused camera, and offers the library and the system settings', 
     await tap('Open settings');
     expect(services.openSettings).toHaveBeenCalled();
     await tap('Choose a photo');
-    expect(await screen.findByText('Crop to the list')).toBeOnTheScreen();
+    expect(await screen.findByText('Crop the photo')).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import { openApp, PASSWORD, relaunch, tap, type } from './support/index.tsx';
 
 it('keeps what was saved offline through an expired sign-in', async () => {
   const { backend, account } = await openApp({ profile: null });
-  await tap(/^Oily/, 'radio');
+  await tap('Oily', 'radio');
   await act(async () => backend.mode.setState('offline'));
   await tap('Save');
   backend.endSession(account.token);

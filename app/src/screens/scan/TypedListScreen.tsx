@@ -1,25 +1,53 @@
 import { labelTextSchema } from '@dewprint/core/api';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { useApi } from '#app/api/useApi.ts';
 import type { ScreenProps } from '#app/app/routes.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
+import { FailureNotice } from '#app/components/base/Notice.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
-import { useTextDraft } from './drafts.ts';
+import { useLocalValue } from '#app/hooks/useLocalValue.ts';
+import { useToday } from '#app/hooks/useToday.ts';
+import { useServices } from '#app/services/index.ts';
+import { useRecordStore } from '#app/store/records/index.ts';
+
+/** Each text has an id of its own, so that sending it twice makes one scan. */
+const draftSchema = z.object({ id: z.string(), text: z.string() });
 
 export function TypedListScreen({ navigation }: ScreenProps<'TypedList'>) {
-  const { scanId, text, write } = useTextDraft();
+  const api = useApi();
+  const store = useRecordStore();
+  const today = useToday();
+  const { newId } = useServices();
+  const [draft, setDraft] = useLocalValue('scanText', draftSchema);
+  const text = draft?.text ?? '';
+  const sending = useMutation({
+    mutationFn: async ({ id, text: labelText }: z.infer<typeof draftSchema>) => {
+      await store.syncNow();
+      await api.scans.create(id, { labelText }, today);
+    },
+    onSuccess: (_reply, { id }) => {
+      setDraft(null);
+      if (navigation.isFocused()) navigation.replace('Processing', { scanId: id });
+    },
+  });
   const problem = labelTextSchema.safeParse(text).error?.issues[0]?.message;
   return (
     <Screen
       title="Type or paste a list"
       ground="white"
       footer={
-        <ActionButton
-          label="Get my report"
-          disabled={problem !== undefined}
-          onPress={() => scanId && navigation.navigate('Processing', { scanId, start: 'text' })}
-        />
+        <>
+          <FailureNotice error={sending.error} />
+          <ActionButton
+            label="Get my report"
+            disabled={problem !== undefined}
+            busy={sending.isPending}
+            onPress={() => draft && sending.mutate(draft)}
+          />
+        </>
       }
     >
       <Text ink="secondary">
@@ -34,7 +62,7 @@ export function TypedListScreen({ navigation }: ScreenProps<'TypedList'>) {
         autoCorrect={false}
         spellCheck={false}
         value={text}
-        onChangeText={write}
+        onChangeText={(typed) => setDraft({ id: newId(), text: typed })}
         error={text ? problem : undefined}
         style={styles.list}
       />

@@ -12,7 +12,7 @@ import { NeedsConnectionView } from '#app/components/state/NeedsConnectionView.t
 import { useIsConnected } from '#app/hooks/useIsConnected.ts';
 import { PaywallScreen } from '#app/screens/paywall/index.ts';
 import { useIsPro, useUser } from '#app/store/session/hooks.ts';
-import { usePhotoDraft } from '../drafts.ts';
+import { usePhotoDraft } from '../usePhotoDraft.ts';
 import { ScanLimitView } from '../ScanLimitView.tsx';
 import { CaptureBar } from './CaptureBar.tsx';
 import { NoCameraView } from './NoCameraView.tsx';

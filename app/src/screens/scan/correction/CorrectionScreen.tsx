@@ -1,9 +1,7 @@
 import type { Scan } from '@dewprint/core/records';
 import type { Report } from '@dewprint/core/report';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useApi } from '#app/api/useApi.ts';
 import type { ScreenProps } from '#app/app/routes.ts';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
@@ -16,10 +14,10 @@ import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
 import { useDiscardGuard } from '#app/hooks/useDiscardGuard.ts';
-import { useToday } from '#app/hooks/useToday.ts';
+import { useRebuild } from '#app/hooks/useRebuild.ts';
 import { PaywallScreen } from '#app/screens/paywall/index.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
-import { useRecord, useRecordStore, useReport } from '#app/store/records/index.ts';
+import { useRecord, useReport } from '#app/store/records/index.ts';
 import { useIsPro } from '#app/store/session/hooks.ts';
 import { spacing } from '#app/theme/index.ts';
 import { LabelPhotos } from './LabelPhotos.tsx';
@@ -43,9 +41,6 @@ export function CorrectionScreen({ route }: ScreenProps<'Correction'>) {
 }
 
 function Correction({ scan, report }: { scan: Scan; report: Report }) {
-  const api = useApi();
-  const store = useRecordStore();
-  const today = useToday();
   const navigation = useAppNavigation();
   const [rows, setRows] = useState<Row[]>(() =>
     report.ingredients.map(({ name, doubtful, inci }) => ({
@@ -61,22 +56,10 @@ function Correction({ scan, report }: { scan: Scan; report: Report }) {
     complete || names.join('\n') !== report.ingredients.map(({ name }) => name).join('\n');
   const allowLeaving = useDiscardGuard(hasChanges);
 
-  const saving = useMutation({
-    mutationFn: async () => {
-      await store.syncNow();
-      store.receiveScan(
-        await api.scans.rebuild(scan.id, {
-          ingredients: names,
-          complete: complete || undefined,
-          today,
-        }),
-      );
-    },
-    onSuccess: () => {
-      allowLeaving();
-      showSnackbar('Report rebuilt');
-      navigation.goBack();
-    },
+  const saving = useRebuild(scan.id, () => {
+    allowLeaving();
+    showSnackbar('Report rebuilt');
+    navigation.goBack();
   });
 
   function finishEditing(replacements: string[], next: typeof editing = null) {
@@ -102,7 +85,7 @@ function Correction({ scan, report }: { scan: Scan; report: Report }) {
             label="Rebuild report"
             disabled={!hasChanges || rows.length === 0}
             busy={saving.isPending}
-            onPress={saving.mutate}
+            onPress={() => saving.mutate({ ingredients: names, complete: complete || undefined })}
           />
         </>
       }
@@ -110,7 +93,7 @@ function Correction({ scan, report }: { scan: Scan; report: Report }) {
       {scan.photoCount > 0 && <LabelPhotos scan={scan} />}
       <ScrollView contentContainerStyle={styles.list}>
         <Text variant="caption" ink="secondary">
-          Tap a name to fix or remove it, or to add a missing one after it.
+          Tap a name to fix it, remove it or add one after it.
         </Text>
         <RowList>
           {rows.map(({ name, needsCheck }, index) => (

@@ -13,7 +13,7 @@ import { turnFrame, WHOLE_FRAME } from '#app/lib/frames.ts';
 import { useServices } from '#app/services/index.ts';
 import { useRecord } from '#app/store/records/index.ts';
 import { spacing } from '#app/theme/index.ts';
-import { usePhotoDraft } from '../drafts.ts';
+import { usePhotoDraft } from '../usePhotoDraft.ts';
 import { FittedBox } from '../FittedBox.tsx';
 import { CropFrame } from './CropFrame.tsx';
 
@@ -48,7 +48,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
 
   return (
     <Screen
-      title="Crop to the list"
+      title="Crop the photo"
       ground="dark"
       scrolls={false}
       actions={
@@ -106,7 +106,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
         )}
       </FittedBox>
       <Text variant="caption" ink="onDarkSecondary" centred style={styles.hint}>
-        Leave a margin round the list. If it wraps round the pack, add another side.
+        Keep the whole list in, with a margin. If it wraps round the pack, add another side.
       </Text>
     </Screen>
   );

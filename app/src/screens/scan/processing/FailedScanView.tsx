@@ -12,24 +12,18 @@ import { useRecordStore } from '#app/store/records/index.ts';
 export function FailedScanView({ scan, onRetry }: { scan: Scan; onRetry: () => void }) {
   const navigation = useAppNavigation();
   const store = useRecordStore();
-  const isTyped = scan.photoCount === 0;
   const isUnreadable = scan.failReason === UNREADABLE_LABEL;
 
   function startAgain() {
     store.remove('scans', scan.id);
-    navigation.popTo(isTyped ? 'TypedList' : 'Scan');
+    navigation.popTo('Scan');
   }
 
   return (
     <Screen
       footer={
         <>
-          {isUnreadable && (
-            <ActionButton
-              label={isTyped ? 'Edit the text' : 'Take a new photo'}
-              onPress={startAgain}
-            />
-          )}
+          {isUnreadable && <ActionButton label="Take a new photo" onPress={startAgain} />}
           <ActionButton
             label="Retry"
             kind={isUnreadable ? 'secondary' : 'main'}
@@ -44,7 +38,7 @@ export function FailedScanView({ scan, onRetry }: { scan: Scan; onRetry: () => v
         title={scan.failReason ?? UNREADABLE_LABEL}
         detail={scan.failTip ?? undefined}
       />
-      {isUnreadable && !isTyped && (
+      {isUnreadable && (
         <Panel tight>
           <RowList>
             <ListRow

@@ -7,19 +7,17 @@ import { Screen } from '#app/components/base/Screen.tsx';
 import { FailureView } from '#app/components/state/FailureView.tsx';
 import { showSnackbar } from '#app/store/overlays.ts';
 import { useFreshUser } from '#app/store/session/hooks.ts';
-import { useTextDraft } from '../drafts.ts';
 import { ScanLimitView } from '../ScanLimitView.tsx';
 import { FailedScanView } from './FailedScanView.tsx';
 import { ScanProgress } from './ScanProgress.tsx';
 import { useScanJob } from './useScanJob.ts';
 
 /** Going back from the report skips these. */
-const STEPS_TO_A_REPORT = ['Report', 'Scan', 'TypedList', 'Processing'];
+const STEPS_TO_A_REPORT = ['Report', 'Scan', 'Processing'];
 
 export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'>) {
-  const { scanId, start } = route.params;
+  const { scanId } = route.params;
   const { scan, uploaded, error, retry, cancel } = useScanJob(route.params);
-  const textDraft = useTextDraft();
   const refreshUser = useFreshUser();
   const isReady = scan?.status === 'ready';
   const needsPro = failedWith(error, 'pro_required');
@@ -27,7 +25,8 @@ export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'
   const moveOn = useEffectEvent(() => {
     refreshUser();
     if (needsPro) return navigation.replace('Paywall');
-    if (start === 'text') textDraft.write('');
+    if (scan?.failReason)
+      showSnackbar(`The new photo was not used. ${scan.failTip ?? scan.failReason}`);
     navigation.dispatch((state) => {
       const kept = state.routes.filter(({ name }) => !STEPS_TO_A_REPORT.includes(name));
       return CommonActions.reset({

@@ -4,12 +4,12 @@ import { useEffect, useState } from 'react';
 import { useApi } from '#app/api/useApi.ts';
 import { useToday } from '#app/hooks/useToday.ts';
 import { useRecordStore, useSyncStatus } from '#app/store/records/index.ts';
-import { usePhotoDraft, useTextDraft } from '../drafts.ts';
+import { usePhotoDraft } from '../usePhotoDraft.ts';
 
 export interface ScanJob {
   scanId: string;
   /** What to send first. Without it, the screen only follows the scan. */
-  start?: 'photos' | 'morePhotos' | 'text' | 'retry';
+  start?: 'photos' | 'morePhotos' | 'retry';
 }
 
 /** Most scans are ready within a second or two, so polling starts fast and then eases off. */
@@ -22,7 +22,6 @@ export function useScanJob({ scanId, start }: ScanJob) {
   const today = useToday();
   const { unsent } = useSyncStatus();
   const photoDraft = usePhotoDraft(start === 'morePhotos' ? scanId : undefined);
-  const textDraft = useTextDraft();
   const [uploaded, setUploaded] = useState(0);
   const [aborter] = useState(() => new AbortController());
 
@@ -33,8 +32,6 @@ export function useScanJob({ scanId, start }: ScanJob) {
       if (unsent > 0) await store.syncNow();
       const transfer = { signal: aborter.signal, onProgress: setUploaded };
       if (what === 'retry') return api.scans.retry(scanId, today);
-      if (what === 'text')
-        return api.scans.create(scanId, { labelText: textDraft.text }, today, transfer);
       const photos = await photoDraft.uris();
       if (what === 'photos') await api.scans.create(scanId, { photos }, today, transfer);
       else await api.scans.addPhotos(scanId, photos, today, transfer);
@@ -71,7 +68,6 @@ export function useScanJob({ scanId, start }: ScanJob) {
       aborter.abort();
       // A cancelled id is spent, so what is left of a draft needs another.
       if (start === 'photos') photoDraft.renew();
-      if (start === 'text') textDraft.write(textDraft.text);
       await api.scans.cancel(scanId);
       await store.syncNow();
     },

@@ -5,7 +5,6 @@ import { useServices } from '#app/services/index.ts';
 
 // The server ignores a repeat of an id, so a draft takes a new one whenever its content changes.
 const photoDraftSchema = z.object({ id: z.string(), names: z.array(z.string()) });
-const textDraftSchema = z.object({ id: z.string(), text: z.string() });
 
 /** Confirmed photos, which stay on the phone until the server has them. */
 export function usePhotoDraft(addTo: string | undefined) {
@@ -36,15 +35,5 @@ export function usePhotoDraft(addTo: string | undefined) {
     renew: () => hold(names),
     uris: async (): Promise<string[]> =>
       (await Promise.all(names.map((name) => folder.uriOf(name)))).filter((uri) => uri !== null),
-  };
-}
-
-export function useTextDraft() {
-  const { newId } = useServices();
-  const [draft, setDraft] = useLocalValue('scanText', textDraftSchema);
-  return {
-    scanId: draft?.id,
-    text: draft?.text ?? '',
-    write: (text: string) => setDraft(text ? { id: newId(), text } : null),
   };
 }
