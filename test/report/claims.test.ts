@@ -49,6 +49,7 @@ describe('finding claims', () => {
     'Follow with your hydrating cream.',
     'Massage in with gentle circular motions.',
     'For dehydration lines.',
+    'Do not use with retinol. Pairs well with vitamin C. Does not contain niacinamide.',
   ])('finds no claim in %j', (prose) => {
     expect(claimsIn(prose)).toEqual([]);
   });
@@ -87,6 +88,12 @@ describe('judging claims', () => {
     ['Fragrance-free', 'Citrus Limon Peel Oil', 'inconsistent'],
     ['Fragrance-free', 'Rosa Damascena Flower Water', 'unclear'],
     ['Fragrance-free', 'Benzyl Alcohol, Tocopherol', 'consistent'],
+    ['Fragrance-free', 'Menthol', 'unclear'],
+    ['Soap-free', 'Myristic Acid, Potassium Hydroxide', 'unclear'],
+    ['Brightening', 'Ascorbyl Glucoside', 'consistent'],
+    ['With ceramides', 'Ceramide NP', 'consistent'],
+    ['With retinol', 'Retinyl Palmitate', 'unclear'],
+    ['Enriched with vitamin C', 'Citric Acid', 'inconsistent'],
     ['Unscented', 'Parfum', 'unclear'],
     ['Unscented', 'Parfum, Linalool', 'inconsistent'],
     ['No synthetic fragrance', 'Lavandula Angustifolia Oil, Linalool', 'consistent'],
@@ -136,6 +143,7 @@ describe('judging claims', () => {
   });
 
   it('doubts a promise that rests on a trace', () => {
+    expect(judge('With niacinamide', trailing('Niacinamide')).verdict).toBe('unclear');
     expect(judge('Brightening', trailing('Ascorbic Acid')).verdict).toBe('unclear');
   });
 

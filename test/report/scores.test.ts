@@ -193,6 +193,11 @@ describe('routine fit', () => {
     expect(fit('retinolSerum', { night: ['Retinol-free cream'] }).score).toBe(alone);
   });
 
+  it('puts a serious clash in the verdict', () => {
+    const { verdict } = reportOn(sample('retinolSerum'), { morning, night: ['AHA toner'] });
+    expect(verdict).toContain('clashes with AHA toner');
+  });
+
   it('does not set a product against its own step', () => {
     expect(fit('retinolSerum', { evening: ['retinolSerum'] })).toEqual(fit('retinolSerum', {}));
   });

@@ -31,7 +31,7 @@ function Review({ review, answering, suggestions }: ReturnType<typeof useCoach>)
         icon="checkmark-done"
         tone="good"
         title="Nothing to change"
-        detail="The coach has no more to suggest. Look in again after a new product or a change in your skin."
+        detail="Look in again after a new product or a change in your skin. The coach leaves prescriptions to your doctor."
       >
         <ActionButton
           label="See my routine"

@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', gap: spacing.md },
   texts: { flex: 1, gap: 2 },
   answer: { flexGrow: 1 },
-  answered: { minHeight: MIN_TOUCH, justifyContent: 'center' },
+  answered: { minHeight: MIN_TOUCH, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -1,9 +1,10 @@
 import { listOf } from '@dewprint/core/text';
-import { ACTIVES, actsAs } from './formula/actives.ts';
+import { isStrongActive } from './formula/actives.ts';
 import { isUseful, supportFor } from './formula/benefits.ts';
 import { belongsTo, isAboveTrace, type Component, type Formula } from './formula/formula.ts';
 import { isKnownAllergen, isScent, isStripping, mayClogPores } from './formula/groups.ts';
-import { GOAL_NAMES, isRaised, type Person } from './person/person.ts';
+import { findIrritants, isPeelStrength } from './formula/irritants.ts';
+import { isRaised, type Person } from './person/person.ts';
 import { present, type Maybe } from './scores/tally.ts';
 
 function cautionFor(component: Component, formula: Formula, person: Person): Maybe<string> {
@@ -12,7 +13,12 @@ function cautionFor(component: Component, formula: Formula, person: Person): May
   const delicate = sensitive || profile.skinType === 'dry';
   const rinsed = formula.rinseOff ? ', though rinsing lowers the risk' : '';
 
-  if (ACTIVES.some((active) => active !== 'scrub' && actsAs(component, active))) {
+  if (belongsTo(component, 'prescription'))
+    return 'Ask a doctor or pharmacist whether it suits you.';
+  if (delicate && isPeelStrength(component, formula)) {
+    return `This strength is more than ${skin} can usually take.`;
+  }
+  if (isStrongActive(component)) {
     const unsettled = recent.soreness ?? recent.reactions ?? recent.drySpells;
     if (unsettled)
       return 'Your journal shows unsettled skin, so let it calm down before using this.';
@@ -25,11 +31,8 @@ function cautionFor(component: Component, formula: Formula, person: Person): May
     if (delicate) return `At this amount it can leave ${skin} tight.`;
     return recent.drySpells && 'It can add to the dry spells in your journal.';
   }
-  if (belongsTo(component, 'dryingAlcohol', 'harshSurfactant', 'aha')) {
+  if (belongsTo(component, 'dryingAlcohol', 'harshSurfactant', 'aha') && !isAboveTrace(component)) {
     return delicate && 'There is too little here to be likely to trouble your skin.';
-  }
-  if (sensitive && (isKnownAllergen(component) || belongsTo(component, 'cooling'))) {
-    return `With ${skin}, try the product on a small patch first.`;
   }
   if (isRaised(person.acneProneness) && component.identity?.comedogenic) {
     return mayClogPores(component) && !formula.rinseOff
@@ -42,11 +45,17 @@ function cautionFor(component: Component, formula: Formula, person: Person): May
 /** Returns what each ingredient of a formula means for this person, if anything in particular. */
 export function adviserFor(formula: Formula, person: Person) {
   const supports = person.profile.goals.map((goal) => ({ goal, ...supportFor(formula, goal) }));
+  const irritants = new Set(findIrritants(formula).flatMap(({ from }) => from));
+
+  const patchTestFor = (component: Component): Maybe<string> =>
+    isRaised(person.reactivity) &&
+    (irritants.has(component) || isKnownAllergen(component)) &&
+    `With ${person.skin}, try the product on a small patch first.`;
 
   function benefitOf(component: Component): Maybe<string> {
     const goals = supports
       .filter(({ level, from }) => level === 'good' && from.includes(component))
-      .map(({ goal }) => GOAL_NAMES[goal]);
+      .map(({ goal }) => goal);
     if (goals.length && isUseful(component)) {
       return `Works towards your ${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}.`;
     }
@@ -56,5 +65,8 @@ export function adviserFor(formula: Formula, person: Person) {
   }
 
   return (component: Component): string | null =>
-    present([benefitOf(component), cautionFor(component, formula, person)]).join(' ') || null;
+    present([
+      benefitOf(component),
+      cautionFor(component, formula, person) || patchTestFor(component),
+    ]).join(' ') || null;
 }

@@ -1,4 +1,4 @@
-import { ACTIVES, actsAs } from './formula/actives.ts';
+import { isStrongActive } from './formula/actives.ts';
 import { isUseful, promiseOf } from './formula/benefits.ts';
 import {
   belongsTo,
@@ -16,7 +16,7 @@ const MOST_OF_A_KIND = 2;
 function importanceOf(component: Component, formula: Formula): number {
   if (component.drugActive || belongsTo(component, 'prescription')) return 5;
   if (belongsTo(component, 'uvFilter')) return formula.sunscreen && isAboveTrace(component) ? 4 : 0;
-  if (ACTIVES.some((active) => active !== 'scrub' && actsAs(component, active))) return 4;
+  if (isStrongActive(component)) return 4;
   if (formula.category === 'cleanser' && belongsTo(component, 'surfactant')) {
     return isMain(component) ? 3 : 0;
   }

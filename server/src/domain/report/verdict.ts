@@ -43,7 +43,8 @@ function judge(tallies: readonly Tally[], overall: number, { skin }: Person): st
   const concerns = findings.filter(({ impact }) => impact < 0).reverse();
   const merit = gistOf(merits.find(({ headline }) => headline) ?? merits[0]);
   const concern = gistOf(
-    concerns.find(({ impact, headline }) => impact <= -WORTH_A_MENTION || headline),
+    concerns.find(({ key, headline }) => headline && key === 'routineFit') ??
+      concerns.find(({ impact, headline }) => impact <= -WORTH_A_MENTION || headline),
   );
   const match = band === 'good' && comfort === 'mixed' ? 'one to try slowly' : MATCHES[band];
   const opening = `${match} for your ${skin}`;

@@ -99,11 +99,11 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
         <Section title="Its part in the score" hint="Points can be shared with other ingredients.">
           <Panel tight>
             <RowList>
-              {factors.map(({ key, label, points }, place) => (
+              {factors.map(({ key, label, points, because }, place) => (
                 <ListRow
                   key={place}
                   title={SUB_SCORE_TITLES[key]}
-                  detail={label}
+                  detail={because ? `${label}. ${because}.` : label}
                   trailing={<PointsPill points={points} />}
                   onPress={() => navigation.push('SubScore', { scanId, subScore: key })}
                 />

@@ -10,15 +10,15 @@ import { Text } from '#app/components/base/Text.tsx';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 
-const MOST_ROWS = 3;
-const MOST_TAGS = 4;
+const MOST_ROWS = 2;
+const MOST_NAMED = 4;
 
 type Flag = AvoidanceMatch | AvoidanceDoubt;
 
 const inQuotes = (tags: readonly string[]): string =>
   listOf(
     [...new Set(tags)].map((tag) => `“${tag}”`),
-    MOST_TAGS,
+    MOST_NAMED,
   );
 
 const tagsOf = (flags: readonly Flag[]): string => inQuotes(flags.map(({ tag }) => tag));
@@ -30,6 +30,7 @@ function FlaggedRows({ report, flags }: Pick<OpenReport, 'report'> & { flags: re
     name: report.ingredients[index]?.name ?? '',
     reason: flags.find((flag) => flag.index === index)?.reason,
   }));
+  const others = rows.slice(MOST_ROWS).map(({ name }) => name);
   if (!rows.length) return null;
   return (
     <>
@@ -45,9 +46,7 @@ function FlaggedRows({ report, flags }: Pick<OpenReport, 'report'> & { flags: re
           ))}
         </RowList>
       </View>
-      {rows.length > MOST_ROWS && (
-        <Text variant="caption">And {rows.length - MOST_ROWS} more, marked in the full list.</Text>
-      )}
+      {others.length > 0 && <Text variant="caption">Also {listOf(others, MOST_NAMED)}.</Text>}
     </>
   );
 }

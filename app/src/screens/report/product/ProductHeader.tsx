@@ -21,7 +21,7 @@ export function ProductHeader({ scan, report }: OpenReport) {
       <View style={styles.row}>
         <ScanThumbnail scan={scan} />
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" numberOfLines={3}>
             {scan.productName}
           </Text>
           <View style={styles.date}>

@@ -35,9 +35,7 @@ function RebuildSheet({ scanId, title, effect, choices, onClose }: Props) {
 
   return (
     <Sheet title={title} onClose={onClose}>
-      <Text aria-live="polite" ink="secondary">
-        {effect}
-      </Text>
+      <Text ink="secondary">{effect}</Text>
       {!isPro && <ActionButton label="Change it with Pro" onPress={openPaywall} />}
       {isPro && !isConnected && (
         <Notice

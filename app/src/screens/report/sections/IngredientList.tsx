@@ -40,7 +40,7 @@ export function IngredientList(open: OpenReport) {
                   </Text>
                 </View>
                 {mark && (
-                  <View>
+                  <View style={mark.highlights && styles.flush}>
                     <StatusPill tone={mark.tone} icon={mark.icon} label={mark.label} />
                   </View>
                 )}
@@ -73,5 +73,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  // The pill has the row's own tint, so its padding would look like an indent.
+  flush: { marginHorizontal: -spacing.sm },
   texts: { flexShrink: 1 },
 });

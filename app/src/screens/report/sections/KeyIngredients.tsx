@@ -1,8 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { factorsNaming, type Report, type ReportIngredient } from '@dewprint/core/report';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
-import { Icon } from '#app/components/base/Icon.tsx';
 import { Panel } from '#app/components/base/Panel.tsx';
-import { RowList } from '#app/components/base/RowList.tsx';
 import { Section } from '#app/components/base/Section.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
@@ -11,43 +10,61 @@ import { PersonalFact } from '../PersonalFact.tsx';
 import { EVIDENCE_TITLES } from '../titles.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 
+/** Narrow enough for the next card to show on the smallest phone. */
+const CARD_WIDTH = 248;
+
+const pointsMovedBy = (report: Report, name: string): number =>
+  factorsNaming(report, name).reduce((sum, { points }) => sum + Math.abs(points), 0);
+
+function Card({ name, role, evidence, whyItMatters, forYou }: Omit<ReportIngredient, 'key'>) {
+  return (
+    <Panel style={styles.card}>
+      <Text variant="label" ink="accent">
+        {evidence ? `${role} · ${EVIDENCE_TITLES[evidence]}` : role}
+      </Text>
+      <Text variant="heading">{name}</Text>
+      <Text variant="caption" ink="secondary">
+        {whyItMatters}
+      </Text>
+      {forYou !== null && <PersonalFact fact={forYou} />}
+    </Panel>
+  );
+}
+
 export function KeyIngredients({ report }: OpenReport) {
   const navigation = useAppNavigation();
-  const { scanId, ingredients } = report;
-  if (!ingredients.some(({ key }) => key)) return null;
+  const cards = report.ingredients
+    .flatMap(({ key, ...ingredient }, index) => (key ? { ingredient, index } : []))
+    .sort(
+      (a, b) => pointsMovedBy(report, b.ingredient.name) - pointsMovedBy(report, a.ingredient.name),
+    );
+  if (!cards.length) return null;
   return (
     <Section title="Key ingredients">
-      <Panel tight>
-        <RowList>
-          {ingredients.map(
-            ({ key, name, role, evidence, whyItMatters, forYou }, index) =>
-              key && (
-                <Touchable
-                  key={index}
-                  style={styles.row}
-                  onPress={() => navigation.push('Ingredient', { scanId, index })}
-                >
-                  <View style={styles.texts}>
-                    <Text variant="strong">{name}</Text>
-                    <Text variant="caption" ink="accent">
-                      {evidence ? `${role} · ${EVIDENCE_TITLES[evidence]}` : role}
-                    </Text>
-                    <Text variant="caption" ink="secondary" numberOfLines={3}>
-                      {whyItMatters}
-                    </Text>
-                    {forYou !== null && <PersonalFact fact={forYou} />}
-                  </View>
-                  <Icon name="chevron-forward" size={18} ink="secondary" />
-                </Touchable>
-              ),
-          )}
-        </RowList>
-      </Panel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        snapToInterval={CARD_WIDTH + spacing.md}
+        decelerationRate="fast"
+        style={styles.strip}
+        contentContainerStyle={styles.cards}
+      >
+        {cards.map(({ ingredient, index }) => (
+          <Touchable
+            key={index}
+            onPress={() => navigation.push('Ingredient', { scanId: report.scanId, index })}
+          >
+            <Card {...ingredient} />
+          </Touchable>
+        ))}
+      </ScrollView>
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  // The strip runs to the screen's edges, and has room below for the cards' shadows.
+  strip: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.gutter },
+  cards: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  card: { flexGrow: 1, width: CARD_WIDTH, gap: spacing.xs, padding: spacing.lg },
 });

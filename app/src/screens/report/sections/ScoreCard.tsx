@@ -10,7 +10,7 @@ import { ScoreGauge } from '#app/components/chart/ScoreGauge.tsx';
 import { corners, gradients, spacing } from '#app/theme/index.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 
-export function ScoreCard({ report }: OpenReport) {
+export function ScoreCard({ report, avoidance }: OpenReport) {
   const band = bandOf(report.overall);
   return (
     <Panel>
@@ -22,6 +22,11 @@ export function ScoreCard({ report }: OpenReport) {
         {report.read === 'partial' && <StatusPill tone="neutral" label="Provisional score" />}
       </Wrap>
       <LinearGradient {...gradients.soft} style={styles.verdict}>
+        {avoidance.state !== 'none' && (
+          <Text variant="label" ink="accent">
+            Leaving aside what you avoid
+          </Text>
+        )}
         <Text>{report.verdict}</Text>
       </LinearGradient>
     </Panel>
@@ -31,5 +36,5 @@ export function ScoreCard({ report }: OpenReport) {
 const styles = StyleSheet.create({
   gauge: { alignItems: 'center' },
   pills: { justifyContent: 'center' },
-  verdict: { padding: spacing.lg, borderRadius: corners.tile },
+  verdict: { gap: spacing.xs, padding: spacing.lg, borderRadius: corners.tile },
 });

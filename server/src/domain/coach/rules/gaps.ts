@@ -1,6 +1,6 @@
 import type { Goal } from '@dewprint/core/records';
-import { isRaised } from '../../report/person/person.ts';
 import { sunSensitisersOf } from '../../report/formula/groups.ts';
+import { isRaised } from '../../report/person/person.ts';
 import { helpsWith, lacks, serves, worksOn, type Basic } from '../../report/routine/basics.ts';
 import { afterDark, bestSlot } from '../../report/routine/bestSlot.ts';
 import { adding, type Advice, type Candidate, type Situation } from '../advice.ts';
@@ -70,7 +70,7 @@ export function missingMoisturiser(situation: Situation): Advice[] {
 
 export function missingCleanser(situation: Situation): Advice[] {
   const sunscreen = situation.routine.find(({ formula }) => formula.sunscreen);
-  const reason = `No step of yours washes off ${sunscreen?.name ?? 'the day’s oil and sunscreen'} before bed.`;
+  const reason = `No step of yours is known to wash off ${sunscreen?.name ?? 'the day’s oil and sunscreen'} before bed.`;
   return addBasic(situation, 'cleanser', reason);
 }
 

@@ -1,5 +1,6 @@
-import { supportFor, type Benefit } from '../formula/benefits.ts';
-import { belongsTo, inWords, isMain, membersOf } from '../formula/formula.ts';
+import type { Family } from '@dewprint/core/ingredients';
+import { isUseful, supportFor, type Benefit } from '../formula/benefits.ts';
+import { belongsTo, inWords, isMain, membersOf, type Formula } from '../formula/formula.ts';
 import {
   isKnownAllergen,
   isLeadingAllergen,
@@ -11,16 +12,35 @@ import {
 import { findIrritants } from '../formula/irritants.ts';
 import { totalOf } from '../scores/tally.ts';
 import { confirmAbsence } from './absence.ts';
-import { consistent, inconsistent, PARTLY_READ, unclear, type Judge } from './judgement.ts';
+import {
+  consistent,
+  inconsistent,
+  PARTLY_READ,
+  unclear,
+  type Judge,
+  type Judgement,
+} from './judgement.ts';
 
 /** What irritants may cost skin of medium sensitivity before "gentle" is doubtful, then wrong. */
 const GENTLE_POINTS = { doubtful: 6, contradicted: 20 };
+
+/** A list contradicts a claim by lacking something only if all of it was read and understood. */
+function findWanting({ components, read }: Formula, lack: string): Judgement {
+  if (read === 'partial') return PARTLY_READ;
+  const unknown = components.filter(({ identity }) => !identity);
+  return unknown.length
+    ? unclear(`${lack}, but ${inWords(unknown)} could not be identified.`)
+    : inconsistent(`${lack}.`);
+}
 
 export const judgeBenefit =
   (benefit: Benefit, purpose: string): Judge =>
   (formula) => {
     const { level, from, hindrance } = supportFor(formula, benefit);
     if (level === 'good') return consistent(`${inWords(from)} can ${purpose}.`, from);
+    if (level === 'unproven') {
+      return consistent(`${inWords(from)} may ${purpose}, though the evidence is limited.`, from);
+    }
     if (formula.read === 'partial') return PARTLY_READ;
     if (level === 'slight') {
       const doubt = hindrance ?? 'the amount may be small or the evidence is limited';
@@ -30,12 +50,18 @@ export const judgeBenefit =
         formula.rinseOff ? [] : from,
       );
     }
-    const unknown = formula.components.filter(({ identity }) => !identity);
-    return unknown.length
-      ? unclear(
-          `Nothing recognised is known to ${purpose}, but ${inWords(unknown)} could not be identified.`,
-        )
-      : inconsistent(`Nothing in the list is known to ${purpose}.`);
+    return findWanting(formula, `Nothing recognised in the list is known to ${purpose}`);
+  };
+
+export const judgePresence =
+  (family: Family, noun: string): Judge =>
+  (formula) => {
+    const members = membersOf(formula, family);
+    if (!members.length) return findWanting(formula, `No ${noun} was found in the list`);
+    const potent = members.filter((it) => isUseful(it) && !belongsTo(it, 'retinylEster'));
+    return potent.length
+      ? consistent(`The list has ${inWords(potent)}.`, potent)
+      : unclear(`The list has ${inWords(members)}, but as a trace or in a weak form.`, members);
   };
 
 export const judgeUnscented: Judge = (formula) => {

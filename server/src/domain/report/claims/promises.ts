@@ -1,3 +1,4 @@
+import type { Family } from '@dewprint/core/ingredients';
 import { belongsTo } from '../formula/formula.ts';
 import { isNegated, leadInTo, phrase } from '../prose.ts';
 import { absenceOf } from './absence.ts';
@@ -9,6 +10,7 @@ import {
   judgeHypoallergenic,
   judgeMineralSunscreen,
   judgeNonComedogenic,
+  judgePresence,
   judgeSpf,
   judgeUnscented,
 } from './judges.ts';
@@ -18,6 +20,13 @@ const promise = (text: string, words: string, judge: Judge) => ({
   pattern: phrase(words, 'g'),
   judge,
 });
+
+const featuring = (noun: string, family: Family) =>
+  promise(
+    `With ${noun}`,
+    `(with|contains) ([\\d.]{1,4} % )?${noun.toLowerCase()}(?! alternative)`,
+    judgePresence(family, `form of ${noun}`),
+  );
 
 /** Every claim but the free-from ones. */
 const PROMISES = [
@@ -90,6 +99,11 @@ const PROMISES = [
     'mattif(ying|ies)|(oil|shine|sebum) control|(controls|absorbs|reduces) (excess )?(oil|shine|sebum)',
     judgeBenefit('oilControl', 'reduce shine'),
   ),
+  featuring('retinol', 'retinoid'),
+  featuring('vitamin C', 'vitaminC'),
+  featuring('niacinamide', 'vitaminB3'),
+  featuring('hyaluronic acid', 'hyaluronic'),
+  featuring('ceramide', 'ceramide'),
   promise('SPF protection', 'spf \\d', judgeSpf),
   promise(
     'Broad spectrum',
@@ -145,7 +159,8 @@ const ADVICE = phrase(
     '\\b(use|wear|apply) (a )?(daily )?(sun|spf|broad)',
     '\\b(use|wear|before|after) $',
     '\\b(before|after|under) (your|an?|applying|using)\\b',
-    'follow(ed)? (up )?(with|by)',
+    'follow(ed)? (up )?(with|by|$)',
+    '\\b(using|used|mix|pairs?|combines?|layers?|works|together|conjunction|compatible) (it|well)? $',
     '\\b(with|any|using) other',
     '\\bavoid|\\bif you',
   ].join('|'),

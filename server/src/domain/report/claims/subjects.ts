@@ -1,4 +1,5 @@
-import { belongsTo, type Component } from '../formula/formula.ts';
+import { belongsTo, isMain, type Component } from '../formula/formula.ts';
+import { isAlkali } from '../formula/groups.ts';
 import { absenceOf } from './absence.ts';
 import { beyondAList, type Judge } from './judgement.ts';
 import { judgeNaturalScent } from './judges.ts';
@@ -13,6 +14,11 @@ export interface Subject {
 
 const isPerfume = ({ identity }: Component): boolean => identity?.kind === 'perfume';
 
+const carriesScent = (it: Component): boolean =>
+  it.identity?.kind === 'plantWater'
+    ? belongsTo(it, 'fragrantPlant')
+    : belongsTo(it, 'fragranceAllergen') && !belongsTo(it, 'preservative');
+
 const DYE_FREE: Subject = {
   text: 'No synthetic dyes',
   judge: absenceOf({ families: ['syntheticDye'], noun: 'synthetic dye' }),
@@ -26,9 +32,10 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     judge: absenceOf({
       families: ['fragrance', 'essentialOil'],
       noun: 'perfume, scent ingredient or essential oil',
-      borderline: [
-        (it) => belongsTo(it, 'fragrantPlant') && it.identity?.kind === 'plantWater',
-        'The water of a fragrant plant is not perfume, but carries some of its scent.',
+      borderline: [carriesScent, 'That is not perfume, but it carries scent compounds.'],
+      lookAlikes: [
+        /^Benzyl Alcohol$/,
+        'as a preservative; it can still matter to a fragrance allergy',
       ],
     }),
     synthetic: { text: 'No synthetic fragrance', judge: judgeNaturalScent },
@@ -127,7 +134,14 @@ export const SUBJECTS: (Subject & { words: string })[] = [
   {
     text: 'Soap-free',
     words: 'soaps?(?!y)|savon',
-    judge: absenceOf({ families: ['soap'], noun: 'soap' }),
+    judge: absenceOf({
+      families: ['soap'],
+      noun: 'soap',
+      borderline: [
+        (it) => isAlkali(it) && isMain(it),
+        'That much alkali usually turns fats into soap.',
+      ],
+    }),
   },
   {
     text: 'PEG-free',

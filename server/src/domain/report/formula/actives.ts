@@ -31,6 +31,9 @@ const TESTS: Record<Active, (component: Component) => boolean> = {
 
 export const actsAs = (component: Component, active: Active): boolean => TESTS[active](component);
 
+export const isStrongActive = (component: Component): boolean =>
+  ACTIVES.some((active) => active !== 'scrub' && actsAs(component, active));
+
 export const sourcesOf = (formula: Formula, active: Active): Component[] =>
   // In a cream that stays on, the same powders only give texture.
   active === 'scrub' && !formula.rinseOff ? [] : formula.components.filter(TESTS[active]);

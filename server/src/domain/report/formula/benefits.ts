@@ -16,7 +16,8 @@ import {
 export type Benefit = Goal | 'soothing' | 'exfoliation' | 'antioxidant' | 'oilControl';
 
 export interface Support {
-  level: 'good' | 'slight' | 'none';
+  /** `unproven` is enough of something that has only limited evidence. */
+  level: 'good' | 'unproven' | 'slight' | 'none';
   /** The chief ingredients behind it, the most useful first. */
   from: Component[];
   /** A clause on what holds them back, apart from their amount and evidence. */
@@ -26,6 +27,7 @@ export interface Support {
 const EVIDENCE_WEIGHTS: Record<Evidence, number> = { strong: 1.2, moderate: 1, limited: 0.4 };
 const UNSTUDIED_WEIGHT = 0.2;
 const GOOD_SUPPORT = 0.6;
+const PLAUSIBLE_SUPPORT = 0.35;
 const SOLVENT_SHARE = 0.25;
 const MOST_NAMED = 3;
 /** These work within the minute that a wash stays on. */
@@ -116,5 +118,7 @@ export function supportFor(formula: Formula, benefit: Benefit): Support {
   const total = taperedSum(useful.map(({ worth }) => worth));
   const from = useful.slice(0, MOST_NAMED).map(({ component }) => component);
   if (total >= GOOD_SUPPORT && !hindrance) return { level: 'good', from, hindrance };
-  return { level: from.length ? 'slight' : 'none', from, hindrance };
+  if (!from[0]) return { level: 'none', from, hindrance };
+  const isPlausible = total >= PLAUSIBLE_SUPPORT && isUseful(from[0]) && !hindrance;
+  return { level: isPlausible ? 'unproven' : 'slight', from, hindrance };
 }

@@ -26,7 +26,7 @@ export const mayClogPores = (component: Component): boolean =>
 export const isStripping = (component: Component): boolean =>
   belongsTo(component, 'dryingAlcohol', 'harshSurfactant') && isAboveTrace(component);
 
-const isAlkali = ({ identity }: Component): boolean =>
+export const isAlkali = ({ identity }: Component): boolean =>
   identity?.inci === 'Potassium Hydroxide' || identity?.inci === 'Sodium Hydroxide';
 
 /** Includes soap that is listed as its makings: fatty acids and an alkali. */

@@ -15,15 +15,15 @@ import { taperedSum } from '../taper.ts';
 /** A group of ingredients that can irritate, and what it costs skin of medium sensitivity. */
 export interface Irritant {
   label: string;
-  /** Completes "X may … your skin". */
-  verb: string;
+  /** Completes "X may cause …". */
+  causes: string;
   points: number;
   /** It takes oil or water from the skin, which dry skin feels more. */
   dries: boolean;
   from: Component[];
 }
 
-interface IrritantRule extends Pick<Irritant, 'label' | 'verb'> {
+interface IrritantRule extends Pick<Irritant, 'label' | 'causes'> {
   find: (formula: Formula) => Component[];
   cost: (component: Component, formula: Formula) => number;
   dries?: true;
@@ -65,34 +65,34 @@ function retinoidCost(retinoid: Component): number {
 const RULES: IrritantRule[] = [
   {
     label: 'Retinoid',
-    verb: 'dry and redden',
+    causes: 'dryness and redness',
     find: (formula) => sourcesOf(formula, 'retinoid'),
     cost: retinoidCost,
     dries: true,
   },
   {
     label: 'Exfoliating acids',
-    verb: 'sting',
+    causes: 'stinging',
     find: (formula) => sourcesOf(formula, 'acid'),
     cost: acidCost,
     dries: true,
   },
   {
     label: 'Benzoyl peroxide',
-    verb: 'dry and redden',
+    causes: 'dryness and redness',
     find: (formula) => sourcesOf(formula, 'benzoylPeroxide'),
     cost: ({ strength }) => ((strength ?? 0) >= STRONG_PEROXIDE_PERCENT ? 30 : 23),
     dries: true,
   },
   {
     label: 'Pure vitamin C',
-    verb: 'sting',
+    causes: 'stinging',
     find: (formula) => sourcesOf(formula, 'vitaminC'),
     cost: ({ strength }) => ((strength ?? 0) >= STRONG_VITAMIN_C_PERCENT ? 18 : 13),
   },
   {
     label: 'Strong cleansing agents',
-    verb: 'strip',
+    causes: 'dryness and tightness',
     find: strongCleansersOf,
     cost: (it) => (it.identity?.irritant === 'high' ? 22 : 13) * weightOf(it),
     dries: true,
@@ -100,52 +100,52 @@ const RULES: IrritantRule[] = [
   },
   {
     label: 'Drying alcohol',
-    verb: 'strip',
+    causes: 'dryness and tightness',
     find: (formula) => membersOf(formula, 'dryingAlcohol').filter(isAboveTrace),
     cost: (it) => (isMain(it) ? 17 : 6),
     dries: true,
   },
   {
     label: 'Scrub particles',
-    verb: 'chafe',
+    causes: 'soreness',
     find: (formula) => sourcesOf(formula, 'scrub'),
     cost: (it) => 12 * weightOf(it),
     actsInAWash: true,
   },
   {
     label: 'Fragrance',
-    verb: 'irritate',
+    causes: 'irritation',
     find: scentsOf,
     cost: (it) => (isMain(it) ? 22 : 17),
   },
   {
     label: 'Cooling or warming agents',
-    verb: 'sting',
+    causes: 'stinging',
     find: (formula) => membersOf(formula, 'cooling'),
     cost: (it) => (isAboveTrace(it) ? 12 : 8),
   },
   {
     label: 'Common allergens',
-    verb: 'inflame',
+    causes: 'a rash',
     find: ({ components }) => components.filter(isLeadingAllergen),
     cost: () => 12,
   },
   {
     label: 'Chemical UV filters',
-    verb: 'sting',
+    causes: 'stinging',
     find: (formula) => membersOf(formula, 'organicFilter').filter(isAboveTrace),
     // The newer, larger filters have next to no reports against them.
     cost: ({ identity }) => (identity?.allergen === 'none' ? 0 : 3),
   },
   {
     label: 'Fragrant plant extracts',
-    verb: 'mildly irritate',
+    causes: 'mild irritation',
     find: (formula) => membersOf(formula, 'fragrantPlant'),
     cost: (it) => 6 * weightOf(it),
   },
   {
     label: 'Stronger ingredients',
-    verb: 'sting',
+    causes: 'stinging',
     find: ({ components }) => components.filter((it) => isAboveTrace(it) && !belongsTo(it, 'aha')),
     cost: (it) => STING_POINTS[it.identity?.irritant ?? 'none'] * weightOf(it),
   },
@@ -154,13 +154,13 @@ const RULES: IrritantRule[] = [
 /** Each ingredient counts once, under the first rule that finds it. */
 export function findIrritants(formula: Formula): Irritant[] {
   const counted = new Set<Component>();
-  return RULES.flatMap(({ label, verb, find, cost, dries = false, actsInAWash }) => {
+  return RULES.flatMap(({ label, causes, find, cost, dries = false, actsInAWash }) => {
     const from = find(formula).filter((it) => !counted.has(it) && cost(it, formula) > 0);
     const [worst, ...others] = from.map((it) => cost(it, formula)).sort((a, b) => b - a);
     if (worst === undefined) return [];
     for (const component of from) counted.add(component);
     const exposure = formula.rinseOff && !actsInAWash ? RINSE_OFF_SHARE : 1;
     const points = (worst + FURTHER_MEMBER_SHARE * taperedSum(others)) * exposure;
-    return { label, verb, points, dries, from };
+    return { label, causes, points, dries, from };
   });
 }

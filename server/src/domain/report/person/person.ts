@@ -1,5 +1,5 @@
 import type { SkinContext } from '@dewprint/core/context';
-import type { Goal, Sensitivity, SkinProfile } from '@dewprint/core/records';
+import type { Sensitivity, SkinProfile } from '@dewprint/core/records';
 import { readRecentSkin, type RecentSkin } from './recentSkin.ts';
 
 /** How much a kind of concern counts for someone (1 is usual), and the fact that makes it so. */
@@ -16,14 +16,6 @@ export interface Person {
   reactivity: Leaning;
   acneProneness: Leaning;
 }
-
-export const GOAL_NAMES: Record<Goal, string> = {
-  acne: 'acne',
-  hydration: 'hydration',
-  brightening: 'brightening',
-  'anti-aging': 'anti-ageing',
-  barrier: 'barrier',
-};
 
 const REACTIVITY: Record<Sensitivity, number> = { low: 0.7, medium: 1, high: 2.1 };
 const SENSITIVE_TYPE_REACTIVITY: Record<Sensitivity, number> = { low: 1.3, medium: 1.7, high: 2.4 };

@@ -9,7 +9,7 @@ const CATEGORY_WORDS: [Category, RegExp][] = [
   ],
   [
     'sunscreen',
-    /\bspf|sun ?-?(screen|block|cream|lotion|stick|fluid|milk|gel|protect)|\buv\b|anthelios/,
+    /\bspf|sun ?-?(screen|block|cream|lotion|stick|fluid|milk|gel|protect)|\buv\b|anthelios|supergoop|\bfactor \d/,
   ],
   ['serum', /serum|essence|ampoule|booster|toner|tonic|\bmist\b/],
   [

@@ -14,18 +14,17 @@ const MOST_FOR_ONE = 85;
 const TROUBLE_SHARE = 0.6;
 const TROUBLE_POINTS = { least: 3, most: 18 };
 
-function forProfile({ label, verb, points, dries, from }: Irritant, person: Person): Finding {
+function forProfile({ label, causes, points, dries, from }: Irritant, person: Person): Finding {
   const { reactivity, profile, skin } = person;
   const feelsDrier = dries && profile.skinType === 'dry';
-  const effect = `may ${verb} ${isRaised(reactivity) || feelsDrier ? 'your' : 'some'} skin`;
   return {
     label,
     points: -Math.min(
       MOST_FOR_ONE,
       points * reactivity.weight * (feelsDrier ? DRY_SKIN_WEIGHT : 1),
     ),
-    says: `${inWords(from)} ${effect}`,
-    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} ${effect}`,
+    says: `${inWords(from)} may cause ${causes}`,
+    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} may cause ${causes}`,
     from,
     because: feelsDrier ? `You have ${skin}` : reactivity.fact,
   };

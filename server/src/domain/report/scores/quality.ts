@@ -11,7 +11,7 @@ import {
 import { scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
 import { findIrritants } from '../formula/irritants.ts';
 import { taperedSum } from '../taper.ts';
-import { GOAL_NAMES, isRaised, type Person } from '../person/person.ts';
+import { isRaised, type Person } from '../person/person.ts';
 import { about, tally, tapered, type Finding, type Maybe, type Tally } from './tally.ts';
 
 const START = 55;
@@ -83,7 +83,7 @@ function asCleanser(formula: Formula): Maybe<Finding> {
 function forGoals(formula: Formula, { profile }: Person): Maybe<Finding> {
   if (!profile.goals.length) return null;
   const goalsInWords = (goals: typeof profile.goals) =>
-    `${listOf(goals.map((goal) => GOAL_NAMES[goal]))} ${goals.length > 1 ? 'goals' : 'goal'}`;
+    `${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}`;
   const served = profile.goals.filter((goal) => supportFor(formula, goal).level === 'good');
   if (served.length) {
     return {

@@ -3,7 +3,7 @@ import { listOf } from '@dewprint/core/text';
 import { ACTIVE_NAMES, sourcesOf } from '../formula/actives.ts';
 import { supportFor } from '../formula/benefits.ts';
 import { sunSensitisersOf } from '../formula/groups.ts';
-import { GOAL_NAMES, isRaised, type Person } from '../person/person.ts';
+import { isRaised, type Person } from '../person/person.ts';
 import { BASICS, lacks, serves, worksOn } from '../routine/basics.ts';
 import { clashesIn, isDoubling, type Clash } from '../routine/clashes.ts';
 import { stepsWornWith, type KnownStep, type Routine, type Usage } from '../routine/routine.ts';
@@ -33,6 +33,8 @@ function clashFinding(clash: Clash, { formula }: Usage, { reactivity }: Person):
     says: doubled
       ? `it doubles the ${ACTIVE_NAMES[active]} in ${step.name}, and two ${effect}`
       : `its ${ACTIVE_NAMES[active]} and the ${ACTIVE_NAMES[meets]} in ${step.name} together ${effect}`,
+    gist: `it ${doubled ? 'doubles up on' : 'clashes with'} ${step.name} in your routine`,
+    headline: serious,
     from: sourcesOf(formula, active),
     because: whereIs(step),
   };
@@ -79,7 +81,7 @@ function goalFinding(routine: Routine, { formula }: Usage, { profile }: Person):
   const newlyServed = profile.goals.filter(
     (goal) => supportFor(formula, goal).level === 'good' && !worksOn(routine, goal),
   );
-  const goals = listOf(newlyServed.map((goal) => GOAL_NAMES[goal]));
+  const goals = listOf(newlyServed);
   return about(
     newlyServed.flatMap((goal) => supportFor(formula, goal).from.slice(0, 2)),
     () => ({

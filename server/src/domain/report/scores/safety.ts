@@ -61,7 +61,7 @@ function seriousFindings(formula: Formula): Finding[] {
 }
 
 function allergenPoints(component: Component): number {
-  if (isLeadingAllergen(component)) return isScent(component) ? 7 : 12;
+  if (isLeadingAllergen(component)) return isScent(component) ? 7 : 16;
   return isKnownAllergen(component) ? 4 : 2;
 }
 
