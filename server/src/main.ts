@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createServer } from './createServer.ts';
 import { isLoopback } from './global/network.ts';
 import { createServices } from './global/services.ts';
@@ -35,6 +34,7 @@ process.on('uncaughtException', (error) => {
   process.exit(1);
 });
 
-await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+// The handlers stay, because npm repeats a signal that its process group receives.
+await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 log.info('Stopping');
 await server.stop();

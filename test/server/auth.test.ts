@@ -51,6 +51,13 @@ describe('creating an account', () => {
     expect((await signIn({ email, password: 'cr\u00e8me fraiche' })).status).toBe(200);
   });
 
+  it('says so when the mail server refuses the address', async () => {
+    expect(await server.post('/auth/signup', { email: 'slip@dewprint.invalid' })).toMatchObject({
+      status: 400,
+      body: { message: 'We cannot send mail to that address' },
+    });
+  });
+
   it('never happens by signing in', async () => {
     const email = newEmail();
     const notFound = { status: 404, body: { message: 'Account not found' } };

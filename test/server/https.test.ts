@@ -13,11 +13,12 @@ const forwarded = (ip: string, protocol: string) => ({
 it.each([
   ['loopback', '127.0.0.1', {}, 204],
   ['loopback on a dual-stack socket', '::ffff:127.0.0.1', {}, 204],
+  ['an undeclared proxy on loopback', '127.0.0.1', forwarded(CALLER, 'http'), 403],
   ['elsewhere', CALLER, {}, 403],
   ['elsewhere, posing as a proxy', CALLER, forwarded('127.0.0.1', 'https'), 403],
   ['the proxy, for a caller on HTTPS', PROXY, forwarded(CALLER, 'https'), 204],
   ['the proxy, for a caller on HTTP', PROXY, forwarded(CALLER, 'http'), 403],
-  ['the proxy, for a caller on its own loopback', PROXY, forwarded('127.0.0.1', 'http'), 403],
+  ['the proxy, for a caller on its own loopback', PROXY, { 'x-forwarded-for': '127.0.0.1' }, 403],
 ])('answers plain HTTP from %s', async (_, peer, headers, status) => {
   const api = express().get('/', (_request, response) => response.sendStatus(204));
   const server = httpsOnly({ settings: { TRUSTED_PROXIES: PROXY } }, api).listen(0, '127.0.0.1');

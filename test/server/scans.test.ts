@@ -13,7 +13,6 @@ import {
   LABEL_TEXT,
   photoForm,
   startTestServer,
-  typedScan,
   uploadScan,
   type TestAccount,
   type TestServer,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { MAX_LABEL_TEXT_LENGTH, MAX_PHOTO_BYTES } from '@dewprint/core/records';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -109,3 +110,18 @@ it.each(['jpeg', 'png', 'webp'])(
     expect(stored.exif).toBeUndefined();
   },
 );
+
+it('is not held up by uploads that their sender abandoned', async () => {
+  const owner = await server.createAccount({ pro: true });
+  const headers = {
+    authorization: `Bearer ${owner.token}`,
+    'content-type': 'multipart/form-data; boundary=x',
+  };
+  const abandoned = Array.from({ length: 10 }, () =>
+    request(`${server.url}/scans`, { method: 'POST', headers }).on('error', () => {}),
+  );
+  await Promise.all(abandoned.map((upload) => new Promise((sent) => upload.write('--x', sent))));
+  await owner.get('/me');
+  for (const upload of abandoned) upload.destroy();
+  expect((await uploadScan(owner, [photo])).status).toBe(200);
+});

@@ -19,12 +19,15 @@ export const codeSchema = z
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code`);
 
-/** Normalised, because keyboards differ in how they compose an accented letter. */
+/**
+ * Normalised, because keyboards differ in how they compose an accented letter. The length is
+ * checked first, since normalising a long run of accents takes quadratic time.
+ */
 export const passwordSchema = z
   .string('Enter your password')
-  .normalize('NFKC')
   .min(1, { error: 'Enter your password', abort: true })
-  .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`);
+  .max(MAX_PASSWORD_LENGTH, { error: `Use at most ${MAX_PASSWORD_LENGTH} characters`, abort: true })
+  .normalize('NFKC');
 
 export const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,

@@ -35,6 +35,7 @@ export const rebuildRequestSchema = datedRequestSchema.extend({
     .array(textSchema(MAX_INGREDIENT_NAME_LENGTH).min(1))
     .min(1, 'Keep at least one ingredient')
     .max(MAX_LISTED_INGREDIENTS, `List at most ${MAX_LISTED_INGREDIENTS} ingredients`)
+    .refine((names) => names.join('').length <= MAX_LABEL_TEXT_LENGTH, 'That list is too long')
     .optional(),
   /** The user's word that the list is whole. Without it a partial read stays partial. */
   complete: z.boolean().optional(),

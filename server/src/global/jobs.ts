@@ -21,6 +21,6 @@ export async function dropAbandonedJobs({ db }: Services): Promise<void> {
   await db.execute(sql`
     select graphile_worker.complete_jobs(array(
       select id from graphile_worker.jobs
-      where key is null and locked_at is null and attempts >= max_attempts
+      where locked_at is null and attempts >= max_attempts
     ))`);
 }

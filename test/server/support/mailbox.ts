@@ -9,6 +9,8 @@ export async function startMailbox() {
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, answer) =>
+      answer(address.endsWith('.invalid') ? new Error('No such mailbox') : null),
     async onData(stream, { envelope }, accept) {
       const { subject = '', text = '' } = await PostalMime.parse(await buffer(stream));
       for (const { address } of envelope.rcptTo) messages.push({ to: address, subject, text });

@@ -29,7 +29,7 @@ export async function mailCode(services: Services, caller: Caller, purpose: Code
     const text = letter(code, purpose);
     await services.mailer.send({ to: caller.email, subject: 'Your Dewprint code', text });
   } catch (error) {
-    await unusedCodes.takeBack();
+    if (error instanceof Refusal && error.code === 'unavailable') await unusedCodes.takeBack();
     throw error;
   }
   await saveCode(services, caller.email, code, purpose);

@@ -16,7 +16,7 @@ import { releaseQuota, takeQuota } from '#server/domain/scan/quota.ts';
 import { queueReading, restoreReport, saveReport } from '#server/domain/scan/transitions.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { countReading } from './limits.ts';
+import { countReading, countRebuild } from './limits.ts';
 
 /** Text needs no reader, so its report is ready at once. */
 export function createTypedScan({ db, now }: Services, ref: ScanRef, text: string, today: Day) {
@@ -56,8 +56,14 @@ export async function cancelScan(services: Services, ref: ScanRef): Promise<void
   });
 }
 
-export function rebuildScan({ db }: Services, ref: ScanRef, change: RebuildRequest, today: Day) {
-  return db.transaction(async (tx) => {
+export async function rebuildScan(
+  services: Services,
+  ref: ScanRef,
+  change: RebuildRequest,
+  today: Day,
+) {
+  await countRebuild(services, ref.userId);
+  return services.db.transaction(async (tx) => {
     const scan = await lockScan(tx, ref);
     if (isInProgress(scan)) {
       throw new Refusal('conflict', { message: 'This label is still being read — try again soon' });

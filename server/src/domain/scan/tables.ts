@@ -8,7 +8,7 @@ import type {
 import type { Container, Report } from '@dewprint/core/report';
 import type { Origin } from '@dewprint/core/sync';
 import { sql } from 'drizzle-orm';
-import { bigint, date, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '#server/global/columns.ts';
 import { ownerId } from '../account/tables.ts';
 import type { Label } from '../label/types.ts';
@@ -54,7 +54,7 @@ export const scans = pgTable(
     failReason: text('fail_reason'),
     failTip: text('fail_tip'),
     /** The phone's date when it asked for the reading. */
-    today: date('today'),
+    today: text('today'),
     /** Names the one attempt that may write the result. */
     attemptId: uuid('attempt_id'),
     attempts: integer('attempts').notNull().default(0),

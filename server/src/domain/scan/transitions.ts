@@ -21,8 +21,7 @@ export async function queueReading(
   { photos, today, now }: { photos: ScanPhoto[]; today: Day; now: Date },
 ): Promise<ScanRow> {
   await takeQuota(tx, scan, now);
-  await enqueue(tx, 'readScan', scan.id);
-  return updateScan(tx, scan, {
+  const queued = await updateScan(tx, scan, {
     ...AT_REST,
     status: 'uploading',
     stage: 'uploading',
@@ -30,6 +29,8 @@ export async function queueReading(
     photos,
     today,
   });
+  await enqueue(tx, 'readScan', scan.id);
+  return queued;
 }
 
 export async function saveReport(

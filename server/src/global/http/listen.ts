@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
-import express, { type Express } from 'express';
+import express, { type Express, type Request } from 'express';
 import { isLoopback } from '../network.ts';
 import { Refusal } from '../refusal.ts';
 import type { Services } from '../services.ts';
@@ -16,14 +16,19 @@ const KEEP_ALIVE = 65 * SECOND;
 const TIME_TO_FINISH = 15 * SECOND;
 const IDLE_CHECK_INTERVAL = 50;
 
+function isLocal(request: Request): boolean {
+  const isRelayedHttp = request.get('x-forwarded-proto') === 'http';
+  const hops = [request.ip, request.socket.remoteAddress];
+  return !isRelayedHttp && hops.every((hop) => hop && isLoopback(hop));
+}
+
 /** Refuses plain HTTP from anywhere but loopback. Only a declared proxy may vouch for a caller. */
 export function httpsOnly({ settings, log }: Services, api: Express): Express {
   return express()
     .disable('x-powered-by')
     .set('trust proxy', settings.TRUSTED_PROXIES ?? false)
     .use((request, _response, next) => {
-      const hops = [request.ip, request.socket.remoteAddress];
-      if (request.secure || hops.every((hop) => hop && isLoopback(hop))) next();
+      if (request.secure || isLocal(request)) next();
       else next(new Refusal('https_required'));
     })
     .use(api, answerErrors(log));

@@ -5,6 +5,7 @@ import type { SignedInUser } from '#server/domain/account/sessions.ts';
 import type { Services } from '../services.ts';
 import { authenticate } from './authenticate.ts';
 import { readInput, type Input, type InputShape } from './input.ts';
+import { inUploadQueue } from './uploads.ts';
 
 interface Description<Params, Query, Body> extends InputShape<Params, Query, Body> {
   method: 'get' | 'post' | 'put' | 'delete';
@@ -38,7 +39,9 @@ export function route<Params, Query, Body>({
     access: pro ? 'pro' : 'user',
     async answer(services, request, response) {
       const user = await authenticate(services, request, { pro });
-      return handle({ ...(await readInput(description, request, response)), services, user });
+      const run = async () =>
+        handle({ ...(await readInput(description, request, response)), services, user });
+      return description.photos ? inUploadQueue(user.id, run) : run();
     },
   };
 }
