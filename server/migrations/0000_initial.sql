@@ -77,7 +77,7 @@ CREATE TABLE "scans" (
 	"stage" text,
 	"fail_reason" text,
 	"fail_tip" text,
-	"today" date,
+	"today" text,
 	"attempt_id" uuid,
 	"attempts" integer DEFAULT 0 NOT NULL,
 	"heartbeat_at" timestamp (3) with time zone,
