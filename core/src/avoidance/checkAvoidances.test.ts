@@ -162,6 +162,12 @@ describe('the verdict', () => {
     );
   });
 
+  it('copes with a name as long as a whole label', () => {
+    for (const name of ['1'.repeat(20_000), 'ab cd ('.repeat(3000)]) {
+      expect(check(`${name} lanolin`, 'lanolin').state).toBe('found');
+    }
+  });
+
   it('takes any text as a name or a tag', () => {
     const text = fc.string({ unit: 'grapheme', minLength: 2 }).map((rest) => `x${rest}`);
     fc.assert(

@@ -2,12 +2,13 @@ import { memoised } from '../ingredients/caching.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { complete } from '../ingredients/names.ts';
 import { keyOfName } from '../ingredients/spelling.ts';
+import type { Entry } from '../ingredients/types.ts';
 import { avoidanceSchema } from '../records/index.ts';
 import { capitalise, listOf } from '../text/index.ts';
 import { concernNames, type ConcernName } from './concerns.ts';
 import { listingOf } from './listing.ts';
 import { findTag } from './matchTag.ts';
-import { readTag } from './readTag.ts';
+import { readTag, type Term } from './readTag.ts';
 
 const EXAMPLES_SHOWN = 3;
 
@@ -28,32 +29,47 @@ export interface TagSuggestion {
 
 const displayed = (name: string) => (/^[a-z]{1,2}-/.test(name) ? name : capitalise(name));
 
+/** A tag for single ingredients need not be tried against the whole catalogue. */
+function candidatesFor(terms: readonly Term[]): readonly Entry[] {
+  const concerns = terms.flatMap((term) => term.concerns);
+  if (concerns.some(({ kind }) => kind !== 'ingredient')) return catalogue();
+  return catalogue().filter(
+    ({ inci }) =>
+      concerns.some(({ title }) => title === inci) ||
+      terms.some(({ text }) => inci.toLowerCase().includes(text)),
+  );
+}
+
 /** The commonest ingredients that a tag flags, rightly and by its letters alone. */
 function examplesOf(tag: string) {
   const find = findTag(tag);
-  const caught: string[] = [];
+  const caught: Entry[] = [];
   let stray: string | undefined;
-  const plantNames = readTag(tag)
-    .flatMap(({ concerns }) => concerns.filter(({ kind }) => kind === 'plant'))
-    .flatMap(({ samples }) => samples().map(({ printed }) => printed));
-  for (const { inci } of catalogue()) {
-    const finding = find(listingOf(inci));
-    if (finding?.lettersOnly) stray ??= inci;
-    else if (finding) caught.push(inci);
+  for (const entry of candidatesFor(readTag(tag))) {
+    const finding = find(listingOf(entry.inci));
+    if (finding?.lettersOnly) stray ??= entry.inci;
+    else if (finding) caught.push(entry);
     if (caught.length > EXAMPLES_SHOWN) break;
   }
-  return { caught: caught.length ? caught : plantNames, stray };
+  return { caught, stray };
+}
+
+function namesCaught(tag: string, caught: readonly Entry[]): string[] {
+  const [first, second] = caught;
+  if (second) return caught.map(({ inci }) => inci);
+  if (first) return [first.inci, ...first.synonyms];
+  return readTag(tag)
+    .flatMap(({ concerns }) => concerns.filter(({ kind }) => kind === 'plant'))
+    .flatMap(({ samples }) => samples().map(({ printed }) => printed));
 }
 
 function describeCatch(tag: string): string {
   const { caught, stray } = examplesOf(tag);
-  const names =
-    caught.length > EXAMPLES_SHOWN ? [...caught.slice(0, EXAMPLES_SHOWN), 'more'] : caught;
-  const catches = names.length
-    ? `Catches ${listOf(names)}`
-    : 'Catches it wherever a label names it';
+  const names = namesCaught(tag, caught);
+  const shown = names.length > EXAMPLES_SHOWN ? [...names.slice(0, EXAMPLES_SHOWN), 'more'] : names;
+  const catches = listOf(shown).replace(/\.$/, '') || 'it wherever a label names it';
   const strays = stray ? ` Its letters also match names such as ${stray}.` : '';
-  return `${catches.replace(/\.$/, '')}.${strays}`;
+  return `Catches ${catches}.${strays}`;
 }
 
 export const isKnownTag = (tag: string): boolean => readTag(tag).every(({ isKnown }) => isKnown);

@@ -6,6 +6,7 @@ import { plantsIn, startsWithListedSpecies } from '../ingredients/plants.ts';
 import { runTogether } from '../ingredients/recognise.ts';
 import { insideBrackets, outsideBrackets, tidy, wordsOf } from '../ingredients/spelling.ts';
 import type { Identity, Plant } from '../ingredients/types.ts';
+import { MAX_INGREDIENT_NAME_LENGTH } from '../records/index.ts';
 import { foldText } from '../text/index.ts';
 
 /** All that one item of a label's list is known to hold. */
@@ -38,7 +39,7 @@ function partsOf(text: string, identity: Identity | null): string[] {
 }
 
 export const listingOf = memoised((printedName): Listing => {
-  const text = tidy(printedName).replaceAll('(and)', 'and');
+  const text = tidy(printedName.slice(0, MAX_INGREDIENT_NAME_LENGTH)).replaceAll('(and)', 'and');
   const identity = identify(printedName);
   const isPlain = identity && !/[(/,]/.test(text);
   const parts = isPlain ? [] : partsOf(text, identity).map(identify);

@@ -1,9 +1,16 @@
 import { distance } from 'fastest-levenshtein';
 import { lazy, memoised } from '../ingredients/caching.ts';
 import { identify } from '../ingredients/identify.ts';
-import { searchable, searchableIngredients } from '../ingredients/names.ts';
-import { plants, startsWithListedSpecies } from '../ingredients/plants.ts';
+import {
+  nearNames,
+  searchable,
+  searchableIngredients,
+  slipsAllowedIn,
+  type Searchable,
+} from '../ingredients/names.ts';
+import { plants } from '../ingredients/plants.ts';
 import { keyOf, keyOfName, outsideBrackets, tidy, wordsOf } from '../ingredients/spelling.ts';
+import { isListedWord } from '../ingredients/vocabulary.ts';
 
 const SHORTEST_FRAGMENT = 5;
 const MISREAD_SHARE = 1 / 3;
@@ -33,30 +40,35 @@ const plantNames = lazy(() =>
   ),
 );
 
-/** The plants whose names its first words nearly spell, in the same preparation. */
-function plantsResembling(text: string, fewestWords: number): string[] {
+/** The plants whose names a text's first words nearly spell, in the same preparation. */
+function plantsResembling(text: string, candidates: readonly Searchable[]): string[] {
   const words = wordsOf(text).slice(0, MOST_WORDS_IN_PLANT_NAME);
-  const starts = words.map((_word, at) => words.slice(0, at + 1).join('')).slice(fewestWords - 1);
+  const starts = words.map((_word, at) => words.slice(0, at + 1).join(''));
   const preparation = text.endsWith('oil') ? 'Oil' : 'Extract';
-  return plantNames()
-    .filter(({ key }) => starts.some((start) => isWithin(key.length / 5, start, key)))
+  return candidates
+    .filter(({ key }) => starts.some((start) => isWithin(slipsAllowedIn(key), start, key)))
     .map(({ meaning }) => `${meaning} ${preparation}`);
 }
 
-/**
- * The known names that a printed one could be a misreading of. A name that was recognised only by
- * its form can be one too, since a misread species passes for an unlisted one.
- */
+/** A slip can leave a name that still has a valid form, as a misread species does. */
+function lookalikesOfValidName(text: string): string[] {
+  const words = wordsOf(text);
+  if (words.every(isListedWord)) return [];
+  const ingredients = nearNames(searchableIngredients(), keyOf(text), 1);
+  const genus = ` ${words[0]} `;
+  const sameGenus = plantNames().filter(({ spaced }) => spaced.startsWith(genus));
+  return [...ingredients.map(({ meaning }) => meaning), ...plantsResembling(text, sameGenus)];
+}
+
+/** The known names that a printed one could be a misreading of. */
 export const lookalikesOf = memoised((printedName): readonly string[] => {
   const identity = identify(printedName);
   if (identity && !identity.general) return [];
   const text = outsideBrackets(tidy(printedName));
+  if (identity) return lookalikesOfValidName(text);
   const keys = [...new Set([keyOf(text), keyOfName(printedName)])];
   const ingredients = searchableIngredients()
-    .filter((name) =>
-      keys.some((key) => (identity ? isWithin(1, key, name.key) : resembles(key, name.key))),
-    )
+    .filter((name) => keys.some((key) => resembles(key, name.key)))
     .map(({ meaning }) => meaning);
-  if (identity && startsWithListedSpecies(text)) return ingredients;
-  return [...new Set([...ingredients, ...plantsResembling(text, identity ? 2 : 1)])];
+  return [...new Set([...ingredients, ...plantsResembling(text, plantNames())])];
 });

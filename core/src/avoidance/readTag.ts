@@ -1,6 +1,11 @@
 import { memoised } from '../ingredients/caching.ts';
 import { identify } from '../ingredients/identify.ts';
-import { nearNames, searchableIngredients, slipsAllowedIn } from '../ingredients/names.ts';
+import {
+  isUsualName,
+  nearNames,
+  searchableIngredients,
+  slipsAllowedIn,
+} from '../ingredients/names.ts';
 import { plantsIn } from '../ingredients/plants.ts';
 import { keyOf, keyOfName, numbersOf, tidy } from '../ingredients/spelling.ts';
 import { respellingsOf } from '../ingredients/vocabulary.ts';
@@ -42,7 +47,7 @@ const withoutPadding = (text: string) =>
 function isPartOfKnownName(text: string): boolean {
   const words = spacedOut(text);
   return searchableIngredients().some(
-    ({ name, meaning, spaced }) => name === meaning && `${spaced} `.includes(words),
+    (name) => `${name.spaced} `.includes(words) && isUsualName(name),
   );
 }
 

@@ -32,6 +32,9 @@ export function searchable(name: string, meaning: string): Searchable {
   return { name, meaning, key: keyOf(text), spaced: ` ${wordsOf(text).join(' ')}` };
 }
 
+export const isUsualName = ({ name, meaning }: Searchable): boolean =>
+  name.toLowerCase() === meaning.toLowerCase();
+
 export const searchableIngredients = lazy((): readonly Searchable[] =>
   catalogue().flatMap(({ inci, synonyms }) =>
     [inci, ...synonyms].map((name) => searchable(name, inci)),
@@ -73,8 +76,8 @@ export function complete<Name extends Searchable>(
   const tests = [
     (name: Searchable) => name.key === key,
     (name: Searchable) => name.key.startsWith(key),
-    (name: Searchable) => name.spaced.includes(spaced),
-    (name: Searchable) => slips > 0 && name.key.includes(key),
+    (name: Searchable) => name.spaced.includes(spaced) && isUsualName(name),
+    (name: Searchable) => slips > 0 && name.key.includes(key) && isUsualName(name),
   ];
   const exact = tests.flatMap((fits) => names.filter(fits));
   const found = new Map<string, Name>();

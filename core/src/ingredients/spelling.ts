@@ -1,7 +1,7 @@
 import { capitalise, foldText } from '../text/index.ts';
 
 const FOOTNOTE_MARKS = /[*†‡°•●^™®©¹²³⁺"“”'’`]/g;
-const STRENGTH = /[<>~]?\d*[.,]?\d+ ?(%|ppm\b|ppb\b)( ?[wv]\/[wv]\b)?/g;
+const STRENGTH = /[<>~]?(\d{0,3}[.,])?\d{1,6} ?(%|ppm\b|ppb\b)( ?[wv]\/[wv]\b)?/g;
 const CERTIFIED_COLOUR = /\b(?:f ?)?d ?(?:&|and) ?c\b\.? ?/g;
 const COLOUR_NUMBER =
   /\b(red|yellow|blue|green|orange|violet|black|brown) ?(?:no\.?|#)? ?(\d+)(?: (?:aluminum |al |calcium |barium )?lake)?/g;

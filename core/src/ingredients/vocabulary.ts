@@ -50,6 +50,9 @@ function isBuiltFromParts(word: string): boolean {
   return endingsBefore.has(word.length) && !LOST_LAST_LETTER.test(word);
 }
 
+export const isListedWord = (word: string): boolean =>
+  listedWords().has(word) || /^\d+$/.test(word);
+
 /** Whether a word can be part of an ingredient's name. Numbers and locants always can. */
 export const isKnownWord = (word: string): boolean =>
   word
@@ -69,10 +72,23 @@ function isSlipOf(typed: string, word: string): boolean {
   return edits === 1 || isLongAndAlike || sortedLetters(typed) === sortedLetters(word);
 }
 
+/** Listed words under their first letter, and under their second in case the first was lost. */
+const wordsByOpening = lazy(() => {
+  const index = new Map<string, string[]>();
+  for (const word of listedWords()) {
+    for (const letter of new Set(word.slice(0, 2))) {
+      const words = index.get(letter) ?? [];
+      words.push(word);
+      index.set(letter, words);
+    }
+  }
+  return index;
+});
+
 const wordsNear = memoised((typed): readonly string[] =>
   typed.length < SHORTEST_MENDED || /\d/.test(typed) || isKnownWord(typed)
     ? []
-    : [...listedWords()].filter((listed) => isSlipOf(typed, listed)),
+    : (wordsByOpening().get(typed.charAt(0)) ?? []).filter((listed) => isSlipOf(typed, listed)),
 );
 
 /** The ways of reading a name if its unknown words are slips of listed ones. */

@@ -112,7 +112,7 @@ export const EMOLLIENTS: Tables = {
     Isopropyl Jojobate | 2
     Octadecene | 2
     C13-16 Isoparaffin | 2
-    C10-30 Cholesterol/Lanosterol Esters | 2
+    C10-30 Cholesterol/Lanosterol Esters | 1
     Cetyl Lactate | 1
     Myristyl Lactate | 1 | comedogenic
     Isodecyl Oleate | 1 | comedogenic
