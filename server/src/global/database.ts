@@ -26,19 +26,36 @@ export function openPool(url: string, size: number, log: Log): pg.Pool {
   return pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
 }
 
+function oncePer<Key extends object, Value>(
+  known: WeakMap<Key, Value>,
+  key: Key,
+  make: () => Value,
+) {
+  const value = known.get(key) ?? make();
+  known.set(key, value);
+  return value;
+}
+
 export function openDatabase(settings: Settings, log: Log): Database {
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const db = drizzle(pool);
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle never returns a connection on which BEGIN fails, so outages would drain the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
     try {
-      return await drizzle(client).transaction(work, config);
+      return await oncePer(connections, client, () => drizzle(client)).transaction(work, config);
     } finally {
       client.release();
     }
   };
   return db;
+}
+
+/** For the queries of every request, where building one costs more than running it. */
+export function builtOnce<Query>(prepare: (db: Queries) => Query): (db: Queries) => Query {
+  const queries = new WeakMap<object, Query>();
+  return (db) => oncePer(queries, db._.session, () => prepare(db));
 }
 
 // Network failures, and PostgreSQL's classes for connection, resource and shutdown errors.

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Database, Queries } from '#server/global/database.ts';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { builtOnce, type Database, type Queries } from '#server/global/database.ts';
 import { digest } from '#server/global/hash.ts';
 import type { Services } from '#server/global/services.ts';
 import { after, DAY } from '#server/global/time.ts';
@@ -20,22 +20,26 @@ export async function startSession(db: Queries, userId: string, now: Date): Prom
   return token;
 }
 
+const findSession = builtOnce((db) =>
+  db
+    .select({ user: users, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isLiveAccount))
+    .prepare('find_session'),
+);
+
 export async function resumeSession(
   db: Database,
   token: string,
   now: Date,
 ): Promise<SignedInUser | undefined> {
   const tokenHash = digest(token);
-  const isThisSession = eq(sessions.tokenHash, tokenHash);
-  const [found] = await db
-    .select({ user: users, expiresAt: sessions.expiresAt })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(isThisSession, gt(sessions.expiresAt, now), isLiveAccount));
-  if (!found) return undefined;
+  const [found] = await findSession(db).execute({ tokenHash });
+  if (!found || found.expiresAt <= now) return undefined;
   const expiresAt = after(now, SESSION_LIFETIME);
   if (after(found.expiresAt, DAY) < expiresAt) {
-    await db.update(sessions).set({ expiresAt }).where(isThisSession);
+    await db.update(sessions).set({ expiresAt }).where(eq(sessions.tokenHash, tokenHash));
   }
   return { ...found.user, tokenHash };
 }

@@ -7,6 +7,9 @@ import type { Services } from '../services.ts';
 import { answerErrors } from './errors.ts';
 import type { Route } from './route.ts';
 
+/** A smaller reply arrives in one round trip anyway. */
+const COMPRESS_ABOVE_BYTES = 14_000;
+
 /** Logs the route's pattern and never the address asked for, which is the caller's text. */
 const logRequests =
   (log: Log): RequestHandler =>
@@ -32,7 +35,7 @@ const serve =
 
 export function createApp(services: Services, routes: readonly Route[]): Express {
   const app = express().disable('etag');
-  app.use(logRequests(services.log), helmet(), compression());
+  app.use(logRequests(services.log), helmet(), compression({ threshold: COMPRESS_ABOVE_BYTES }));
   for (const route of routes) app[route.method](route.path, serve(services, route));
   app.use((_request, _response, next) => next(new Refusal('not_found')));
   return app.use(answerErrors(services.log));
