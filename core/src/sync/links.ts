@@ -1,8 +1,5 @@
 import { MAX_ENTRY_PRODUCTS, type Written } from '../records/index.ts';
 
-/** The kinds whose records can name a scan. */
-export const SCAN_LINKING_KINDS = ['steps', 'journal', 'suggestions'] as const;
-
 export function linkedScanIds(record: Written): string[] {
   if ('scanIds' in record) return record.scanIds;
   return 'scanId' in record && record.scanId ? [record.scanId] : [];

@@ -9,6 +9,7 @@ import { Text } from '#app/components/base/Text.tsx';
 import { useRoutine } from '#app/hooks/useRoutine.ts';
 import { useServices } from '#app/services/index.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
+import { AvoidedNotice } from './AvoidedNotice.tsx';
 
 interface Props {
   scanId: string;
@@ -39,6 +40,7 @@ export function AddToRoutineSheet({ scanId, name, bestSlot, onClose }: Props) {
       onClose={onClose}
       footer={<ActionButton label={`Add to ${slot}`} disabled={obstacle !== null} onPress={add} />}
     >
+      <AvoidedNotice scanId={scanId} />
       <Text>
         <Text variant="strong">{name}</Text> fits best in your {bestSlot} routine.
       </Text>

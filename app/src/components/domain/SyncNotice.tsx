@@ -30,20 +30,20 @@ function titleOf({ kind, fields }: QueuedWrite): string {
 
 /** For the top of a screen. It shows nothing while all is well. */
 export function SyncNotice({ ink = 'secondary' }: { ink?: Ink }) {
-  const { unsent, refused, failure } = useSyncStatus();
+  const { unsent, refused, failure, hasSynced } = useSyncStatus();
   const isConnected = useIsConnected();
   if (refused.length) return <RefusedChanges writes={refused} />;
-  if (isConnected && !(failure && unsent)) return null;
+  if (isConnected && !failure) return null;
 
-  const cause = isConnected ? 'Can’t reach Dewprint' : 'Offline';
-  const effect = unsent
-    ? `${countOf(unsent, 'change')} waiting to send`
-    : 'changes are kept on this phone';
+  const waiting = unsent > 0 && `${countOf(unsent, 'change')} waiting to send`;
+  const effect = hasSynced ? waiting : 'some of your data has yet to arrive';
+  if (isConnected && !effect) return null;
   return (
     <View role="status" style={styles.line}>
       <Icon name="cloud-offline-outline" size={16} ink={ink} />
       <Text variant="caption" ink={ink} style={styles.text}>
-        {cause} · {effect}
+        {isConnected ? 'Can’t reach Dewprint' : 'Offline'} ·{' '}
+        {effect || 'changes are kept on this phone'}
       </Text>
     </View>
   );

@@ -65,7 +65,7 @@ export function RoutineEditorScreen({ navigation, route }: ScreenProps<'RoutineE
       </Panel>
       {steps.length > 0 && (
         <Text variant="caption" ink="secondary" centred>
-          Tap a step to change or remove it. Past days stay as they were.
+          Tap a step to change or remove it.
         </Text>
       )}
       <SlotReminderPanel key={slot} slot={slot} />

@@ -13,6 +13,7 @@ import { Notice } from '#app/components/base/Notice.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Segments } from '#app/components/base/Segments.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
+import { AvoidedNotice } from '#app/components/domain/AvoidedNotice.tsx';
 import { RefusedNotice } from '#app/components/domain/RefusedNotice.tsx';
 import { useDiscardGuard } from '#app/hooks/useDiscardGuard.ts';
 import { useForm } from '#app/hooks/useForm.ts';
@@ -61,7 +62,10 @@ export function StepFormScreen({ navigation, route: { params } }: ScreenProps<'S
 
   function remove(removed: RoutineStep) {
     if (!routine.save(endStep(removed, routine.today))) return;
-    showSnackbar('Step removed', { label: 'Undo', onPress: () => routine.save([removed]) });
+    showSnackbar('Step removed from today on', {
+      label: 'Undo',
+      onPress: () => routine.save([removed]),
+    });
     leave();
   }
 
@@ -75,16 +79,17 @@ export function StepFormScreen({ navigation, route: { params } }: ScreenProps<'S
       <Segments label="Time of day" titles={SLOT_TITLES} value={slot} onChange={setSlot} />
       {obstacle && <Notice tone="mixed" title={obstacle} />}
       <StepProductField scan={scan} onChange={chooseProduct} />
+      <AvoidedNotice scanId={chosenScanId} />
       <TextField
         label="Name"
-        placeholder="Such as Gentle cleanser"
+        placeholder="Cleanser, toner, sunscreen…"
         maxLength={MAX_NAME_LENGTH}
         returnKeyType="done"
         {...form.field('name')}
       />
       <TextField
         label="Note (optional)"
-        placeholder="Such as Two drops on damp skin"
+        placeholder="How much to use, or how to apply it"
         maxLength={MAX_NOTE_LENGTH}
         multiline
         {...form.field('note')}

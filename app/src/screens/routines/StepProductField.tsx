@@ -1,5 +1,5 @@
+import { matchWords } from '@dewprint/core/insights';
 import type { Scan } from '@dewprint/core/records';
-import { foldText } from '@dewprint/core/text';
 import { CATEGORY_TITLES, formatDate } from '@dewprint/core/titles';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -81,8 +81,8 @@ function ProductChoices({
   onChoose: (scan: Scan) => void;
 }) {
   const [query, setQuery] = useState('');
-  const sought = foldText(query);
-  const matches = products.filter(({ productName }) => foldText(productName).includes(sought));
+  const isSought = matchWords(query);
+  const matches = products.filter(({ productName }) => isSought(productName));
   return (
     <>
       <SearchField label="Search by name" value={query} onChangeText={setQuery} />

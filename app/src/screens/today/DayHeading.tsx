@@ -10,16 +10,25 @@ export const dayTitle = (day: Day): string => dayjs(day).format('dddd D MMMM');
 interface Props {
   day: Day;
   isNight: boolean;
+  /** An earlier day of the week had steps and no tick. */
+  hasBlankDay: boolean;
   /** Given for a past day. */
   onLeave: (() => void) | null;
 }
 
-export function DayHeading({ day, isNight, onLeave }: Props) {
+export function DayHeading({ day, isNight, hasBlankDay, onLeave }: Props) {
   return (
     <View style={styles.row}>
-      <Text role="heading" variant="heading" ink={isNight ? 'onDark' : 'ink'} style={styles.title}>
-        {dayTitle(day)}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" variant="heading" ink={isNight ? 'onDark' : 'ink'}>
+          {dayTitle(day)}
+        </Text>
+        {hasBlankDay && !onLeave && (
+          <Text variant="caption" ink={isNight ? 'onDarkSecondary' : 'secondary'}>
+            Forgot to tick a day? Tap it above.
+          </Text>
+        )}
+      </View>
       {onLeave && (
         <ActionButton
           label="Back to today"

@@ -52,6 +52,7 @@ export function TodayScreen() {
       <DayHeading
         day={day}
         isNight={isNight}
+        hasBlankDay={adherence.days.slice(0, -1).some(({ done, scheduled }) => scheduled && !done)}
         onLeave={day === today ? null : () => showDay(today)}
       />
       {SLOTS.map((slot) => (

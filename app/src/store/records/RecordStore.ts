@@ -84,18 +84,26 @@ export class RecordStore {
     const key = keyOf(kind, record);
     const stamped = { ...record, updatedAt: this.nextStamp(kind, key) };
     const { updatedAt, ...fields } = WRITABLE_SCHEMAS[kind as RecordKind].parse(stamped);
-    this.queue({
+    this.outbox.add({
       kind,
       key,
       updatedAt,
       fields: kind === 'scans' ? this.scanPatch(key, fields) : fields,
       productNames: this.view.productNames(fields),
     });
+    this.changed(kind, key);
   }
 
   /** For a step, an entry or a scan this is final: to undo it, save a copy under a new id. */
-  remove(kind: RecordKind, key: string): void {
-    this.queue({ kind, key, updatedAt: this.nextStamp(kind, key), fields: null });
+  remove(kind: RecordKind, ...keys: string[]): void {
+    try {
+      for (const key of keys) {
+        this.outbox.add({ kind, key, updatedAt: this.nextStamp(kind, key), fields: null });
+        this.view.refresh(kind, key);
+      }
+    } finally {
+      this.publish();
+    }
   }
 
   /** Keeps a scan that came as the reply to another call, unless it has been deleted since. */
@@ -145,11 +153,6 @@ export class RecordStore {
       ([field, value]) => value !== undefined && value !== scan?.[field as keyof ScanPatch],
     );
     return { id, ...this.outbox.get('scans', id)?.fields, ...Object.fromEntries(edited) };
-  }
-
-  private queue(write: Omit<Write, 'origin'>): void {
-    this.outbox.add(write);
-    this.changed(write.kind, write.key);
   }
 
   private changed(kind: RecordKind, key: string): void {

@@ -1,10 +1,11 @@
 import {
+  pathOf,
   scanPatchSchema,
   type AnyRecord,
   type RecordKind,
   type RecordsByKind,
 } from '@dewprint/core/records';
-import { SCAN_LINKING_KINDS, withoutScans, type Write } from '@dewprint/core/sync';
+import { linkedScanIds, withoutScans, type Write } from '@dewprint/core/sync';
 import type { Outbox } from './Outbox.ts';
 import type { Replica } from './Replica.ts';
 
@@ -21,6 +22,8 @@ export class View {
   private readonly caches: Partial<Record<RecordKind, KindCache>> = {};
   /** Scans whose deletion the server has yet to hear of, and so has yet to unlink. */
   private readonly deletedScans = new Map<string, string | undefined>();
+  /** By scan id, the records read so far that link to it. */
+  private readonly linkers = new Map<string, Map<string, [RecordKind, string]>>();
 
   constructor(
     private readonly replica: Replica,
@@ -66,12 +69,17 @@ export class View {
     if (isDeleted === this.deletedScans.has(scanId)) return;
     if (isDeleted) this.deletedScans.set(scanId, this.replica.get('scans', scanId)?.productName);
     else this.deletedScans.delete(scanId);
-    for (const kind of SCAN_LINKING_KINDS) this.caches[kind] = undefined;
+    this.linkers.get(scanId)?.forEach(([kind, key]) => this.refresh(kind, key));
   }
 
   private read(kind: RecordKind, key: string): AnyRecord | undefined {
     const record = this.overlay(kind, key);
-    return record && withoutScans(record, this.deletedScans);
+    if (!record) return undefined;
+    for (const scanId of linkedScanIds(record)) {
+      const linkers = this.linkers.get(scanId) ?? new Map<string, [RecordKind, string]>();
+      this.linkers.set(scanId, linkers.set(pathOf(kind, key), [kind, key]));
+    }
+    return withoutScans(record, this.deletedScans);
   }
 
   private overlay(kind: RecordKind, key: string): AnyRecord | undefined {

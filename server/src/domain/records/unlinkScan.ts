@@ -1,10 +1,12 @@
 import type { Scan } from '@dewprint/core/records';
-import { SCAN_LINKING_KINDS, withoutScans } from '@dewprint/core/sync';
+import { withoutScans } from '@dewprint/core/sync';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '#server/global/database.ts';
 import { nextRevision } from './revisions.ts';
 import { saveRows } from './rows.ts';
 import { records } from './tables.ts';
+
+const SCAN_LINKING_KINDS = ['steps', 'journal', 'suggestions'] as const;
 
 /** Moves revisions and not stamps, so that an edit made offline before this still wins. */
 export async function unlinkScan(
