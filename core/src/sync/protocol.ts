@@ -31,7 +31,7 @@ const writeSchema = z.object({
   /** Null deletes the record. Checked write by write, so that a bad one blocks no other. */
   fields: z.record(z.string(), z.unknown()).nullable(),
   /** By scan id, so that an entry keeps the name of a product that was deleted meanwhile. */
-  productNames: z.record(idSchema, nameSchema).optional().catch(undefined),
+  productNames: z.record(idSchema, nameSchema).optional(),
 });
 
 const changeSchema = z.object({
