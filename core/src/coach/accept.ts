@@ -13,7 +13,7 @@ import { foldText } from '../text/index.ts';
 /** A suggestion, stamped or not. */
 export type Suggestion = Omit<CoachSuggestion, 'updatedAt'>;
 
-export type Acceptance =
+type Acceptance =
   /** The steps to save before marking the suggestion accepted: none, if it is already applied. */
   { applies: true; changed: Step[] } | { applies: false; reason: string };
 

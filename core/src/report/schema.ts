@@ -19,7 +19,7 @@ export const CONTAINERS = [
   'stick',
   'sachet',
 ] as const;
-export const CLAIM_VERDICTS = ['consistent', 'inconsistent', 'unclear'] as const;
+const CLAIM_VERDICTS = ['consistent', 'inconsistent', 'unclear'] as const;
 export const EVIDENCE_LEVELS = ['strong', 'moderate', 'limited'] as const;
 
 const scoreSchema = z.int().min(0).max(100);

@@ -6,7 +6,7 @@ import { SubScoreScreen } from './subScore/SubScoreScreen.tsx';
 
 export type ReportRoutes = {
   Report: { scanId: string };
-  SubScore: { scanId: string; subScore: SubScoreKey };
+  SubScore: { scanId: string; key: SubScoreKey };
   Ingredient: { scanId: string; index: number };
 };
 

@@ -15,7 +15,7 @@ import { retinoidByDay, sunscreenAfterDark } from './rules/timing.ts';
 import { holdingAvoidances, linkedToTrouble } from './rules/troubles.ts';
 
 /** What the coach knows of a user beyond the last 30 days. */
-export interface CoachHistory {
+interface CoachHistory {
   userId: string;
   suggestions: readonly Pick<Suggestion, 'id' | 'status'>[];
   unsuited: readonly Product[];

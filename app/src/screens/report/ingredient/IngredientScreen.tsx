@@ -105,7 +105,7 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
                   title={SUB_SCORE_TITLES[key]}
                   detail={because ? `${label}. ${because}.` : label}
                   trailing={<PointsPill points={points} />}
-                  onPress={() => navigation.push('SubScore', { scanId, subScore: key })}
+                  onPress={() => navigation.push('SubScore', { scanId, key })}
                 />
               ))}
             </RowList>

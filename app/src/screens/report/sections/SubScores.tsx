@@ -18,10 +18,7 @@ function SubScoreRow({ scanId, subScore }: { scanId: string; subScore: SubScore 
   const navigation = useAppNavigation();
   const { key, score, reason } = subScore;
   return (
-    <Touchable
-      style={styles.row}
-      onPress={() => navigation.push('SubScore', { scanId, subScore: key })}
-    >
+    <Touchable style={styles.row} onPress={() => navigation.push('SubScore', { scanId, key })}>
       <View style={styles.line}>
         <Icon name={SUB_SCORE_ICONS[key]} size={20} ink="accent" />
         <Text variant="strong" style={styles.fill}>

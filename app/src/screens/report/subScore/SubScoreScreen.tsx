@@ -19,7 +19,7 @@ import { NextStep } from './NextStep.tsx';
 
 export function SubScoreScreen({ route }: ScreenProps<'SubScore'>) {
   const open = useOpenReport(route.params.scanId);
-  const subScore = open?.report.subScores.find(({ key }) => key === route.params.subScore);
+  const subScore = open?.report.subScores.find(({ key }) => key === route.params.key);
   if (!open || !subScore) return <NoReportScreen />;
 
   const { scan, report } = open;

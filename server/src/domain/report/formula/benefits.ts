@@ -15,7 +15,7 @@ import {
 
 export type Benefit = Goal | 'soothing' | 'exfoliation' | 'antioxidant' | 'oilControl';
 
-export interface Support {
+interface Support {
   /** `unproven` is enough of something that has only limited evidence. */
   level: 'good' | 'unproven' | 'slight' | 'none';
   /** The chief ingredients behind it, the most useful first. */

@@ -3,7 +3,7 @@ import type { Sensitivity, SkinProfile } from '@dewprint/core/records';
 import { readRecentSkin, type RecentSkin } from './recentSkin.ts';
 
 /** How much a kind of concern counts for someone (1 is usual), and the fact that makes it so. */
-export interface Leaning {
+interface Leaning {
   weight: number;
   fact: string | null;
 }

@@ -1,6 +1,6 @@
 import { supportFor } from '../formula/benefits.ts';
 import { inWords, type Formula } from '../formula/formula.ts';
-import { isRaised, type Person } from '../person/person.ts';
+import type { Person } from '../person/person.ts';
 import type { Trouble } from '../person/recentSkin.ts';
 import { taperedSum } from '../taper.ts';
 import { findIrritants, type Irritant } from '../formula/irritants.ts';
