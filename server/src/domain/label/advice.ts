@@ -10,6 +10,8 @@ export const GAPS = {
   skipped: 'Some text in the middle of the list could not be read as ingredients.',
   illegible: 'Some names were too unclear to read with confidence.',
   missedLine: 'A line in the middle of the list could not be read.',
+  stray: 'An ingredient’s name stands apart from the list, so part of it may have been missed.',
+  unjoined: 'The photos do not overlap, so something between them may be missing.',
   start: 'The start of the list seems to be missing.',
   end: 'The end of the list seems to be missing.',
   side: 'The list runs off the side of the photo.',

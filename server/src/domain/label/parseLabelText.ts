@@ -28,7 +28,7 @@ export function parseLabelText(typed: string): LabelOutcome {
   if (!isList(list, text)) return { found: false, tip: TIPS.typed };
 
   const gaps = [
-    !list.isSeveral && list.skipped.some(({ isAside }) => !isAside) && GAPS.skipped,
+    !list.isSeveral && list.skipped.length > 0 && GAPS.skipped,
     TRAILS_OFF.test(text.slice(list.items.at(-1)?.end)) && GAPS.end,
   ].filter((gap) => gap !== false);
   const printedName = findTypedName(text.slice(0, list.items[0]?.start));

@@ -23,7 +23,8 @@ function adjoins(run: Run, neighbour: Run, pieces: Piece[]): boolean {
   const distance = (pieces[later.from]?.start ?? 0) - (pieces[earlier.to - 1]?.end ?? 0);
   if (distance > LONGEST_INTERRUPTION || (later.heading && later.heading !== 'mayContain')) return false;
   const between = pieces.slice(earlier.to, later.from);
-  if (!between.length) return true;
+  const isSubheading = between.length === 1 && between[0]?.lead === 'comma';
+  if (!between.length || isSubheading) return true;
   return namesIn(run).length > 1 && between.every(({ verdict }) => verdict !== 'prose');
 }
 

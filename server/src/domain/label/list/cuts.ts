@@ -26,12 +26,13 @@ export interface Cut extends Span {
 const LONGEST_BRACKET = 160;
 const LONGEST_ACTIVES_PANEL = 600;
 
-const SEPARATOR = /[,;|•·●▪■◦∙⋅‧・、\t]|(?<=\s|^)[-–—](?=\s)|\( ?(?:and|et|&) ?\)/giu;
+const SEPARATOR = /[,;|•·●▪■◦∙⋅‧・、\t]|(?<=\n|^)[-–—](?= ?\p{L}| )|\( ?(?:and|et|&) ?\)/giu;
+const DASH = / [-–—](?=\s)/g;
 const STOP = /\.{2,}|[.!?]|(?<!\d):|:(?!\d)|\n\n/g;
 const ABBREVIATION =
   /(?<![\p{L}\d-])(?:\p{L}|no|ext|st|spp?|ssp|var|subsp|vit|alc|sod|ci|dr|incl)$/iu;
 
-const spansOf = (text: string, pattern: RegExp): Span[] =>
+export const spansOf = (text: string, pattern: RegExp): Span[] =>
   Array.from(text.matchAll(pattern), ({ index, 0: match }) => ({
     start: index,
     end: index + match.length,
@@ -122,17 +123,20 @@ export function findCuts(text: string): Cut[] {
   const headings = spansOf(text, HEADING)
     .filter((span) => isHeading(text, span))
     .map((span) => ({ ...span, lead: kindOfHeading(text.slice(span.start, span.end)) }));
+  const separators = inTheOpen(SEPARATOR).filter((span) => !isCommaInName(text, span));
+  // Among commas, a stray dash is more often a broken name: "PEG - 8".
+  const dashes = inTheOpen(DASH);
+  const dividingDashes = dashes.length * 3 > separators.length ? dashes : [];
   const candidates: Cut[] = [
     ...headings,
     ...spansOf(text, MAY_CONTAIN).map(as('mayContain')),
     ...purposeCuts(text, headings),
+    ...spansOf(text, DRUG_PURPOSE).filter(({ start }) => /%\)? $/.test(before(text, start))).map(as('comma')),
     ...opening(ABSENCE, 'absence'),
     ...opening(NEGATION, 'negation'),
     ...opening(OTHER_SECTION, 'section'),
     ...opening(FOOTNOTE, 'section'),
-    ...inTheOpen(SEPARATOR)
-      .filter((span) => !isCommaInName(text, span))
-      .map(as('comma')),
+    ...[...separators, ...dividingDashes].map(as('comma')),
     ...inTheOpen(STOP)
       .filter((span) => !isDotInName(text, span))
       .map(as('stop')),

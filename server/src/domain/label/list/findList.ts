@@ -4,7 +4,7 @@ import { markAsides } from './asides.ts';
 import { chooseRuns, dropRepeats } from './chooseRuns.ts';
 import { splitIntoPieces, type Piece } from './pieces.ts';
 import { tidyName } from './printedName.ts';
-import { findRuns, type Item, type Run } from './runs.ts';
+import { findRuns, namesIn, type Item, type Run } from './runs.ts';
 
 export interface FoundList {
   /** Each ingredient once, in order. Places refer to the text that was searched. */
@@ -12,6 +12,8 @@ export interface FoundList {
   headings: Run['heading'][];
   /** Text in the midst of the list that is no part of any item. */
   skipped: Piece[];
+  /** Names that stand elsewhere, and in no claim or direction. */
+  unlistedNames: Item[];
   /** It holds the lists of more than one product, as a gift set's does. */
   isSeveral: boolean;
   /** Everything else. */
@@ -51,7 +53,8 @@ const opensWithWater = ({ items }: Run) =>
 /** Finds the ingredient list in a label's text, whether typed or read from a photo. */
 export function findList(text: string): FoundList {
   const pieces = markAsides(splitIntoPieces(text));
-  const runs = chooseRuns(findRuns(pieces), pieces);
+  const everyRun = findRuns(pieces);
+  const runs = chooseRuns(everyRun, pieces);
   const kept = dropRepeats(runs);
   const unrepeated = runs.filter((run, index) => run === kept[index]);
   return {
@@ -59,7 +62,8 @@ export function findList(text: string): FoundList {
     headings: runs.map(({ heading }) => heading),
     skipped: unrepeated.flatMap((run, index) =>
       index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
-    ),
+    ).filter(({ isAside }) => !isAside),
+    unlistedNames: everyRun.filter((run) => !runs.includes(run)).flatMap(namesIn),
     isSeveral: unrepeated.filter(opensWithWater).length > 1,
     prose: textOutside(text, runs),
   };

@@ -1,4 +1,5 @@
-import { identify } from '@dewprint/core/ingredients';
+import { identify, type Identity } from '@dewprint/core/ingredients';
+import { guide, LIKELY } from '../vocabulary/guide.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { canCloseName, wordsOf } from '../vocabulary/words.ts';
 
@@ -7,8 +8,15 @@ export type Verdict = 'name' | 'unknown' | 'prose';
 const PROSE_SHARE = 0.4;
 const NAME_SHARE = 0.66;
 const MOST_WORDS_OF_UNKNOWN_NAME = 9;
+const SHORTEST_TECHNICAL_WORD = 6;
 
 const outsideBrackets = (text: string) => text.replace(/[([][^()[\]]{0,160}[)\]]/g, ' ');
+
+/** Looking up noise is slow, since the catalogue then searches for a slip of the pen. */
+function identifyIfLikely(text: string): Identity | null {
+  const isSpelt = wordsOf(outsideBrackets(text)).every((word) => /^\d/.test(word) || lexicon().nameWords.has(word));
+  return isSpelt || guide.listLikeness(text) >= LIKELY ? identify(text) : null;
+}
 
 /** Whether a piece of text reads as an ingredient's name, as ordinary language, or as neither. */
 export function judge(text: string): Verdict {
@@ -19,7 +27,7 @@ export function judge(text: string): Verdict {
   const isWordy = inProse > 0 && inProse >= PROSE_SHARE * words.length;
 
   if (isWordy && inProse > 1) return 'prose';
-  if (identify(text)) return 'name';
+  if (identifyIfLikely(text)) return 'name';
   if (isWordy) return 'prose';
   if (inNames < NAME_SHARE * words.length) {
     return words.length > MOST_WORDS_OF_UNKNOWN_NAME ? 'prose' : 'unknown';
@@ -28,6 +36,20 @@ export function judge(text: string): Verdict {
   return last && canCloseName(last, words.length) ? 'name' : 'unknown';
 }
 
+/** Whether it has a word that only ingredients use. */
+export function hasTechnicalWord(text: string): boolean {
+  const { nameWords, proseWords } = lexicon();
+  return wordsOf(text).some((word) => word.length >= SHORTEST_TECHNICAL_WORD && nameWords.has(word) && !proseWords.has(word));
+}
+
+/** A quick test of whether more than one name could be in it. */
+export function mayRunOn(text: string): boolean {
+  const words = wordsOf(outsideBrackets(text));
+  if (words.filter((word) => lexicon().nameWords.has(word)).length < 2 && !hasTechnicalWord(text)) return false;
+  if (words.length > MOST_WORDS_OF_UNKNOWN_NAME || !identifyIfLikely(text)) return true;
+  return words.some((_, count) => lexicon().names.has(words.slice(0, count).join('')));
+}
+
 /** Listed in the catalogue or the vocabulary, and not merely well formed. */
 export const isKnownName = (text: string): boolean =>
-  lexicon().names.has(wordsOf(text).join('')) || identify(text)?.general === false;
+  lexicon().names.has(wordsOf(text).join('')) || identifyIfLikely(text)?.general === false;

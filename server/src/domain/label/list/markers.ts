@@ -3,7 +3,7 @@
 export type Heading = 'full' | 'active' | 'inactive' | 'key';
 
 const anyOf = (...patterns: string[]) => `(?:${patterns.join('|')})`;
-const whole = (pattern: string) => String.raw`(?<!\p{L})${pattern}(?!\p{L})`;
+const whole = (pattern: string) => String.raw`(?<!\p{L})(?:${pattern})(?!\p{L})`;
 
 const INGREDIENTS = anyOf(
   'ingr[eé]di[eë]n(?:ts?|t[ei]|tes|ten|ser|tai|ce)(?: ?\\(s\\))?(?: list)?',

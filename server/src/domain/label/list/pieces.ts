@@ -1,7 +1,6 @@
-import { ingredientKey } from '@dewprint/core/ingredients';
-import { findNameStarts } from '../mending/runOn.ts';
 import { findCuts, type Cut, type Lead, type Span } from './cuts.ts';
-import { isKnownName, judge, type Verdict } from './judge.ts';
+import { judge, type Verdict } from './judge.ts';
+import { splitJoined } from './joined.ts';
 import { isWrap, unwrap } from './wraps.ts';
 
 /** The text between two cuts: one name, or a clause of prose. */
@@ -13,7 +12,7 @@ export interface Piece extends Span {
   isAside: boolean;
 }
 
-type Part = Pick<Piece, 'start' | 'end' | 'lead'>;
+export type Part = Pick<Piece, 'start' | 'end' | 'lead'>;
 
 /** Where cuts stand side by side, as in "., ", the one that says most leads the piece. */
 const LEAD_RANK: Part['lead'][] = ['line', 'stop', 'comma'];
@@ -21,7 +20,6 @@ const rankOf = (lead: Part['lead']) =>
   LEAD_RANK.includes(lead) ? LEAD_RANK.indexOf(lead) : LEAD_RANK.length;
 
 const HAS_CONTENT = /[\p{L}\d]/u;
-const CONJUNCTION = / (?:and|&|\+) |(?<=%\)?) (?=\p{L})/giu;
 
 function partsBetween(text: string, cuts: Cut[]): Part[] {
   const parts: Part[] = [];
@@ -48,45 +46,6 @@ function splitLines(text: string, part: Part, amongCommas: boolean): Part[] {
     above = line;
   }
   return parts;
-}
-
-function splitAt(part: Part, gaps: Span[]): Part[] {
-  const starts = [0, ...gaps.map(({ end }) => end)];
-  return starts.map((start, index) => ({
-    start: part.start + start,
-    end: part.start + (gaps[index]?.start ?? part.end - part.start),
-    lead: index ? 'comma' : part.lead,
-  }));
-}
-
-/** Divides "A & B", "A 3% B 5%" and "A B C", but only into parts that are all distinct names. */
-function splitJoined(text: string, part: Part): Part[] {
-  const textOf = ({ start, end }: Span) => unwrap(text.slice(start, end)).trim();
-  const whole = text.slice(part.start, part.end);
-  if (!/\s/.test(whole) || isKnownName(textOf(part))) return [part];
-  const areDistinct = (names: string[]) => new Set(names.map(ingredientKey)).size > 1;
-  const isBalanced = (name: string) => name.includes('(') === name.includes(')');
-
-  const joined = splitAt(
-    part,
-    Array.from(whole.matchAll(CONJUNCTION), ({ index, 0: gap }) => ({
-      start: index,
-      end: index + gap.length,
-    })),
-  );
-  const names = joined.map(textOf);
-  if (areDistinct(names) && names.every((name) => isBalanced(name) && judge(name) === 'name')) {
-    return joined;
-  }
-  if (judge(textOf(part)) === 'prose') return [part];
-
-  const runOn = splitAt(
-    part,
-    findNameStarts(whole).map((start) => ({ start, end: start })),
-  );
-  const known = runOn.map(textOf).filter(isKnownName);
-  const isSure = known.length === runOn.length || (known.length > 2 && known.length > runOn.length / 3);
-  return isSure && areDistinct(known) ? runOn : [part];
 }
 
 export function splitIntoPieces(text: string): Piece[] {

@@ -1,3 +1,4 @@
+import { hasTechnicalWord } from './judge.ts';
 import type { Heading } from './markers.ts';
 import type { Piece } from './pieces.ts';
 
@@ -29,10 +30,13 @@ function continues(run: Run, piece: Piece): boolean {
   return divider ? piece.lead === divider : piece.verdict === 'name';
 }
 
-/** Wordy names occur: "Blend of Essential Oils". Commas on both sides keep them in the list. */
-function isListed(piece: Piece, next: Piece | undefined): boolean {
+/** Wordy names occur: "Blend of Essential Oils". A comma to a name beside them keeps them listed. */
+function isListed(piece: Piece, previous?: Piece, next?: Piece): boolean {
   if (piece.verdict !== 'prose') return true;
-  return !piece.isAside && piece.lead === 'comma' && next?.lead === 'comma' && next.verdict === 'name';
+  if (piece.isAside) return false;
+  const followsName = piece.lead === 'comma' && previous?.verdict !== 'prose';
+  const leadsToName = next?.lead === 'comma' && next.verdict !== 'prose';
+  return (followsName && leadsToName) || ((followsName || leadsToName) && hasTechnicalWord(piece.text));
 }
 
 export function findRuns(pieces: Piece[]): Run[] {
@@ -40,7 +44,7 @@ export function findRuns(pieces: Piece[]): Run[] {
   let heading: Run['heading'] = null;
   pieces.forEach((piece, index) => {
     if (isOpener(piece.lead)) heading = piece.lead;
-    if (!isListed(piece, pieces[index + 1])) {
+    if (!isListed(piece, pieces[index - 1], pieces[index + 1])) {
       if (!isOpener(piece.lead)) heading = null;
       return;
     }

@@ -1,24 +1,11 @@
-import { FUNCTION_WORDS, HEADING_WORDS } from '../vocabulary/data/prose.ts';
+import { FUNCTION_WORDS } from '../vocabulary/data/prose.ts';
 import { grammar, type Context } from '../vocabulary/grammar.ts';
 import { wordsOf, type Word } from '../vocabulary/words.ts';
 import { isDigit, type Letter } from './letters.ts';
-import { matchWords, type Match } from './matchWords.ts';
+import type { Match } from './matchWords.ts';
 import { costOfStrangeLetter } from './strangeWords.ts';
-
-/**
- * A stretch of letters and what it is taken for. Within a name: a `word` of the vocabulary, a
- * `strange` word that it lacks, or a `figure` kept as read. Outside: a `prose` word, or `noise`.
- */
-export interface Token {
-  kind: 'word' | 'strange' | 'figure' | 'prose' | 'noise';
-  start: number;
-  end: number;
-  opensName: boolean;
-  word?: Word;
-  proseWord?: string;
-  /** The cost of the misreadings that it supposes. */
-  mending: number;
-}
+import { isHeadingWord, tokenOf, type Token } from './tokens.ts';
+import { WordFinder } from './WordFinder.ts';
 
 /** The cheapest way found to explain the letters up to a point and be left in a given state. */
 interface Path {
@@ -46,38 +33,37 @@ const COST = {
   strangeFirstLetters: 2.8,
   /** A strange word that touches a known one is more likely all one word. */
   strangeWordUnparted: 3,
+  gloss: 5,
+  glossLetter: 2.6,
+  dearestGloss: 28,
+  figureDigit: 1.5,
   strength: 2,
   conjunction: 4,
 };
 const BEAM = 12;
 const LONGEST_FIGURE = 10;
-const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 0.05 };
+const LONGEST_GLOSS = 50;
+const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 400 };
 const FUNCTION = new Set(wordsOf(FUNCTION_WORDS));
-const HEADINGS = new Set(wordsOf(HEADING_WORDS));
-
-export const isHeadingWord = (token: Token | null | undefined): boolean =>
-  HEADINGS.has(token?.proseWord ?? '');
 
 const cheapest = <Option extends { cost: number }>(options: (Option | null)[]) =>
   options.reduce((best, option) => (option && option.cost < (best?.cost ?? Infinity) ? option : best), null);
 
-const tokenOf = (kind: Token['kind'], start: number, end: number, opensName = false): Token => ({
-  kind,
-  start,
-  end,
-  opensName,
-  mending: 0,
-});
+const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
+
+const dearer = ({ cost, token, previous }: Path, extra: number): Path => ({ cost: cost + extra, token, previous });
 
 /** A Viterbi search, letter by letter. A state is the grammar's context, or `null` in prose. */
 class Decoder {
   private readonly grammar = grammar();
+  private readonly finder: WordFinder;
   private readonly arrivals: Map<Context | null, Path>[];
   /** The unfinished strange word and stretch of noise that reach the current letter. */
   private strange: Path | null = null;
   private noise: Path | null = null;
 
   constructor(private readonly letters: Letter[]) {
+    this.finder = new WordFinder(letters);
     this.arrivals = letters.map(() => new Map<Context | null, Path>());
     this.arrivals[0]?.set(null, { cost: 0, token: null, previous: null });
   }
@@ -95,13 +81,13 @@ class Decoder {
     const closed = this.closeName(at);
     const openings = this.openingsAt(letter, at, closed);
     const prose = this.proseAt(letter, at, closed);
-    if (openings.length || prose) {
-      for (const match of matchWords(this.letters, at)) {
-        this.addNameWords(at, match, openings);
-        if (prose) this.addProseWord(at, match, prose);
-      }
-      if (isDigit(letter.code)) this.addFigures(at, openings);
+    const before = cheapest([...(this.arrivals[at]?.values() ?? [])])?.token ?? null;
+    for (const match of this.finder.wordsAt(at, before)) {
+      this.addNameWords(at, match, openings);
+      if (prose) this.addProseWord(at, match, prose);
     }
+    if (isDigit(letter.code)) this.addFigures(at, openings);
+    if (letter.gap.includes('(')) this.addGloss(at, openings);
     this.growStrangeWord(letter, at, openings);
     this.growNoise(at, prose);
   }
@@ -119,7 +105,7 @@ class Decoder {
   private closeName(at: number): Path | null {
     return cheapest(
       Array.from(this.arrivals[at] ?? [], ([context, path]) =>
-        context ? { ...path, cost: path.cost + this.grammar.cost(context, null) } : null,
+        context ? dearer(path, this.grammar.cost(context, null)) : null,
       ),
     );
   }
@@ -148,14 +134,14 @@ class Decoder {
       (letter.gap.includes(',') ? COST.proseAfterComma : letter.betweenNames);
     const toNextWord = letter.gap || at === 0 ? 0 : letter.betweenWords / 2;
     return cheapest([
-      closed && { ...closed, cost: closed.cost + leavingList },
-      prose ? { ...prose, cost: prose.cost + toNextWord } : null,
+      closed && dearer(closed, leavingList),
+      prose ? dearer(prose, toNextWord) : null,
     ]);
   }
 
   private addNameWords(start: number, match: Match, openings: Opening[]): void {
     const { end, cost: mending } = match;
-    for (const word of match.spelling.nameWords) {
+    for (const word of match.spelling.nameWords ?? []) {
       if (word.class === 'number' && !this.fitsNumber(word, start, end)) continue;
       for (const { path, cost, context, opensName } of openings) {
         const isConjunction = opensName && word.text === 'and';
@@ -181,10 +167,19 @@ class Decoder {
       for (const { path, cost, context, opensName } of openings) {
         const token = tokenOf('figure', start, end, opensName);
         if (gap.includes('%')) this.arrive(context, path, token, cost + COST.strength);
-        const asNumber = cost + this.grammar.cost(context, ANY_NUMBER);
+        const asNumber = cost + this.grammar.cost(context, ANY_NUMBER) + COST.figureDigit * (end - start);
         this.arrive(this.grammar.advance(context, ANY_NUMBER), path, token, asNumber);
       }
       if (!isDigit(code) || !/^[-/.,]$/.test(gap)) return;
+    }
+  }
+
+  private addGloss(start: number, openings: Opening[]): void {
+    const length = 1 + this.letters.slice(start + 1, start + LONGEST_GLOSS).findIndex(({ gap }) => /[(),]/.test(gap));
+    if (!length || !this.letters[start + length]?.gap.includes(')')) return;
+    for (const { path, cost, context, opensName } of openings) {
+      const total = cost + Math.min(COST.dearestGloss, COST.gloss + COST.glossLetter * length);
+      if (!opensName) this.arrive(context, path, tokenOf('gloss', start, start + length), total);
     }
   }
 
@@ -197,7 +192,6 @@ class Decoder {
   }
 
   private growStrangeWord(letter: Letter, at: number, openings: Opening[]): void {
-    const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
     const begun = openings.map(({ path, cost, context, opensName }) => ({
       cost: cost + this.grammar.costOfStranger(context) + COST.strangeWord + COST.strangeFirstLetters + (at ? unparted(letter) : 0),
       token: tokenOf('strange', at, at + 1, opensName),
@@ -227,7 +221,8 @@ class Decoder {
 
   private lengthen(path: Path | null, cost: number): Path | null {
     if (!path?.token) return null;
-    return { ...path, cost: path.cost + cost, token: { ...path.token, end: path.token.end + 1 } };
+    const { kind, start, end, opensName } = path.token;
+    return { cost: path.cost + cost, token: tokenOf(kind, start, end + 1, opensName), previous: path.previous };
   }
 }
 

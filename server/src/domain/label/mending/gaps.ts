@@ -18,22 +18,24 @@ const costs = (withinWord: number, betweenWords: number, betweenNames: number): 
 
 export const DIVIDES_NAMES = /[,;.:•·|]/;
 
-/** The first mark that fits decides. The reader loses many marks, so their absence says little. */
+/** The first mark that fits decides. The reader loses some marks, so their absence rules nothing out. */
 const BY_MARK: [RegExp, GapCosts][] = [
   [/[,;•·]/, costs(8, 6.5, 0)],
   [/[.:|]/, costs(6, 5, 0)],
-  [/-\n/, costs(0, 0, 2)],
+  [/-\n/, costs(0, 0, 3)],
   [/[([/\\&]/, costs(5, 0, 0.5)],
   [/[*%+]/, costs(6, 2, 0)],
-  [/[)\]]/, costs(5, 0, 1.5)],
-  [/\n/, costs(3.5, 0, 1.5)],
-  [/-/, costs(3, 0, 2)],
-  [/./, costs(3, 0, 2.5)],
+  [/[)\]]/, costs(5, 0, 2.5)],
+  [/\n/, costs(2.5, 0, 2.5)],
+  [/-/, costs(3, 0, 3)],
+  [/./, costs(3, 0, 5)],
 ];
-const BEFORE_CAPITAL = costs(1.5, 0, 2.5);
-const BEFORE_SMALL_LETTER = costs(0, 2, 6);
+const BEFORE_CAPITAL = costs(1.5, 0, 4.5);
+const BEFORE_SMALL_LETTER = costs(0, 2.5, 8);
 const AMID_NUMBER = costs(0, 12, 6);
-const UNMARKED = costs(0, 0.5, 3.5);
+const UNMARKED = costs(0, 0.7, 5);
+export const TYPED_GAP = costs(Infinity, 0, 1);
+export const NO_TYPED_GAP = costs(0, Infinity, Infinity);
 /** A mark that the reader nearly saw is far likelier than its own figure says. */
 const FAINT_MARK_BOOST = 5;
 

@@ -1,12 +1,15 @@
 import type { Glyph, Guess, Line } from '#server/domain/reader/types.ts';
-import { gapCosts, type GapCosts } from './gaps.ts';
+import { gapCosts, NO_TYPED_GAP, TYPED_GAP, type GapCosts } from './gaps.ts';
 
 export const ALPHABET = 'abcdefghijklmnopqrstuvwxyz0123456789';
 const FIRST_DIGIT = ALPHABET.indexOf('0');
 
+const LAST_LATIN_CHARACTER = 0x24f;
+const CODES = Array.from({ length: LAST_LATIN_CHARACTER }, (_, unit) =>
+  ALPHABET.indexOf(String.fromCharCode(unit).normalize('NFD').charAt(0).toLowerCase()));
+
 /** A character's place in the alphabet, or -1 for a space or mark. */
-export const codeOf = (char: string): number =>
-  char ? ALPHABET.indexOf(char.normalize('NFD').charAt(0).toLowerCase()) : -1;
+export const codeOf = (char: string): number => CODES[char.charCodeAt(0)] ?? -1;
 
 export const isDigit = (code: number): boolean => code >= FIRST_DIGIT;
 
@@ -28,7 +31,10 @@ export interface Letter extends EditCosts, GapCosts {
   place: number;
 }
 
-const SURE = 0.9;
+export const SURE = 0.9;
+const CERTAIN = 0.98;
+/** The reader's second choice is right less often than its figure says. */
+const RIVAL_DISTRUST = 1.5;
 const LOOK_ALIKES = [
   'o0',
   'dq0o',
@@ -40,7 +46,7 @@ const LOOK_ALIKES = [
   's5',
   'b8',
   'g6',
-  'z2',
+  'z2', 'mn',
   'ce',
   'cg',
   'uv',
@@ -50,10 +56,11 @@ const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,
   digitForLetter: 2,
-  replaceUnsure: 5,
-  replaceSure: 7.5,
-  dropSure: 7,
+  overruleUnsure: 5.5,
+  overruleSure: 7.5,
+  overruleCertain: 10,
   dropStroke: 4.5,
+  dropDigit: 4,
   insertAmidUnsure: 3.2,
   insertAmidSure: 6,
   insertOutOfSight: 2.5,
@@ -83,11 +90,16 @@ function lower(costs: number[], code: number, cost: number): void {
 }
 
 const costAgainst = (glyph: Glyph, rival: Guess) =>
-  Math.max(0, Math.log(glyph.probability / rival.probability));
+  RIVAL_DISTRUST * Math.max(0, Math.log(glyph.probability / rival.probability));
+
+function costOfOverruling({ probability }: Glyph): number {
+  if (probability >= CERTAIN) return COST.overruleCertain;
+  return probability >= SURE ? COST.overruleSure : COST.overruleUnsure;
+}
 
 function replaceCosts(glyph: Glyph, code: number): number[] {
   const isSure = glyph.probability >= SURE;
-  const costs = forAnyLetter(isSure ? COST.replaceSure : COST.replaceUnsure);
+  const costs = forAnyLetter(costOfOverruling(glyph));
   for (const other of LOOK_ALIKE_CODES[code] ?? []) {
     lower(costs, other, isDigit(other) || isDigit(code) ? COST.digitForLetter : COST.lookAlike);
   }
@@ -103,8 +115,9 @@ function dropCost(glyph: Glyph, code: number): number {
   if (isDigit(code) && glyph.probability >= SURE) return Infinity;
   const mark = glyph.alternatives.find(({ char }) => codeOf(char) < 0);
   // A slash or a bracket is often read as one of these.
-  const blind = /[IlJ]/.test(glyph.char) ? COST.dropStroke : COST.dropSure;
-  return mark ? Math.min(blind, costAgainst(glyph, mark)) : blind;
+  const blind = /[IlJ]/.test(glyph.char) ? COST.dropStroke : costOfOverruling(glyph);
+  const cost = mark ? Math.min(blind, costAgainst(glyph, mark)) : blind;
+  return isDigit(code) ? cost + COST.dropDigit : cost;
 }
 
 function insertCosts(blind: number, previousCode: number, faint: Guess[]): number[] {
@@ -113,6 +126,14 @@ function insertCosts(blind: number, previousCode: number, faint: Guess[]): numbe
   if (!isDigit(previousCode)) lower(costs, previousCode, COST.insertDouble);
   faint.forEach(({ char, probability }) => lower(costs, codeOf(char), -Math.log(probability)));
   return costs;
+}
+
+/** "rn" is often read as "m", and a colour index that is one digit short has lost half a pair. */
+function oftenLostBefore(text: string, at: number): Guess[] {
+  const char = text.charAt(at);
+  if (char === 'm') return [{ char: 'r', probability: 0.4 }];
+  const around = isDigit(codeOf(char)) ? text.slice(Math.max(0, at - 8), at + 6) : '';
+  return /C[.Il ]{1,4}\d{4}(?![\dO])/.test(around) ? [{ char, probability: 0.1 }] : [];
 }
 
 function blindInsertCost(glyphs: Glyph[], at: number): number {
@@ -150,7 +171,7 @@ export function lettersOfLines(lines: Line[]): Letter[] {
     line.glyphs.forEach((glyph, at) => {
       const { char, probability } = glyph;
       const code = codeOf(char);
-      faint.push(...glyph.missedBefore);
+      faint.push(...glyph.missedBefore, ...oftenLostBefore(line.text, at));
       if (code < 0) {
         gap += char;
         faint.push(...glyph.alternatives);
@@ -188,9 +209,7 @@ export function lettersOfText(text: string): Letter[] {
     const code = codeOf(char);
     if (code < 0) continue;
     const gap = text.slice((letters.at(-1)?.place ?? -1) + 1, place);
-    const costs = gap
-      ? { ...gapCosts(gap, '', []), withinWord: /\d/.test(char) ? 0 : Infinity }
-      : { withinWord: 0, betweenWords: Infinity, betweenNames: Infinity };
+    const costs = gap ? TYPED_GAP : NO_TYPED_GAP;
     letters.push({ char, code, probability: 1, gap, place, ...NO_EDITS, ...costs });
   }
   return [...letters, endMark(text.slice((letters.at(-1)?.place ?? -1) + 1), text.length, NEVER)];

@@ -1,17 +1,5 @@
-import { lazy } from '@dewprint/core/ingredients';
-import { lexicon } from '../vocabulary/lexicon.ts';
-import type { Word } from '../vocabulary/words.ts';
-import { codeOf, isDigit, type Letter } from './letters.ts';
-
-/** A node of the tree of all spellings. */
-export interface Spelling {
-  code: number;
-  length: number;
-  longer: Spelling[];
-  /** More than one only for numbers: 12 and 1,2. */
-  nameWords: Word[];
-  proseWord: string | null;
-}
+import { isDigit, SURE, type Letter } from './letters.ts';
+import { follow, spellingTree, type Spelling } from './spellingTree.ts';
 
 export interface Match {
   spelling: Spelling;
@@ -19,90 +7,85 @@ export interface Match {
   end: number;
   /** Of the misreadings that it supposes. */
   cost: number;
+  edits: number;
 }
 
-const OPENING_BUDGET = 7.5;
-const BUDGET_PER_LETTER = 0.9;
-const GREATEST_BUDGET = 20;
-const ACCEPTED_COST_PER_LETTER = 1.45;
-/** A well-read word yields to another only where the reader itself wavered between them. */
-const COST_OF_A_CLOSE_CALL = 2.3;
+/** How much mending a search may suppose. It grows along the word, to stay narrow near the root. */
+export interface Effort {
+  budget: number;
+  budgetPerLetter: number;
+  edits: number;
+  editsPerLetter: number;
+}
+
+export const EXACT: Effort = { budget: 3, budgetPerLetter: 0, edits: 0, editsPerLetter: 0 };
+export const QUICK: Effort = { budget: 2, budgetPerLetter: 1.2, edits: 1, editsPerLetter: 1 / 6 };
+export const THOROUGH: Effort = { budget: 8, budgetPerLetter: 1.1, edits: 2, editsPerLetter: 1 / 5 };
+
+const GREATEST_BUDGET = 24;
 const SHORTEST_PROTECTED_WORD = 4;
 const COST_OF_CROSSING_A_COMMA = 6;
 
-const newSpelling = (code: number, length: number): Spelling => ({
-  code,
-  length,
-  longer: [],
-  nameWords: [],
-  proseWord: null,
-});
+const acceptedCost = (length: number) => (length < 3 ? 1.5 * length : 2 + 1.5 * length);
 
-const spellingTree = lazy(() => {
-  const root = newSpelling(-1, 0);
-  function nodeOf(text: string): Spelling {
-    let node = root;
-    for (const code of [...text].map(codeOf).filter((code) => code >= 0)) {
-      let next = node.longer.find((child) => child.code === code);
-      if (!next) node.longer.push((next = newSpelling(code, node.length + 1)));
-      node = next;
-    }
-    return node;
-  }
-  for (const word of lexicon().nameWords.values()) nodeOf(word.text).nameWords.push(word);
-  for (const word of lexicon().proseWords) nodeOf(word).proseWord = word;
-  return root;
-});
+/** A depth-first walk of the spelling tree beside the letters, paying for each difference. */
+class Search {
+  readonly matches: Match[] = [];
 
-/** The budget grows along the word, which keeps the search narrow near the root. */
-const budgetAt = (length: number) =>
-  Math.min(GREATEST_BUDGET, OPENING_BUDGET + BUDGET_PER_LETTER * Math.max(0, length - 3));
+  constructor(
+    private readonly letters: Letter[],
+    private readonly start: number,
+    private readonly effort: Effort,
+  ) {}
 
-const mostEditsAt = (length: number) => Math.min(4, 2 + Math.floor(length / 6));
-
-/** Every word that the letters from `start` could spell, allowing for misreadings. */
-export function matchWords(letters: Letter[], start: number): Match[] {
-  const matches: Match[] = [];
-  const exact: Match[] = [];
-
-  function record(spelling: Spelling, end: number, cost: number, isExact: boolean): void {
-    if (end === start || cost > ACCEPTED_COST_PER_LETTER * spelling.length) return;
-    const match = { spelling, end, cost };
-    const same = matches.find((other) => other.spelling === spelling && other.end === end);
-    if (same) same.cost = Math.min(same.cost, cost);
-    else matches.push(match);
-    if (isExact && spelling.nameWords.length && spelling.length >= SHORTEST_PROTECTED_WORD) {
-      exact.push(match);
-    }
-  }
-
-  function search(node: Spelling, at: number, cost: number, edits: number): void {
-    if (node.proseWord || node.nameWords.length) record(node, at, cost, edits === 0);
-    const letter = letters[at];
+  walk(node: Spelling, at: number, cost: number, edits: number): void {
+    if (node.proseWord ?? node.nameWords) this.record({ spelling: node, end: at, cost, edits });
+    const letter = this.letters[at];
     if (!letter) return;
-    const budget = budgetAt(node.length + 1);
+    const { effort } = this;
+    const length = node.length + 1;
+    const budget = Math.min(GREATEST_BUDGET, effort.budget + effort.budgetPerLetter * length);
     const isInNumber = isDigit(node.code) && isDigit(letter.code);
-    const joined = at === start || isInNumber ? cost : cost + letter.withinWord;
+    const joined = at === this.start || isInNumber ? cost : cost + letter.withinWord;
 
-    if (joined <= budget) {
-      const same = node.longer.find(({ code }) => code === letter.code);
-      if (same) search(same, at + 1, joined, edits);
-    }
-    if (edits >= mostEditsAt(node.length + 1) || cost + letter.cheapestEdit > budget) return;
+    const same = follow(node, letter.code);
+    if (same && joined <= budget) this.walk(same, at + 1, joined, edits);
+    if (cost + letter.cheapestEdit > budget) return;
+    if (edits + 1 > effort.edits + effort.editsPerLetter * length) return;
 
     for (const child of node.longer) {
       const replaced = joined + (letter.replace[child.code] ?? Infinity);
-      if (replaced <= budget && child.code !== letter.code)
-        search(child, at + 1, replaced, edits + 1);
+      if (replaced <= budget && child !== same) this.walk(child, at + 1, replaced, edits + 1);
       const inserted = cost + (letter.insertBefore[child.code] ?? Infinity);
-      if (inserted <= budget) search(child, at, inserted, edits + 1);
+      if (inserted <= budget) this.walk(child, at, inserted, edits + 1);
     }
     const dropped = (letter.withinWord >= COST_OF_CROSSING_A_COMMA ? joined : cost) + letter.drop;
-    if (dropped <= budget) search(node, at + 1, dropped, edits + 1);
+    if (dropped <= budget) this.walk(node, at + 1, dropped, edits + 1);
   }
 
-  search(spellingTree(), start, 0, 0);
-  return matches.filter(({ end, cost }) =>
-    exact.every((word) => word.end !== end || cost <= word.cost + COST_OF_A_CLOSE_CALL),
+  private record(match: Match): void {
+    const { spelling, end, cost } = match;
+    const read = end - this.start;
+    if (!read || cost > acceptedCost(Math.min(spelling.length, read + 3))) return;
+    const same = this.matches.find((other) => other.spelling === spelling && other.end === end);
+    if (!same) this.matches.push(match);
+    else if (cost < same.cost) Object.assign(same, match);
+  }
+}
+
+export const isReadClearly = (letters: Letter[], start: number, end: number): boolean =>
+  letters.slice(start, end).every(({ probability }) => probability >= SURE);
+
+/** Every word that the letters from `start` could spell, allowing for misreadings. */
+export function matchWords(letters: Letter[], start: number, effort: Effort): Match[] {
+  const search = new Search(letters, start, effort);
+  search.walk(spellingTree(), start, 0, 0);
+  if (!effort.edits) return search.matches;
+
+  // A word that was read clearly is never turned into another, however much commoner.
+  const clear = search.matches.filter(
+    ({ spelling, end, edits }) =>
+      !edits && spelling.nameWords && spelling.length >= SHORTEST_PROTECTED_WORD && isReadClearly(letters, start, end),
   );
+  return search.matches.filter((match) => clear.every((word) => word === match || word.end !== match.end));
 }

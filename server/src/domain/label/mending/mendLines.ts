@@ -1,6 +1,7 @@
 import type { Line } from '#server/domain/reader/types.ts';
 import type { Span } from '../list/cuts.ts';
-import { decode, isHeadingWord } from './decode.ts';
+import { decode } from './decode.ts';
+import { isHeadingWord, type Token } from './tokens.ts';
 import { lettersOfLines, printOf, type Letter } from './letters.ts';
 import { passagesOf, type Passage } from './passages.ts';
 import { isInCapitals, writeName } from './writeName.ts';
@@ -15,9 +16,16 @@ export interface Transcript {
 
 const NAMES_IN_A_ROW = 3;
 const MOST_LETTERS_AFTER_HEADING = 40;
+const SHORTEST_WORD_AMID_NOISE = 4;
 const PARAGRAPH = '\n\n';
 /** Names after these words belong to the sentence: "made without parabens, silicones, dyes". */
 const LEADS_TO_NAMES = /(?:\b(?:no|without|from|of|with|and|or|contains?|sans|sin|ohne|senza|avec)|\b0)$/i;
+
+/** A short word next to noise is more likely a part of it: the "Be" of a brand's name. */
+function lostSpace(...pair: (Token | undefined)[]): string {
+  const words = pair.flatMap((token) => token?.proseWord ?? []);
+  return words.length > 1 || words.some(({ length }) => length >= SHORTEST_WORD_AMID_NOISE) ? ' ' : '';
+}
 
 function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: boolean): string {
   const heading = tokens.findLast(isHeadingWord);
@@ -26,10 +34,11 @@ function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: bo
     .map((token, index) => {
       const print = printOf(letters, token.start, token.end);
       const mended = isInCapitals(print) ? token.proseWord?.toUpperCase() : token.proseWord;
-      const gap = index ? letters[token.start]?.gap || ' ' : '';
+      const gap = index ? letters[token.start]?.gap || lostSpace(tokens[index - 1], token) : '';
       return gap + (token.mending ? mended : print) + (headsList && token === heading ? ':' : '');
     })
-    .join('');
+    .join('')
+    .replace(/[([][^)\]]*$/, (unclosed) => unclosed.replace(/[([]/g, ' '));
 }
 
 /** Restores spaces, commas and misread letters, so that a photo can be parsed like typed text. */

@@ -1,4 +1,4 @@
-import type { Token } from './decode.ts';
+import { tokenOf, type Token } from './tokens.ts';
 import { DIVIDES_NAMES } from './gaps.ts';
 import type { Letter } from './letters.ts';
 
@@ -13,15 +13,26 @@ export interface Passage {
 
 const LINKS_SYNONYMS = /[/\\([]/;
 const MOST_TOKENS_IN_BRACKETS = 10;
+const LONGEST_UNPLACED_NAME = 40;
+const SHORTEST_TRUE_PROSE_WORD = 4;
 
 const isInName = ({ kind }: Token) => kind !== 'prose' && kind !== 'noise';
 
-/** Whether the nearest bracket before the token opens and the nearest after it closes. */
-function isBracketed(gaps: string[], index: number): boolean {
-  const before = gaps.slice(Math.max(0, index - MOST_TOKENS_IN_BRACKETS), index + 1).join('');
+/** Whether the name so far leaves a bracket open, and the next bracket closes it. */
+function isBracketed(gaps: string[], index: number, tokensBefore: number): boolean {
+  const before = gaps.slice(index - Math.min(tokensBefore, MOST_TOKENS_IN_BRACKETS), index + 1).join('');
   const after = gaps.slice(index + 1, index + 1 + MOST_TOKENS_IN_BRACKETS).join('');
   return /\([^()]*$/.test(before) && /^[^()]*\)/.test(after);
 }
+
+/** A little noise between two names, with a comma on each side, is a name all the same. */
+const isUnplacedName = ({ tokens, from, to }: Passage, letters: Letter[]) =>
+  tokens.some(({ kind }) => kind === 'noise') &&
+  tokens.every(({ proseWord }) => (proseWord?.length ?? 0) < SHORTEST_TRUE_PROSE_WORD) &&
+  to - from <= LONGEST_UNPLACED_NAME &&
+  [from, to].every((at) => /[,•·]/.test(letters[at]?.gap ?? ''));
+
+const asName = ({ from, to }: Passage): Passage => ({ isName: true, tokens: [tokenOf('strange', from, to, true)], from, to });
 
 export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
   const gaps = [...tokens.map(({ start }) => letters[start]), letters.at(-1)].map(
@@ -33,7 +44,7 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
   function isSynonym(index: number, passage: Passage): boolean {
     const gap = gaps[index] ?? '';
     if (gap.includes('+')) return false;
-    if (isBracketed(gaps, index) && !gap.includes('(')) return true;
+    if (isBracketed(gaps, index, passage.tokens.length) && !gap.includes('(')) return true;
     const isAfterOpeningBracket = gap.includes(')') && letters[passage.from]?.gap.includes('(');
     return !DIVIDES_NAMES.test(gap) && (LINKS_SYNONYMS.test(gap) || Boolean(isAfterOpeningBracket));
   }
@@ -48,5 +59,7 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
       passages.push({ isName, tokens: [token], from: token.start, to: token.end });
     }
   });
-  return passages;
+  return passages.map((passage, index) =>
+    passages[index - 1] && passages[index + 1] && isUnplacedName(passage, letters) ? asName(passage) : passage,
+  );
 }

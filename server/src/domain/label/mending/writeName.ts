@@ -1,13 +1,15 @@
 import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { WORD, type Word } from '../vocabulary/words.ts';
-import type { Token } from './decode.ts';
+import type { Token } from './tokens.ts';
 import { printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
 const CAPITALS_SHARE = 0.7;
+/** Cyrillic comes out with capitals and digits in the middle of words. */
+const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
 
-const pairKey = (...words: (Word | undefined)[]) =>
+const pairKey = (...words: (Word | null | undefined)[]) =>
   words.map((word) => (word && word.class !== 'number' ? word.text : '#')).join(' ');
 
 /** The hyphen, slash or nothing that known names put between two words. */
@@ -50,7 +52,6 @@ function pairBrackets(joints: string[], tokens: Token[]): string[] {
   const openBefore = (closing: number) => {
     let at = closing - 1;
     while (at > 0 && !tokens[at]?.opensName && classAt(at - 1) !== 'species') at--;
-    if (at === 0) at = closing - 1;
     if (at > 0) paired[at] = ' (';
     else paired[closing] = (paired[closing] ?? '').replace(')', '');
   };
@@ -84,5 +85,6 @@ export function writeName({ tokens, from, to }: Passage, letters: Letter[]): str
   const name = pairBrackets([...joints, ending], tokens)
     .map((joint, index) => joint + (words[index] ?? ''))
     .join('');
-  return isInCapitals(printOf(letters, from, to)) ? name.toUpperCase() : name;
+  const latin = name.replace(/ ?\([^()]*\)/g, (gloss) => (ANOTHER_SCRIPT.test(gloss) ? '' : gloss));
+  return isInCapitals(printOf(letters, from, to)) ? latin.toUpperCase() : latin;
 }

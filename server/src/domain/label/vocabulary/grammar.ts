@@ -21,7 +21,9 @@ type Slot = WordClass | 'edge';
 
 /** However familiar a context, something new may follow. */
 const LEAST_NOVELTY = 0.02;
-const UNSEEN_CLASS_PAIR = 0.3;
+const UNSEEN_CLASS_PAIR = 0.5;
+/** Odd orders of classes occur in a few known names, but new names keep to the usual ones. */
+const SHARPENING = 1.4;
 
 const STRANGER: Word = { text: '', spelling: '', class: 'substance', weight: 0 };
 /** A word that the vocabulary lacks is most often a plant's name, or the first half of an ester. */
@@ -63,6 +65,7 @@ function learnClassPairs(examples: Name[]): Record<Slot, Record<Slot, number>> {
     }
   }
   for (const row of Object.values(pairs)) {
+    slots.forEach((slot) => (row[slot] **= SHARPENING));
     const total = Object.values(row).reduce((sum, count) => sum + count);
     slots.forEach((slot) => (row[slot] /= total));
   }

@@ -1,4 +1,4 @@
-import { knownNames, lazy, plantGenera, plants } from '@dewprint/core/ingredients';
+import { catalogue, lazy, plantGenera, plants } from '@dewprint/core/ingredients';
 import { capitalise, foldText } from '@dewprint/core/text';
 import { BINOMIALS, GENERA, PLANT_WORDS, SPECIES } from './data/botany.ts';
 import { NAMES_BY_COMMONNESS } from './data/names.ts';
@@ -25,6 +25,7 @@ export interface Lexicon {
 
 /** Commonness becomes a count among this many products. */
 const NOTIONAL_PRODUCTS = 2000;
+const SYNONYM_SHARE = 0.03;
 const LISTED_WORD_WEIGHT = 0.5;
 const DERIVED_WORD_WEIGHT = 0.03;
 
@@ -85,7 +86,7 @@ function buildLexicon(): Lexicon {
   }
 
   const names = [
-    ...knownNames(),
+    ...catalogue().flatMap(({ inci, synonyms, commonness }) => [{ name: inci, commonness }, ...synonyms.map((name) => ({ name, commonness: commonness * SYNONYM_SHARE }))]),
     ...NAMES_BY_COMMONNESS.flatMap(([commonness, list]) =>
       entriesOf(list).map((name) => ({ name, commonness })),
     ),

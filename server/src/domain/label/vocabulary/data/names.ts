@@ -1,7 +1,36 @@
 /** Whole names that the ingredient catalogue lacks, divided by semicolons or lines. */
 
 const WATER_AND_SYNONYM_PAIRS = `
-Aqua (Water); Water (Aqua); Aqua/Water/Eau; Water/Aqua/Eau; Water/Eau; Parfum (Fragrance); Fragrance (Parfum)
+Water; Fragrance; Aqua (Water); Water (Aqua); Aqua/Water/Eau; Water/Aqua/Eau; Water/Eau; Parfum (Fragrance); Fragrance (Parfum)
+`;
+
+/** The catalogue recognises these by rule. Here they teach the grammar their patterns. */
+const BUILT_FROM_PARTS = `
+PEG-4; PEG-6; PEG-12; PEG-32; PEG-75; PEG-90; PEG-150; PEG-400; PEG-2 Stearate; PEG-6 Stearate; PEG-8 Stearate; PEG-20 Stearate
+PEG-30 Stearate; PEG-32 Stearate; PEG-50 Stearate; PEG-75 Stearate; PEG-4 Laurate; PEG-4 Dilaurate; PEG-8 Laurate; PEG-6 Isostearate
+PEG-8 Distearate; PEG-8 Diisostearate; PEG-12 Diisostearate; PEG-8 Beeswax; PEG-75 Lanolin; PEG-5 Cocamide; PEG-15 Cocamine
+PEG-30 Castor Oil; PEG-33 Castor Oil; PEG-35 Castor Oil; PEG-40 Castor Oil; PEG-7 Hydrogenated Castor Oil; PEG-25 Hydrogenated Castor Oil
+PEG-5 Glyceryl Stearate; PEG-30 Glyceryl Cocoate; PEG-80 Glyceryl Cocoate; PEG-8 Glyceryl Isostearate; PEG-60 Glyceryl Isostearate
+PEG-12 Glyceryl Dimyristate; PEG-8 Caprylic/Capric Glycerides; PEG-45 Palm Kernel Glycerides; PEG-10 Olive Glycerides
+PEG-75 Shea Butter Glycerides; PEG-50 Shea Butter; PEG-5 Rapeseed Sterol; PEG-10 Soy Sterol; PEG-10 Phytosterol; PEG-9 Cocoglycerides
+PEG-40 Sorbitan Peroleate; PEG-160 Sorbitan Triisostearate; PEG-120 Methyl Glucose Trioleate; PEG-20 Methyl Glucose Sesquistearate
+PEG-3 Dimethicone; PEG-8 Dimethicone; PEG-14 Dimethicone; PEG-7 Amodimethicone; PEG-11 Methyl Ether Dimethicone; Bis-PEG-12 Dimethicone
+PEG/PPG-20/15 Dimethicone; PEG/PPG-19/19 Dimethicone; PEG/PPG-14/4 Dimethicone; Bis-PEG/PPG-14/14 Dimethicone; Lauryl PEG/PPG-18/18 Methicone
+Dimethicone PEG-7 Phosphate; Dimethicone PEG-8 Meadowfoamate; Methoxy PEG/PPG-7/3 Aminopropyl Dimethicone; PEG-45/Dodecyl Glycol Copolymer
+Apricot Kernel Oil PEG-6 Esters; Avocado Oil PEG-8 Esters; Coconut Oil PEG-10 Esters; Jojoba Oil PEG-150 Esters; Jojoba Wax PEG-120 Esters
+Olive Oil PEG-8 Esters; Olive Oil PEG-6 Esters; Sunflower Seed Oil PEG-8 Esters; Argan Oil Polyglyceryl-6 Esters; Shea Butter Glycereth-8 Esters
+Macadamia Seed Oil Polyglyceryl-6 Esters Behenate; Shea Butter Ethyl Esters; Shea Butter Cetyl Esters; Sodium PEG-7 Olive Oil Carboxylate
+Hydrogenated Castor Oil Isostearate; Hydrogenated Olive Oil Stearyl Esters; Sunflower Seed Oil Glyceride; Hydrogenated Palm Glycerides Citrate
+PPG-3 Myristyl Ether; PPG-2 Myristyl Ether Propionate; PPG-20 Methyl Glucose Ether; PPG-5-Laureth-5; PPG-2-Deceth-30; PPG-12/SMDI Copolymer
+Polyglyceryl-2 Caprate; Polyglyceryl-2 Stearate; Polyglyceryl-2 Sesquioleate; Polyglyceryl-3 Caprylate; Polyglyceryl-4 Oleate; Polyglyceryl-5 Laurate
+Polyglyceryl-6 Dioleate; Polyglyceryl-10 Dioleate; Polyglyceryl-10 Distearate; Polyglyceryl-4 Laurate/Sebacate; Polyglyceryl-6 Caprylate/Caprate
+Glycereth-2 Cocoate; Glycereth-7 Triacetate; Glycereth-18 Ethylhexanoate; Oleth-3 Phosphate; Trideceth-6 Phosphate; Laureth-7 Citrate
+Acrylates Crosspolymer-4; Sodium Acrylates Crosspolymer-2; Polyacrylate-1 Crosspolymer; Polyacrylate Crosspolymer-11; Dimethicone Crosspolymer-3
+Acrylic Acid/VP Crosspolymer; Ethylene/Methacrylate Copolymer; Dilinoleic Acid/Butanediol Copolymer; Hydrolyzed Wheat Protein/PVP Crosspolymer
+Polyacrylate-33; Polyester-5; Polyurethane-35; Polyamide-3; Polysilicone-2; Palmitoyl Dipeptide-10; Acetyl Tetrapeptide-9; sh-Polypeptide-11
+Rosa Canina Flower/Leaf/Stem Extract; Citrus Limon Leaf/Twig Oil; Citrus Limon Peel Oil Expressed; Vitis Vinifera Fruit Cell Extract
+Panax Ginseng Callus Culture Extract; Gardenia Jasminoides Meristem Cell Culture; Olea Europaea Oil Unsaponifiables; Rosa Damascena Flower Wax
+Lactobacillus/Rice Ferment Filtrate; Saccharomyces/Barley Seed Ferment Filtrate; Bacillus/Soybean Ferment Extract; Hydrolyzed Opuntia Ficus-Indica Flower Extract
 `;
 
 const HAIR = `
@@ -140,6 +169,6 @@ Aqua Purificata; Aqua Destillata; Deionized Water; Distilled Water; Thermal Spri
 /** Each list with the rough share of products that print one of its names. */
 export const NAMES_BY_COMMONNESS: [number, string][] = [
   [0.1, WATER_AND_SYNONYM_PAIRS],
-  [0.004, HAIR + BODY],
+  [0.003, BUILT_FROM_PARTS + HAIR + BODY],
   [0.001, ORAL_CARE + MAKE_UP + KOREAN_AND_JAPANESE + INDIAN + TRANSLATED],
 ];

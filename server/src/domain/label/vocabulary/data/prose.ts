@@ -114,4 +114,6 @@ cara dan dengan gunakan kulit oleh pada untuk wajah yang
 cilt icin ile kullanim
 `;
 
-export const LABEL_WORDS = [CLAIMS, PRODUCTS, DIRECTIONS, SMALL_PRINT, OTHER_LANGUAGES].join('');
+/** What a report can use: claims, the kind of product and how it is applied. */
+export const USEFUL_WORDS = CLAIMS + PRODUCTS + DIRECTIONS;
+export const LABEL_WORDS = USEFUL_WORDS + SMALL_PRINT + OTHER_LANGUAGES;

@@ -1,0 +1,48 @@
+import { isDigit, type Letter } from './letters.ts';
+import { EXACT, isReadClearly, matchWords, QUICK, THOROUGH, type Match } from './matchWords.ts';
+import { isHeadingWord, type Token } from './tokens.ts';
+
+/** A word this long is not spelt by chance. */
+const TELLING_WORD = 5;
+const SHORT_WORD = 3;
+const LONGEST_GARBLED_STRETCH = 30;
+const COMMON_WORD_WEIGHT = 100;
+
+/** Allowing for misreadings is slow, so this decides, from left to right, where it is worth it. */
+export class WordFinder {
+  /** Where the last long word ends that needed no mending, and the last that was part of a name. */
+  private speltTo = 0;
+  private listedTo = 0;
+
+  constructor(private readonly letters: Letter[]) {}
+
+  /** `before` is the likeliest token to end at this letter. */
+  wordsAt(at: number, before: Token | null): Match[] {
+    const length = before ? before.end - before.start : 0;
+    if ((before?.word && length >= TELLING_WORD) || isHeadingWord(before)) this.listedTo = at;
+    const followsWord = (before?.word ?? before?.proseWord) && (length >= SHORT_WORD || isDigit(this.letters[at - 1]?.code ?? 0));
+    const mayStartWord = at === 0 || this.hasGapBefore(at) || (followsWord && at >= this.speltTo);
+
+    const exact = matchWords(this.letters, at, EXACT);
+    for (const { spelling, end } of exact) {
+      if (spelling.length >= TELLING_WORD) this.speltTo = Math.max(this.speltTo, end - 1);
+    }
+    if (!mayStartWord || exact.some((match) => this.isPlain(at, match))) return exact;
+    return matchWords(this.letters, at, at - this.listedTo <= LONGEST_GARBLED_STRETCH ? THOROUGH : QUICK);
+  }
+
+  private hasGapBefore(at: number): boolean {
+    return (this.letters[at]?.withinWord ?? 0) > 0;
+  }
+
+  /** Whether the word is surely there, and is not the start of a longer one that was misread. */
+  private isPlain(start: number, { spelling, end }: Match): boolean {
+    const isCommon = spelling.nameWords?.some(({ weight }) => weight >= COMMON_WORD_WEIGHT);
+    if (spelling.length < (isCommon ? SHORT_WORD : TELLING_WORD)) return false;
+    if (!isCommon && !isReadClearly(this.letters, start, end)) return false;
+    return (
+      this.hasGapBefore(end) ||
+      matchWords(this.letters, end, EXACT).some((next) => next.spelling.length > SHORT_WORD && this.isPlain(end, next))
+    );
+  }
+}
