@@ -5,6 +5,7 @@ import { isHeadingWord, type Token } from './tokens.ts';
 /** A word this long is not spelt by chance. */
 const TELLING_WORD = 5;
 const SHORT_WORD = 3;
+const LONG_WORD = 7;
 const LONGEST_GARBLED_STRETCH = 30;
 const COMMON_WORD_WEIGHT = 100;
 
@@ -20,19 +21,30 @@ export class WordFinder {
   wordsAt(at: number, before: Token | null): Match[] {
     const length = before ? before.end - before.start : 0;
     if ((before?.word && length >= TELLING_WORD) || isHeadingWord(before)) this.listedTo = at;
-    const followsWord = (before?.word ?? before?.proseWord) && (length >= SHORT_WORD || isDigit(this.letters[at - 1]?.code ?? 0));
-    const mayStartWord = at === 0 || this.hasGapBefore(at) || (followsWord && at >= this.speltTo);
+    const followsWord =
+      (before?.word ?? before?.proseWord) && length >= SHORT_WORD && at >= this.speltTo;
+    const isInList = at - this.listedTo <= LONGEST_GARBLED_STRETCH;
+    const mayStartWord =
+      at === 0 || this.hasGapBefore(at) || followsWord || (isInList && this.isBesideNumber(at));
 
     const exact = matchWords(this.letters, at, EXACT);
     for (const { spelling, end } of exact) {
       if (spelling.length >= TELLING_WORD) this.speltTo = Math.max(this.speltTo, end - 1);
     }
-    if (!mayStartWord || exact.some((match) => this.isPlain(at, match))) return exact;
-    return matchWords(this.letters, at, at - this.listedTo <= LONGEST_GARBLED_STRETCH ? THOROUGH : QUICK);
+    const isMendable = this.letters[at]?.cheapestEdit !== Infinity;
+    if (!isMendable || !mayStartWord || exact.some((match) => this.isPlain(at, match)))
+      return exact;
+    return matchWords(this.letters, at, isInList ? THOROUGH : QUICK);
   }
 
   private hasGapBefore(at: number): boolean {
     return (this.letters[at]?.withinWord ?? 0) > 0;
+  }
+
+  /** A number's first digit is often read as a letter: "Cl2-15". */
+  private isBesideNumber(at: number): boolean {
+    const digits = this.letters.slice(Math.max(0, at - 1), at + 3).map(({ code }) => isDigit(code));
+    return digits.includes(true) && !(digits[0] && digits[1]);
   }
 
   /** Whether the word is surely there, and is not the start of a longer one that was misread. */
@@ -42,7 +54,9 @@ export class WordFinder {
     if (!isCommon && !isReadClearly(this.letters, start, end)) return false;
     return (
       this.hasGapBefore(end) ||
-      matchWords(this.letters, end, EXACT).some((next) => next.spelling.length > SHORT_WORD && this.isPlain(end, next))
+      matchWords(this.letters, end, EXACT).some(
+        (next) => next.spelling.length >= (this.hasGapBefore(next.end) ? SHORT_WORD : LONG_WORD),
+      )
     );
   }
 }

@@ -6,7 +6,8 @@ const FIRST_DIGIT = ALPHABET.indexOf('0');
 
 const LAST_LATIN_CHARACTER = 0x24f;
 const CODES = Array.from({ length: LAST_LATIN_CHARACTER }, (_, unit) =>
-  ALPHABET.indexOf(String.fromCharCode(unit).normalize('NFD').charAt(0).toLowerCase()));
+  ALPHABET.indexOf(String.fromCharCode(unit).normalize('NFD').charAt(0).toLowerCase()),
+);
 
 /** A character's place in the alphabet, or -1 for a space or mark. */
 export const codeOf = (char: string): number => CODES[char.charCodeAt(0)] ?? -1;
@@ -46,12 +47,14 @@ const LOOK_ALIKES = [
   's5',
   'b8',
   'g6',
-  'z2', 'mn',
+  'z2',
   'ce',
   'cg',
   'uv',
   'vy',
 ];
+/** "rn" read as "m", "LI" as "U", "CI" as "O" and "cl" as "d": the half that is lost, and the half left. */
+const FUSED_PAIRS: Record<string, string> = { m: 'rn', U: 'li', O: 'ci', d: 'cl' };
 const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,
@@ -103,6 +106,7 @@ function replaceCosts(glyph: Glyph, code: number): number[] {
   for (const other of LOOK_ALIKE_CODES[code] ?? []) {
     lower(costs, other, isDigit(other) || isDigit(code) ? COST.digitForLetter : COST.lookAlike);
   }
+  lower(costs, codeOf(FUSED_PAIRS[glyph.char]?.charAt(1) ?? ''), COST.lookAlike);
   for (const rival of glyph.alternatives) {
     const other = codeOf(rival.char);
     if (!(isSure && isDigit(code) && isDigit(other)))
@@ -128,12 +132,13 @@ function insertCosts(blind: number, previousCode: number, faint: Guess[]): numbe
   return costs;
 }
 
-/** "rn" is often read as "m", and a colour index that is one digit short has lost half a pair. */
+/** Two letters may be read as one, and a colour index that is a digit short has lost a double. */
 function oftenLostBefore(text: string, at: number): Guess[] {
   const char = text.charAt(at);
-  if (char === 'm') return [{ char: 'r', probability: 0.4 }];
+  const firstHalf = FUSED_PAIRS[char]?.charAt(0);
+  if (firstHalf) return [{ char: firstHalf, probability: 0.3 }];
   const around = isDigit(codeOf(char)) ? text.slice(Math.max(0, at - 8), at + 6) : '';
-  return /C[.Il ]{1,4}\d{4}(?![\dO])/.test(around) ? [{ char, probability: 0.1 }] : [];
+  return /C[.Il ]{1,4}\d{4}(?![\dOo])/.test(around) ? [{ char, probability: 0.1 }] : [];
 }
 
 function blindInsertCost(glyphs: Glyph[], at: number): number {
