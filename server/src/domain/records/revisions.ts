@@ -1,31 +1,65 @@
-import { sql } from 'drizzle-orm';
-import { onlyRow, type Queries, type Transaction } from '#server/global/database.ts';
+import { and, eq, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import { builtOnce, type Queries, type Transaction } from '#server/global/database.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import { users } from '../account/tables.ts';
 import { isLiveAccount } from '../account/users.ts';
 import { revisionMarks } from './tables.ts';
+
+const isThisAccount = and(eq(users.id, sql.placeholder('userId')), isLiveAccount);
+
+const takeRevisions = builtOnce((db) => {
+  const moved = db.$with('moved').as(
+    db
+      .update(users)
+      .set({ revision: sql`${users.revision} + ${sql.placeholder('count')}` })
+      .where(isThisAccount)
+      .returning({ id: users.id, revision: users.revision }),
+  );
+  return db
+    .with(moved)
+    .insert(revisionMarks)
+    .select(sql`select id, revision, gen_random_uuid() from ${moved}`)
+    .returning({ revision: revisionMarks.revision })
+    .prepare('take_revisions');
+});
 
 /**
  * Takes `count` revisions and returns the first. This also locks the account until the transaction
  * ends, so revisions are committed in order and a cursor can never pass one that is still to come.
  */
 export async function nextRevision(tx: Transaction, userId: string, count = 1): Promise<number> {
-  const { rows } = await tx.execute<{ revision: string }>(sql`
-    with moved as (
-      update ${users} set revision = revision + ${count}
-      where id = ${userId} and ${isLiveAccount}
-      returning id, revision
-    )
-    insert into ${revisionMarks} (user_id, revision) select id, revision from moved
-    returning revision`);
-  if (!rows[0]) throw new Refusal('signed_out');
-  return Number(rows[0].revision) - count + 1;
+  const [last] = await takeRevisions(tx).execute({ userId, count });
+  if (!last) throw new Refusal('signed_out');
+  return last.revision - count + 1;
 }
 
 /** The revision reached, then the account's revision and its mark at the time. */
 const CURSOR = /^(\d{1,15})\.(\d{1,15})\.([\da-f-]*)$/;
+const FIRST_CURSOR = '0.0.';
 
-export interface Position {
+const earlierMarks = alias(revisionMarks, 'earlier');
+
+const readMarks = builtOnce((db) =>
+  db
+    .select({ head: users.revision, mark: revisionMarks.mark, markThen: earlierMarks.mark })
+    .from(users)
+    .leftJoin(
+      revisionMarks,
+      and(eq(revisionMarks.userId, users.id), eq(revisionMarks.revision, users.revision)),
+    )
+    .leftJoin(
+      earlierMarks,
+      and(
+        eq(earlierMarks.userId, users.id),
+        eq(earlierMarks.revision, sql.placeholder('headThen')),
+      ),
+    )
+    .where(isThisAccount)
+    .prepare('read_marks'),
+);
+
+interface Position {
   /** The caller has every change up to this revision. */
   after: number;
   /** The cursor comes from a history that this database doesn't have. */
@@ -40,22 +74,17 @@ export async function findPosition(
   userId: string,
   cursor: string | null,
 ): Promise<Position> {
-  const [, after, headThen, markThen] = CURSOR.exec(cursor ?? '0.0.') ?? [];
-  if (!after) throw new Refusal('invalid_input', { message: 'That is not a cursor of ours' });
+  const [, after, headThen, claimedMark] = CURSOR.exec(cursor ?? FIRST_CURSOR) ?? [];
+  if (!after) throw new Refusal('invalid_input', { message: 'That cursor is not valid' });
+  const [account] = await readMarks(db).execute({ userId, headThen });
+  if (!account) throw new Refusal('signed_out');
 
-  const markAt = (revision: unknown) => sql`coalesce(
-    (select mark::text from ${revisionMarks} where user_id = ${userId} and revision = ${revision}),
-    '')`;
-  const { rows } = await db.execute<{ head: string; mark: string; known: boolean }>(sql`
-    select revision as head, ${markAt(users.revision)} as mark,
-      revision >= ${headThen} and ${markAt(headThen)} = ${markThen} as known
-    from ${users} where id = ${userId}`);
-  const { head, mark, known } = onlyRow(rows);
-
+  const { head, mark, markThen } = account;
+  const isKnown = Number(headThen) <= head && (markThen ?? '') === claimedMark;
   return {
-    after: known ? Number(after) : 0,
-    restarted: !known,
-    head: Number(head),
-    cursorAt: (revision) => [Math.min(revision, Number(head)), head, mark].join('.'),
+    after: isKnown ? Number(after) : 0,
+    restarted: !isKnown,
+    head,
+    cursorAt: (revision) => [Math.min(revision, head), head, mark].join('.'),
   };
 }

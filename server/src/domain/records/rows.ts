@@ -1,6 +1,6 @@
 import type { Change } from '@dewprint/core/sync';
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { Transaction } from '#server/global/database.ts';
+import { builtOnce, type Transaction } from '#server/global/database.ts';
 import { toScan } from '../scan/rows.ts';
 import { scans, type ScanRow } from '../scan/tables.ts';
 import { records, type RecordRow } from './tables.ts';
@@ -29,14 +29,27 @@ export const scanChange = (
 });
 
 /** The rows travel as one parameter, so that one statement holds any number of them. */
-export async function saveRows(tx: Transaction, rows: readonly RecordRow[]): Promise<void> {
-  if (!rows.length) return;
-  await tx.execute(sql`
-    insert into ${records} (user_id, kind, key, revision, updated_at, clamped, record)
-    select * from json_to_recordset(${JSON.stringify(rows)}) as given (
-      "userId" uuid, kind text, key text, revision bigint, "updatedAt" text, clamped json, record json
+const upsertRows = builtOnce((db) =>
+  db
+    .insert(records)
+    .select(
+      sql`select * from json_to_recordset(${sql.placeholder('rows')}) as given (
+        "userId" uuid, kind text, key text, revision bigint, "updatedAt" text,
+        clamped json, record json
+      )`,
     )
-    on conflict (user_id, key, kind) do update set
-      revision = excluded.revision, updated_at = excluded.updated_at,
-      clamped = excluded.clamped, record = excluded.record`);
+    .onConflictDoUpdate({
+      target: [records.userId, records.key, records.kind],
+      set: {
+        revision: sql`excluded.revision`,
+        updatedAt: sql`excluded.updated_at`,
+        clamped: sql`excluded.clamped`,
+        record: sql`excluded.record`,
+      },
+    })
+    .prepare('upsert_records'),
+);
+
+export async function saveRows(tx: Transaction, rows: readonly RecordRow[]): Promise<void> {
+  if (rows.length) await upsertRows(tx).execute({ rows: JSON.stringify(rows) });
 }
