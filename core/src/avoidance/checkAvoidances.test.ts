@@ -22,7 +22,7 @@ describe('a tag', () => {
   it.each(
     rows(`
       Fragrance-free | Parfum; Aroma; Linalool; Lavandula Angustifolia Oil | Tocopherol; Cetyl Alcohol
-      essential oil | Mentha Piperita Oil; Thymus Zygis Herb Oil | Simmondsia Chinensis Seed Oil
+      essential oil | Mentha Piperita Oil; Thymus Zygis Herb Oil; Cocos Nucifera Oil Thymus Vulgaris Oil | Simmondsia Chinensis Seed Oil
       No Parabens | Methylparaben; Potassium Butylparaben | Sodium Benzoate
       sulphates | Sodium Laureth Sulfate; Ammonium Lauryl Sulphate | Magnesium Sulfate
       nut allergy | Prunus Amygdalus Dulcis Oil; Arachis Hypogaea Oil | Helianthus Annuus Seed Oil

@@ -11,6 +11,7 @@ import { findTag } from './matchTag.ts';
 import { readTag, type Term } from './readTag.ts';
 
 const EXAMPLES_SHOWN = 3;
+const SYSTEMATIC = /^\d/;
 
 export interface TagDescription {
   /** False when some part of the tag names nothing known. */
@@ -57,7 +58,7 @@ function examplesOf(tag: string) {
 function namesCaught(tag: string, caught: readonly Entry[]): string[] {
   const [first, second] = caught;
   if (second) return caught.map(({ inci }) => inci);
-  if (first) return [first.inci, ...first.synonyms];
+  if (first) return [first.inci, ...first.synonyms.filter((name) => !SYSTEMATIC.test(name))];
   return readTag(tag)
     .flatMap(({ concerns }) => concerns.filter(({ kind }) => kind === 'plant'))
     .flatMap(({ samples }) => samples().map(({ printed }) => printed));

@@ -43,9 +43,9 @@ export const listingOf = memoised((printedName): Listing => {
   const identity = identify(printedName);
   const isPlain = identity && !/[(/,]/.test(text);
   const parts = isPlain ? [] : partsOf(text, identity).map(identify);
-  const identities = [...new Set([identity, ...parts.filter((part) => !part?.general)])].filter(
-    (found) => found !== null,
-  );
+  const identities = [
+    ...new Set([identity, ...parts.filter((part) => !identity || !part?.general)]),
+  ].filter((found) => found !== null);
   const standardNames = identities.map(({ inci }) => tidy(inci));
   // A listed Latin name settles the plant, where "(Orange)" could be one of several.
   const addsNothing = standardNames.includes(text) || (identity && startsWithListedSpecies(text));

@@ -79,11 +79,14 @@ describe('identify', () => {
     'Linalool Citral',
     'Linalool PEG-40 Stearate',
     'Glycerin/Phenoxyethanol',
+    'Cocos Nucifera Oil Thymus Vulgaris Oil',
+    'Salicylic Acid (2%) Water (Aqua)',
     // Each of these is one slip from two different ingredients.
     'Retinl',
     'Sodium Sulfte',
     'scorbic Acid',
     'Nethylparaben',
+    'thylparaben',
   ])('leaves “%s” unrecognised', (printed) => {
     expect(identify(printed)).toBeNull();
   });
@@ -92,6 +95,7 @@ describe('identify', () => {
     'Glutaric Acid',
     'Methyl Oleate',
     'Marrow Extract',
+    'Barberry Root Extract',
     'Rutinyl Succinate',
     'Oatamidopropyl Betaine',
     'Abronia Villosa Leaf Extract',
@@ -145,7 +149,7 @@ describe('families', () => {
       gluten | Hydrolyzed Wheat Protein; Hordeum Distichon Extract | Buckwheat Seed Extract; Maltodextrin
       soy | Glycine Max Seed Extract; Soytrimonium Chloride | Glycine
       compositae | Artemisia Princeps Leaf Extract; Eremanthus Erythropappus Oil | Centella Asiatica Extract
-      animalDerived | Carmine; Sodium Tallowate; Goat Milk | Synthetic Beeswax; Vegetable Collagen; Coconut Milk; Milk Thistle Extract
+      animalDerived | Carmine; Sodium Tallowate; Goat Milk | Synthetic Beeswax; Vegetable Collagen; Coconut Milk; Opuntia Tuna Extract; Milk Thistle Extract
       aha | Glycolic Acid; Hydroxycaprylic Acid | Citric Acid; Hyaluronic Acid; Polylactic Acid
     `),
   )('%s holds %s and not %s', (family, members, lookalikes) => {

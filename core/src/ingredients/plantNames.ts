@@ -33,6 +33,14 @@ interface PlantName {
   hasVariety: boolean;
 }
 
+/** In "Coconut Oil Lavender Oil", a comma was lost. */
+function startsAnotherName({ mentions, preparation }: PlantName, next: PlantMention): boolean {
+  const genera = mentions.flatMap((mention) => mention.plants.map(genusOf));
+  const isOtherPlant =
+    genera.length > 0 && !next.plants.some((one) => genera.includes(genusOf(one)));
+  return isOtherPlant && preparation.some((word) => plantForms().has(word));
+}
+
 /** Null unless every word is a plant, a part or a preparation. */
 function parse(words: readonly string[]): PlantName | null {
   const name: PlantName = { mentions: [], preparation: [], hasVariety: false };
@@ -41,6 +49,7 @@ function parse(words: readonly string[]): PlantName | null {
     const word = words[at] ?? '';
     const mention = plantAt(words, at);
     if (mention) {
+      if (startsAnotherName(name, mention)) return null;
       name.mentions.push(mention);
       if (mention.wordCount > 1) varietyAt = at + mention.wordCount;
     } else if (isPlantWord(word)) {
@@ -86,8 +95,10 @@ function familiesOf(plant: Plant, kind: Kind, text: string): Family[] {
 
 /** The Latin name where the label settles the species, and otherwise the name as printed. */
 function standardName({ mentions, preparation, hasVariety }: PlantName, text: string): string {
-  const [plant, ...alternatives] = mentions[0]?.plants ?? [];
-  if (!plant?.latin.includes(' ') || alternatives.length || hasVariety) return titleOf(text);
+  const plant = mentions
+    .flatMap((mention) => (mention.plants.length === 1 ? mention.plants : []))
+    .find(({ latin }) => latin.includes(' '));
+  if (!plant || hasVariety) return titleOf(text);
   const isOnePlant = mentions.every((mention) =>
     mention.plants.some((other) => isOrIsWithin(plant, other.latin)),
   );
@@ -103,7 +114,9 @@ function standardName({ mentions, preparation, hasVariety }: PlantName, text: st
 /** Places "Rosa Gallica Flower Extract" or "sunflower seed oil". */
 export function recognisePlantName(text: string): Recognised | null {
   const name = parse(wordsOf(text));
-  const plant = name?.mentions[0]?.plants[0];
+  const named = name?.mentions.flatMap((mention) => mention.plants.slice(0, 1)) ?? [];
+  // In a blend, a fragrant plant decides what to watch for.
+  const plant = named.find(({ group }) => group === 'aromatic') ?? named[0];
   if (!name || !plant) return null;
   // Without a preparation, "Iris Smith" would pass for a species.
   const isSureName = (plants().includes(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);

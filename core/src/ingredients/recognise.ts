@@ -12,7 +12,7 @@ import { respellingsOf } from './vocabulary.ts';
 
 /** Words about grade and source, which leave the ingredient what it is. */
 const QUALIFIERS =
-  /\b(certified|organic|bio|pure|purified|natural|(extra )?virgin|cold[ -]pressed|(un)?refined|raw|fresh|fair ?trade|wild ?crafted|(non[ -]?)?(nano|gmo)|micronized|uncoated|encapsulated|anhydrous|(mono|di)hydrate|(plant|naturally)[ -](derived|based)|usp|nf|bp|ip)\b|(?<=\w) sunscreen$|^(and |(d|l|dl)[ -](?!.*peptide))/g;
+  /\b(certified|organic|bio|pure|purified|natural|(extra )?virgin|cold[ -]pressed|(un)?refined|raw|fresh|fair ?trade|wild ?crafted|(non[ -]?)?(nano|gmo)|micronized|uncoated|encapsulated|anhydrous|(mono|di)hydrate|(plant|naturally)[ -](derived|based)|usp|nf|[bi]\.?p|q\.?s)\b|(?<=\w) sunscreen$|^(and |(d|l|dl)[ -](?!.*peptide))/g;
 const FRENCH_TRANSLATION =
   /\/(extraits?|huile|beurre|cire|eau|jus|poudre|proteines?|farine|amidon|gomme|feuille)\b[^/]*/g;
 /** One substance, although its name is made of other ingredients' names. */
@@ -21,6 +21,7 @@ const COMPOUND = /peptide|^hydrolyzed|(polymer( ?-?\d+)?|ferment( \w+)*|esters?)
 const STRUCTURAL_BRACKET = /(^|\/|\b(poly|di|tri|tetra|hexa|hepta|sesqui|bis|tris|s?r)-?)\(/;
 const NEEDS_A_NOUN =
   /((peg|ppg|polyglyceryl)[ -]?\d+|yl|ed|sorbitan)$|^(peg|ppg)[ -]?\d+ \w+(?<!ate)$/;
+const MOST_WORDS_GLOSSED = 3;
 const COLOURS: readonly Kind[] = ['pigment', 'dye', 'mineralFilter'];
 /** Labels print these in the singular and the plural alike. */
 const COUNTABLE =
@@ -89,13 +90,17 @@ function fromNames(text: string): Recognised | null {
 /** "Vitamin B (Niacinamide)", or an unlisted Latin name: "Rosa Xyz (Rose) Flower Oil". */
 function fromBrackets(text: string): Recognised | null {
   const [inside] = insideBrackets(text);
-  if (!inside) return null;
-  const after = outsideBrackets(text.slice(text.indexOf('(')));
-  if (after || startsWithListedSpecies(inside))
-    return recognisePlantName(`${inside} ${after}`.trim());
-  const found = fromNames(inside);
-  return found?.general ? null : found;
+  const opening = text.indexOf('(');
+  if (!inside || !couldBeOneName(wordsOf(withoutQualifiers(text.slice(0, opening))))) return null;
+  const after = outsideBrackets(text.slice(opening));
+  const entry = after ? null : fromCatalogue(inside);
+  return entry ?? recognisePlantName(`${inside} ${after}`.trim());
 }
+
+/** Not so if the words start with an ingredient of their own, which the bracket would hide. */
+const couldBeOneName = (words: readonly string[]) =>
+  words.length <= MOST_WORDS_GLOSSED &&
+  !words.some((_word, at) => fromCatalogue(words.slice(0, at + 1).join(' ')));
 
 function fromPrinted(text: string): Recognised | null {
   const outside = outsideBrackets(text);
@@ -106,14 +111,15 @@ function fromPrinted(text: string): Recognised | null {
   );
 }
 
-const isOnRecord = ({ general, inci }: Recognised) =>
-  !general || startsWithListedSpecies(tidy(inci));
+const isOnRecord = ({ general }: Recognised, text: string) =>
+  !general || startsWithListedSpecies(withoutQualifiers(text));
 
 /** A slip is mended only when exactly one whole name on record comes of it. */
 function fromMisspelt(text: string): Recognised | null {
-  const [first, ...others] = respellingsOf(text)
-    .flatMap((respelt) => fromPrinted(respelt) ?? [])
-    .filter(isOnRecord);
+  const [first, ...others] = respellingsOf(text).flatMap((respelt) => {
+    const found = fromPrinted(respelt);
+    return found && isOnRecord(found, respelt) ? found : [];
+  });
   return first && others.every(({ inci }) => inci === first.inci) ? first : null;
 }
 
@@ -122,7 +128,7 @@ export const recognise = memoised((printedName): Recognised | null => {
   const text = tidy(printedName);
   if (STRUCTURAL_BRACKET.test(text)) return fromNames(text);
   const asPrinted = fromPrinted(text);
-  if (asPrinted && isOnRecord(asPrinted)) return asPrinted;
+  if (asPrinted && isOnRecord(asPrinted, text)) return asPrinted;
   // A misspelt species passes for an unlisted one, so a listed one close by comes first.
   return fromMisspelt(outsideBrackets(text)) ?? asPrinted ?? fromBrackets(text);
 });

@@ -62,8 +62,7 @@ export const isKnownWord = (word: string): boolean =>
 const sortedLetters = (word: string) => [...word].sort().join('');
 
 function isSlipOf(typed: string, word: string): boolean {
-  const startsAlike = typed[0] === word[0] || typed === word.slice(1);
-  if (!startsAlike || Math.abs(typed.length - word.length) > 2) return false;
+  if (typed[0] !== word[0] || Math.abs(typed.length - word.length) > 2) return false;
   const edits = distance(typed, word);
   if (edits > 2) return false;
   const ending = MEANINGFUL_ENDING.exec(typed)?.[1];
@@ -85,11 +84,13 @@ const wordsByOpening = lazy(() => {
   return index;
 });
 
-const wordsNear = memoised((typed): readonly string[] =>
-  typed.length < SHORTEST_MENDED || /\d/.test(typed) || isKnownWord(typed)
-    ? []
-    : (wordsByOpening().get(typed.charAt(0)) ?? []).filter((listed) => isSlipOf(typed, listed)),
-);
+const wordsNear = memoised((typed): readonly string[] => {
+  if (typed.length < SHORTEST_MENDED || /\d/.test(typed) || isKnownWord(typed)) return [];
+  const candidates = wordsByOpening().get(typed.charAt(0)) ?? [];
+  // A word that lost its start may have lost more: "thylparaben" could be ethyl or methyl.
+  if (candidates.some((listed) => listed.endsWith(typed))) return [];
+  return candidates.filter((listed) => isSlipOf(typed, listed));
+});
 
 /** The ways of reading a name if its unknown words are slips of listed ones. */
 export function respellingsOf(text: string): string[] {

@@ -107,9 +107,9 @@ const ORIGIN = [
     shownBy(
       'animalDerived',
       DAIRY,
-      /collagen|elastin|keratin|gelatin\b|tallow|\blard\b|\badeps\b|chondroitin|cartilage/,
+      /collagen|elastin|keratin\b|gelatin\b|tallow|\blard\b|\badeps\b|chondroitin|cartilage/,
       /\b(mink|emu|snail|horse|pig|calf|bovine|wool|human|egg|ovum|albumen|placental?)\b/,
-      /\b(shark|fish|cod|salmon|tuna|piscum|caviar|roe|oyster|pearl)\b|conchiolin|(liver|iecur) oil/,
+      /\b(shark|fish|cod|salmon|piscum|caviar|roe|oyster|pearl)\b|conchiolin|(liver|iecur) oil/,
       /\b(silk|serica)\b|sericin|fibroin|shellac|carmine|cochineal/,
     ),
   ),
