@@ -1,5 +1,6 @@
 import { isDigit, type Letter } from './letters.ts';
 import { EXACT, isReadClearly, matchWords, QUICK, THOROUGH, type Match } from './matchWords.ts';
+import { isCommon } from './spellingTree.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 
 /** A word this long is not spelt by chance. */
@@ -7,7 +8,6 @@ const TELLING_WORD = 5;
 const SHORT_WORD = 3;
 const LONG_WORD = 7;
 const LONGEST_GARBLED_STRETCH = 30;
-const COMMON_WORD_WEIGHT = 100;
 
 /** Allowing for misreadings is slow, so this decides, from left to right, where it is worth it. */
 export class WordFinder {
@@ -49,9 +49,8 @@ export class WordFinder {
 
   /** Whether the word is surely there, and is not the start of a longer one that was misread. */
   private isPlain(start: number, { spelling, end }: Match): boolean {
-    const isCommon = spelling.nameWords?.some(({ weight }) => weight >= COMMON_WORD_WEIGHT);
-    if (spelling.length < (isCommon ? SHORT_WORD : TELLING_WORD)) return false;
-    if (!isCommon && !isReadClearly(this.letters, start, end)) return false;
+    if (spelling.length < (isCommon(spelling) ? SHORT_WORD : TELLING_WORD)) return false;
+    if (!isCommon(spelling) && !isReadClearly(this.letters, start, end)) return false;
     return (
       this.hasGapBefore(end) ||
       matchWords(this.letters, end, EXACT).some(

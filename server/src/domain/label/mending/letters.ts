@@ -53,12 +53,12 @@ const LOOK_ALIKES = [
   'uv',
   'vy',
 ];
-/** "rn" read as "m", "LI" as "U", "CI" as "O" and "cl" as "d": the half that is lost, and the half left. */
-const FUSED_PAIRS: Record<string, string> = { m: 'rn', U: 'li', O: 'ci', d: 'cl' };
+/** Letters that the reader makes of two characters printed close together. */
+const FUSED_PAIRS: Record<string, string> = { m: 'rn', U: 'li', O: 'ci', d: 'cl', N: '/v' };
 const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,
-  digitForLetter: 2,
+  digitForLetter: 1.4,
   overruleUnsure: 5.5,
   overruleSure: 7.5,
   overruleCertain: 10,

@@ -1,5 +1,5 @@
 import { isDigit, SURE, type Letter } from './letters.ts';
-import { follow, spellingTree, type Spelling } from './spellingTree.ts';
+import { follow, isCommon, spellingTree, type Spelling } from './spellingTree.ts';
 
 export interface Match {
   spelling: Spelling;
@@ -20,13 +20,28 @@ export interface Effort {
 
 export const EXACT: Effort = { budget: 3, budgetPerLetter: 0, edits: 0, editsPerLetter: 0 };
 export const QUICK: Effort = { budget: 2, budgetPerLetter: 1.2, edits: 1, editsPerLetter: 1 / 6 };
-export const THOROUGH: Effort = { budget: 8, budgetPerLetter: 1.1, edits: 2, editsPerLetter: 1 / 5 };
+export const THOROUGH: Effort = {
+  budget: 8,
+  budgetPerLetter: 1.1,
+  edits: 2,
+  editsPerLetter: 1 / 5,
+};
 
 const GREATEST_BUDGET = 24;
+const ACCEPTED = { perLetter: 1.5, longWord: 2, commonWord: 4 };
+const MOST_LETTERS_SUPPLIED = 3;
 const SHORTEST_PROTECTED_WORD = 4;
 const COST_OF_CROSSING_A_COMMA = 6;
 
-const acceptedCost = (length: number) => (length < 3 ? 1.5 * length : 2 + 1.5 * length);
+/** Short, rare words would otherwise be found in any noise. */
+function acceptedCost(spelling: Spelling, lettersRead: number): number {
+  const length = Math.min(spelling.length, lettersRead + MOST_LETTERS_SUPPLIED);
+  return (
+    ACCEPTED.perLetter * length +
+    (length > 2 ? ACCEPTED.longWord : 0) +
+    (isCommon(spelling) && length > 1 ? ACCEPTED.commonWord : 0)
+  );
+}
 
 /** A depth-first walk of the spelling tree beside the letters, paying for each difference. */
 class Search {
@@ -45,7 +60,7 @@ class Search {
     const { effort } = this;
     const length = node.length + 1;
     const budget = Math.min(GREATEST_BUDGET, effort.budget + effort.budgetPerLetter * length);
-    const isInNumber = isDigit(node.code) && isDigit(letter.code);
+    const isInNumber = isDigit(node.code);
     const joined = at === this.start || isInNumber ? cost : cost + letter.withinWord;
 
     const same = follow(node, letter.code);
@@ -59,14 +74,15 @@ class Search {
       const inserted = cost + (letter.insertBefore[child.code] ?? Infinity);
       if (inserted <= budget) this.walk(child, at, inserted, edits + 1);
     }
-    const dropped = (letter.withinWord >= COST_OF_CROSSING_A_COMMA ? joined : cost) + letter.drop;
+    const crossesComma = at > this.start && letter.withinWord >= COST_OF_CROSSING_A_COMMA;
+    const dropped = cost + letter.drop + (crossesComma ? letter.withinWord : 0);
     if (dropped <= budget) this.walk(node, at + 1, dropped, edits + 1);
   }
 
   private record(match: Match): void {
     const { spelling, end, cost } = match;
     const read = end - this.start;
-    if (!read || cost > acceptedCost(Math.min(spelling.length, read + 3))) return;
+    if (!read || cost > acceptedCost(spelling, read)) return;
     const same = this.matches.find((other) => other.spelling === spelling && other.end === end);
     if (!same) this.matches.push(match);
     else if (cost < same.cost) Object.assign(same, match);
@@ -85,7 +101,12 @@ export function matchWords(letters: Letter[], start: number, effort: Effort): Ma
   // A word that was read clearly is never turned into another, however much commoner.
   const clear = search.matches.filter(
     ({ spelling, end, edits }) =>
-      !edits && spelling.nameWords && spelling.length >= SHORTEST_PROTECTED_WORD && isReadClearly(letters, start, end),
+      !edits &&
+      spelling.nameWords &&
+      spelling.length >= SHORTEST_PROTECTED_WORD &&
+      isReadClearly(letters, start, end),
   );
-  return search.matches.filter((match) => clear.every((word) => word === match || word.end !== match.end));
+  return search.matches.filter((match) =>
+    clear.every((word) => word === match || word.end !== match.end),
+  );
 }

@@ -4,6 +4,7 @@ import { decode } from './decode.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 import { lettersOfLines, printOf, type Letter } from './letters.ts';
 import { passagesOf, type Passage } from './passages.ts';
+import { rescue } from './rescue.ts';
 import { isInCapitals, writeName } from './writeName.ts';
 
 /** The reader's lines as someone would have typed them, with the source of every part. */
@@ -19,12 +20,15 @@ const MOST_LETTERS_AFTER_HEADING = 40;
 const SHORTEST_WORD_AMID_NOISE = 4;
 const PARAGRAPH = '\n\n';
 /** Names after these words belong to the sentence: "made without parabens, silicones, dyes". */
-const LEADS_TO_NAMES = /(?:\b(?:no|without|from|of|with|and|or|contains?|sans|sin|ohne|senza|avec)|\b0)$/i;
+const LEADS_TO_NAMES =
+  /(?:\b(?:no|without|from|of|with|and|or|contains?|sans|sin|ohne|senza|avec)|\b0)$/i;
 
 /** A short word next to noise is more likely a part of it: the "Be" of a brand's name. */
 function lostSpace(...pair: (Token | undefined)[]): string {
   const words = pair.flatMap((token) => token?.proseWord ?? []);
-  return words.length > 1 || words.some(({ length }) => length >= SHORTEST_WORD_AMID_NOISE) ? ' ' : '';
+  return words.length > 1 || words.some(({ length }) => length >= SHORTEST_WORD_AMID_NOISE)
+    ? ' '
+    : '';
 }
 
 function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: boolean): string {
@@ -44,9 +48,11 @@ function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: bo
 /** Restores spaces, commas and misread letters, so that a photo can be parsed like typed text. */
 export function mendLines(lines: Line[]): Transcript {
   const letters = lettersOfLines(lines);
-  const found = passagesOf(decode(letters), letters);
+  const found = passagesOf(decode(letters), letters).map((passage) => rescue(passage, letters));
   const isRow = (from: number) =>
-    from >= 0 && found.slice(from, from + NAMES_IN_A_ROW).filter(({ isName }) => isName).length === NAMES_IN_A_ROW;
+    from >= 0 &&
+    found.slice(from, from + NAMES_IN_A_ROW).filter(({ isName }) => isName).length ===
+      NAMES_IN_A_ROW;
 
   let text = '';
   function gapBefore(passage: Passage, index: number): string {
@@ -61,14 +67,17 @@ export function mendLines(lines: Line[]): Transcript {
       return isRow(index) || previous.tokens.at(-1)?.kind === 'noise' ? asRead + PARAGRAPH : asRead;
     }
     const [first] = passage.tokens;
-    if (first?.proseWord === 'free' && !/^(?:from|of)$/.test(passage.tokens[1]?.proseWord ?? '')) return asRead;
+    if (first?.proseWord === 'free' && !/^(?:from|of)$/.test(passage.tokens[1]?.proseWord ?? ''))
+      return asRead;
     return isRow(index - NAMES_IN_A_ROW) || first?.kind === 'noise' ? PARAGRAPH + asRead : asRead;
   }
 
   const passages = found.map((passage, index) => {
     text += gapBefore(passage, index);
     const start = text.length;
-    text += passage.isName ? writeName(passage, letters) : writeProse(passage, letters, isRow(index + 1));
+    text += passage.isName
+      ? writeName(passage, letters)
+      : writeProse(passage, letters, isRow(index + 1));
     return { ...passage, start, end: text.length };
   });
   return { text, passages, letters, lines };

@@ -14,25 +14,38 @@ export interface Passage {
 const LINKS_SYNONYMS = /[/\\([]/;
 const MOST_TOKENS_IN_BRACKETS = 10;
 const LONGEST_UNPLACED_NAME = 40;
-const SHORTEST_TRUE_PROSE_WORD = 4;
 
 const isInName = ({ kind }: Token) => kind !== 'prose' && kind !== 'noise';
 
 /** Whether the name so far leaves a bracket open, and the next bracket closes it. */
 function isBracketed(gaps: string[], index: number, tokensBefore: number): boolean {
-  const before = gaps.slice(index - Math.min(tokensBefore, MOST_TOKENS_IN_BRACKETS), index + 1).join('');
+  const before = gaps
+    .slice(index - Math.min(tokensBefore, MOST_TOKENS_IN_BRACKETS), index + 1)
+    .join('');
   const after = gaps.slice(index + 1, index + 1 + MOST_TOKENS_IN_BRACKETS).join('');
   return /\([^()]*$/.test(before) && /^[^()]*\)/.test(after);
 }
 
-/** A little noise between two names, with a comma on each side, is a name all the same. */
-const isUnplacedName = ({ tokens, from, to }: Passage, letters: Letter[]) =>
-  tokens.some(({ kind }) => kind === 'noise') &&
-  tokens.every(({ proseWord }) => (proseWord?.length ?? 0) < SHORTEST_TRUE_PROSE_WORD) &&
-  to - from <= LONGEST_UNPLACED_NAME &&
-  [from, to].every((at) => /[,•·]/.test(letters[at]?.gap ?? ''));
+/** A little noise between two names, closed by a comma, is a name all the same. */
+function isUnplacedName({ tokens, from, to }: Passage, letters: Letter[]): boolean {
+  const noise = tokens.reduce(
+    (sum, { kind, start, end }) => sum + (kind === 'noise' ? end - start : 0),
+    0,
+  );
+  return (
+    noise * 3 >= to - from &&
+    to - from <= LONGEST_UNPLACED_NAME &&
+    !/[.(]/.test(letters[from]?.gap ?? '') &&
+    /[,•·]/.test(letters[to]?.gap ?? '')
+  );
+}
 
-const asName = ({ from, to }: Passage): Passage => ({ isName: true, tokens: [tokenOf('strange', from, to, true)], from, to });
+const asName = ({ from, to }: Passage): Passage => ({
+  isName: true,
+  tokens: [tokenOf('strange', from, to, true)],
+  from,
+  to,
+});
 
 export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
   const gaps = [...tokens.map(({ start }) => letters[start]), letters.at(-1)].map(
@@ -60,6 +73,8 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
     }
   });
   return passages.map((passage, index) =>
-    passages[index - 1] && passages[index + 1] && isUnplacedName(passage, letters) ? asName(passage) : passage,
+    passages[index - 1] && passages[index + 1] && isUnplacedName(passage, letters)
+      ? asName(passage)
+      : passage,
   );
 }

@@ -21,6 +21,11 @@ const newSpelling = (code: number, length: number): Spelling => ({
   proseWord: null,
 });
 
+const COMMON_WORD_WEIGHT = 100;
+
+export const isCommon = ({ nameWords }: Spelling): boolean =>
+  nameWords?.some((word) => word.weight >= COMMON_WORD_WEIGHT && word.class !== 'number') ?? false;
+
 export function follow(node: Spelling, code: number): Spelling | undefined {
   for (const child of node.longer) if (child.code === code) return child;
   return undefined;
@@ -41,7 +46,8 @@ function add(root: Spelling, text: string): Spelling {
 
 export const spellingTree = lazy(() => {
   const root = newSpelling(-1, 0);
-  for (const word of lexicon().nameWords.values()) (add(root, word.text).nameWords ??= []).push(word);
+  for (const word of lexicon().nameWords.values())
+    (add(root, word.text).nameWords ??= []).push(word);
   for (const word of lexicon().proseWords) add(root, word).proseWord = word;
   return root;
 });

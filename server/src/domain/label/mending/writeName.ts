@@ -6,6 +6,8 @@ import { printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
 const CAPITALS_SHARE = 0.7;
+/** Its "CI" has been read as a bracket. */
+const BARE_COLOUR_INDEX = /^\(([1-7]\d{4})\)$/;
 /** Cyrillic comes out with capitals and digits in the middle of words. */
 const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
 
@@ -16,10 +18,13 @@ const pairKey = (...words: (Word | null | undefined)[]) =>
 const usualJoints = lazy(() => {
   const joints = new Map<string, string>();
   for (const { spelling, words } of lexicon().examples) {
-    spelling.split(WORD).slice(1, -1).forEach((joint, index) => {
-      const key = pairKey(words[index], words[index + 1]);
-      if (!joints.has(key)) joints.set(key, /^[-/'&]?$/.test(joint) ? joint : ' ');
-    });
+    spelling
+      .split(WORD)
+      .slice(1, -1)
+      .forEach((joint, index) => {
+        const key = pairKey(words[index], words[index + 1]);
+        if (!joints.has(key)) joints.set(key, /^[-/'&]?$/.test(joint) ? joint : ' ');
+      });
   }
   return joints;
 });
@@ -35,7 +40,7 @@ function jointBefore(token: Token, previous: Token, { gap, withinWord }: Letter)
   if (/[/\\]/.test(gap)) return `${closing}/`;
   if (token.opensName && !closing) return ', ';
   if (closing) return `${closing} `;
-  if (/[-'&]/.test(gap)) return gap.replace(/[^-'&]/g, '').charAt(0);
+  if (gap.includes('-')) return '-';
   if (token.kind === 'strange' || previous.kind === 'strange') return withinWord ? ' ' : '';
   return usualJoints().get(pairKey(previous.word, token.word)) ?? ' ';
 }
@@ -46,7 +51,11 @@ function pairBrackets(joints: string[], tokens: Token[]): string[] {
   const classAt = (index: number) => tokens[index]?.word?.class;
   const closeAfter = (opening: number, limit: number) => {
     let at = opening + 1;
-    while (at < limit && (tokens[opening]?.opensName || !['part', 'form'].includes(classAt(at) ?? ''))) at++;
+    while (
+      at < limit &&
+      (tokens[opening]?.opensName || !['part', 'form'].includes(classAt(at) ?? ''))
+    )
+      at++;
     paired[at] = (paired[at] ?? '').replace(/^%?/, '$&)');
   };
   const openBefore = (closing: number) => {
@@ -80,11 +89,14 @@ export function writeName({ tokens, from, to }: Passage, letters: Letter[]): str
   });
   const ending = (letters[to]?.gap ?? '').replaceAll(']', ')').replace(/[^%)]/g, '');
   const words = tokens.map(
-    ({ word, start, end }) => word?.spelling ?? printOf(letters, start, end).replace(/-?\n|[;:()]|[,.](?!\d)/g, ''),
+    ({ word, start, end }) =>
+      word?.spelling ?? printOf(letters, start, end).replace(/-?\n|[;:()]|[,.](?!\d)/g, ''),
   );
   const name = pairBrackets([...joints, ending], tokens)
     .map((joint, index) => joint + (words[index] ?? ''))
     .join('');
-  const latin = name.replace(/ ?\([^()]*\)/g, (gloss) => (ANOTHER_SCRIPT.test(gloss) ? '' : gloss));
+  const latin = name
+    .replace(BARE_COLOUR_INDEX, 'CI $1')
+    .replace(/ ?\([^()]*\)/g, (gloss) => (ANOTHER_SCRIPT.test(gloss) ? '' : gloss));
   return isInCapitals(printOf(letters, from, to)) ? latin.toUpperCase() : latin;
 }

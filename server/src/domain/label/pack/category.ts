@@ -7,12 +7,27 @@ type Cues = [Category, RegExp][];
 
 /** In order of precedence: a "Moisturiser SPF 30" is a sunscreen, an "Acne Wash" a cleanser. */
 const KIND_WORDS: Cues = [
-  ['other', /\b(?:shampoo\w*|champu|sampon|conditioner|hair|deodorant|anti-?perspirant|toothpaste|mouthwash|mascara|lipstick|eau de (?:toilette|parfum)|shaving)\b/],
-  ['sunscreen', /\b(?:spf ?\d+|sun ?(?:screen|block|cream|lotion|milk|fluid|stick|gel)|broad spectrum)\b/],
-  ['cleanser', /\b(?:cleanser|cleansing|(?:face|facial|body|hand|foaming|acne|gel|daily) ?wash|soap(?![ -]free)|micellar|shower|scrub|make-?up remover|nettoyant|douche|ducha|dusch\w*)\b/],
+  [
+    'other',
+    /\b(?:shampoo\w*|champu|sampon|conditioner|hair|deodorant|anti-?perspirant|toothpaste|mouthwash|mascara|lipstick|eau de (?:toilette|parfum)|shaving)\b/,
+  ],
+  [
+    'sunscreen',
+    /\b(?:spf ?\d+|sun ?(?:screen|block|cream|lotion|milk|fluid|stick|gel)|broad spectrum)\b/,
+  ],
+  [
+    'cleanser',
+    /\b(?:cleanser|cleansing|(?:face|facial|body|hand|foaming|acne|gel|daily) ?wash|soap(?![ -]free)|micellar|shower|scrub|make-?up remover|nettoyant|douche|ducha|dusch\w*)\b/,
+  ],
   ['serum', /\b(?:serum|ampoule|essence|booster|concentrate|(?:face|facial) oil)\b/],
-  ['treatment', /\b(?:treatment|peel(?:ing)?(?! (?:oil|extract))|exfoliant|exfoliating|mas(?:k|que)|toner|tonic|spot (?:gel|cream|corrector))\b/],
-  ['moisturizer', /\b(?:moisturi[sz]er|cream|creme|crema|lotion|balm|body (?:butter|milk)|emulsion|ointment|water gel)\b/],
+  [
+    'treatment',
+    /\b(?:treatment|peel(?! (?:oil|extract|here|off|back))|peeling (?:gel|solution)|exfoliant|exfoliating|mas(?:k|que)|toner|tonic|spot (?:gel|cream|corrector))\b/,
+  ],
+  [
+    'moisturizer',
+    /\b(?:moisturi[sz]er|cream|creme|crema|lotion|balm|body (?:butter|milk)|emulsion|ointment|water gel)\b/,
+  ],
 ];
 
 const USE_WORDS: Cues = [
@@ -22,10 +37,11 @@ const USE_WORDS: Cues = [
 
 /** Directions name other products: "after cleansing", "follow with a moisturiser and SPF 30". */
 const MENTION_OF_ANOTHER =
-  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|wear|apply|with) (?:a|an|your)|(?:use|wear) (?=sun|spf))[^.\n]{0,80}/g;
+  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|wear|apply|with) (?:a|an|your)|(?:use|wear|apply|with)\s(?=sun|spf))[^.]{0,80}/g;
 
 const LEADING_INGREDIENTS = 6;
-const HAIR_OR_ORAL_CARE = /(?:behen|ce)trimonium chloride|amodimethicone|pyrithione|fluoride|chlorohydr(?:ate|ex)/i;
+const HAIR_OR_ORAL_CARE =
+  /(?:behen|ce)trimonium chloride|amodimethicone|pyrithione|fluoride|chlorohydr(?:ate|ex)/i;
 
 const firstCue = (cues: Cues, text: string) => cues.find(([, cue]) => cue.test(text))?.[0];
 
@@ -46,14 +62,28 @@ function categoryOfFormula(ingredients: ListedIngredient[]): Category {
   const sure = ingredients.filter(({ mayContain }) => !mayContain);
   const leading = sure.slice(0, LEADING_INGREDIENTS);
   const upper = sure.slice(0, 2 * LEADING_INGREDIENTS);
-  if (countIn(upper, 'organicFilter') > 1 || countIn(leading, 'organicFilter')) return 'sunscreen';
-  if (sure.some(({ name }) => HAIR_OR_ORAL_CARE.test(name))) return 'other';
-  if (countIn(leading, 'harshSurfactant', 'mildSurfactant')) return 'cleanser';
-  if (sure.slice(0, 3).some(({ name }) => /zinc oxide/i.test(name))) return 'sunscreen';
-  if (countIn(leading, 'aha', 'bha', 'benzoylPeroxide')) return 'treatment';
+  const names = (some: ListedIngredient[]) => some.map(({ name }) => name).join();
+  const isSoap =
+    /(?:myristic|lauric) acid/i.test(names(leading)) && /potassium hydroxide/i.test(names(upper));
+  if (countIn(upper, 'organicFilter') > 2 || countIn(leading, 'organicFilter') > 1)
+    return 'sunscreen';
+  if (HAIR_OR_ORAL_CARE.test(names(sure)) || /^talc/i.test(names(sure))) return 'other';
+  if (isSoap || countIn(leading, 'harshSurfactant', 'mildSurfactant', 'soap')) return 'cleanser';
+  if (/zinc oxide/i.test(names(sure.slice(0, 2)))) return 'sunscreen';
+  if (countIn(leading, 'aha', 'bha', 'benzoylPeroxide') || /kaolin|bentonite/i.test(names(leading)))
+    return 'treatment';
   if (countIn(upper, 'fattyAlcohol', 'occlusive', 'oil', 'plantOil') > 1) return 'moisturizer';
   if (countIn(leading, 'fattyAlcohol', 'occlusive')) return 'moisturizer';
-  return countIn(leading, 'humectant') ? 'serum' : 'other';
+  const hasActive = countIn(
+    upper,
+    'hyaluronic',
+    'brightening',
+    'retinoid',
+    'peptide',
+    'antiAging',
+    'vitaminC',
+  );
+  return hasActive ? 'serum' : 'other';
 }
 
 /** Goes by the product's name, then by the rest of the print, and last by the formula. */

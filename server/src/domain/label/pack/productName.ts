@@ -8,10 +8,18 @@ import { categoryOfName } from './category.ts';
 const LONGEST_TITLE = 80;
 const MOST_TITLE_WORDS = 10;
 const TITLE_LINES = 3;
-const SENTENCE_OPENER = /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains)\b/i;
+const SENTENCE_OPENER =
+  /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains)\b/i;
 const BARE_CLAIM = /comedogenic|tested|hypoallergenic|unscented|vegan|cruelty/i;
 
-const NOTABLE_FAMILIES: Family[] = ['retinoid', 'acneActive', 'vitaminC', 'brightening', 'barrierLipid', 'soothing'];
+const NOTABLE_FAMILIES: Family[] = [
+  'retinoid',
+  'acneActive',
+  'vitaminC',
+  'brightening',
+  'barrierLipid',
+  'soothing',
+];
 const LONGEST_NOTABLE_NAME = 24;
 
 export const couldBeTitle = (line: string): boolean =>
@@ -25,13 +33,20 @@ export const couldBeTitle = (line: string): boolean =>
 
 /** A line above the list that names a kind of product, or else a first line in title case. */
 export function findTypedName(textAboveList: string): string | null {
-  const lines = textAboveList
-    .split('\n', TITLE_LINES)
-    .map((line) => line.replace(/^(?:product(?: name)?|name) ?: ?/i, '').replace(/: ?$/, '').trim());
+  const lines = textAboveList.split('\n', TITLE_LINES).map((line) =>
+    line
+      .replace(/^(?:product(?: name)?|name) ?: ?/i, '')
+      .replace(/: ?$/, '')
+      .trim(),
+  );
   const isTitleCase = (line: string) =>
     /^[\p{Lu}\d]\S* (?:.* )?[\p{Lu}\d]\S*$/u.test(line) && !BARE_CLAIM.test(line);
   const titles = lines.filter((line) => couldBeTitle(line) && !line.endsWith('.'));
-  return titles.find(categoryOfName) ?? titles.find((line) => line === lines[0] && isTitleCase(line)) ?? null;
+  return (
+    titles.find(categoryOfName) ??
+    titles.find((line) => line === lines[0] && isTitleCase(line)) ??
+    null
+  );
 }
 
 /** "Serum with Niacinamide": enough to tell it from the user's other scans until they rename it. */
@@ -42,6 +57,7 @@ export function defaultName(category: Category, ingredients: ListedIngredient[])
       (identity) =>
         identity &&
         identity.inci.length <= LONGEST_NOTABLE_NAME &&
+        !identity.families.some((family) => family === 'botanical' || family === 'beeProduct') &&
         identity.families.some((family) => NOTABLE_FAMILIES.includes(family)),
     );
   return defaultProductName(category, notable?.inci);

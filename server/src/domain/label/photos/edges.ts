@@ -31,8 +31,12 @@ function looksLikeMore({ passages, letters }: Reading, from: number, to: number)
 export function lacksStart(reading: Reading): boolean {
   const { list, listed, letters } = reading;
   const from = listed[0]?.from ?? 0;
+  if (from > 0 && /, ?$/.test(letters[from]?.gap ?? '')) return true;
   if (list.headings[0] || letters[from]?.gap.includes(':')) return false;
-  return !USUAL_FIRST.test(list.items[0]?.text ?? '') || looksLikeMore(reading, from - LETTERS_BESIDE_LIST, from);
+  return (
+    !USUAL_FIRST.test(list.items[0]?.text ?? '') ||
+    looksLikeMore(reading, from - LETTERS_BESIDE_LIST, from)
+  );
 }
 
 export function lacksEnd(reading: Reading): boolean {
@@ -42,19 +46,32 @@ export function lacksEnd(reading: Reading): boolean {
   const widths = rows.map(({ box }) => box.right - box.left);
   const isFullRow = (widths.at(-1) ?? 0) > SHORT_ROW * Math.max(...widths);
   if (closingMarks.includes('.')) return false;
-  return (isFullRow && Boolean(rows.at(-1)?.edgeBelow)) || closingMarks.includes(',') || looksLikeMore(reading, to, to + LETTERS_BESIDE_LIST);
+  return (
+    (isFullRow && Boolean(rows.at(-1)?.edgeBelow)) ||
+    closingMarks.includes(',') ||
+    looksLikeMore(reading, to, to + LETTERS_BESIDE_LIST)
+  );
 }
 
 /**
  * The state of the name in which a row gives way to the next: `broken` where it is unrecognised or
  * lacks several letters, `chipped` where it lacks a letter or its comma.
  */
-function joinAt({ passages, letters, text }: Reading, rowStart: number): 'whole' | 'chipped' | 'broken' {
+function joinAt(
+  { passages, letters, text }: Reading,
+  rowStart: number,
+): 'whole' | 'chipped' | 'broken' {
   const touching = passages.filter(({ from, to }) => from <= rowStart && to >= rowStart);
-  const tokens = touching.flatMap((passage) => passage.tokens).filter(({ start, end }) => start <= rowStart && end >= rowStart);
-  const supplied = Math.max(...tokens.map(({ word, start, end }) => lettersOf(word?.text ?? '').length - (end - start)));
+  const tokens = touching
+    .flatMap((passage) => passage.tokens)
+    .filter(({ start, end }) => start <= rowStart && end >= rowStart);
+  const supplied = Math.max(
+    ...tokens.map(({ word, start, end }) => lettersOf(word?.text ?? '').length - (end - start)),
+  );
   const isUnplaced = tokens.some(({ kind }) => kind === 'strange' || kind === 'noise');
-  const isUnrecognised = touching.some(({ isName, start, end }) => isName && !identify(text.slice(start, end)));
+  const isUnrecognised = touching.some(
+    ({ isName, start, end }) => isName && !identify(text.slice(start, end)),
+  );
   if (isUnplaced || isUnrecognised || supplied >= SEVERAL_LETTERS) return 'broken';
   const lacksComma = touching.length > 1 && !DIVIDES_NAMES.test(letters[rowStart]?.gap ?? '');
   return supplied > 0 || lacksComma ? 'chipped' : 'whole';
@@ -67,10 +84,16 @@ function joinAt({ passages, letters, text }: Reading, rowStart: number): 'whole'
 export function findLostSide(reading: Reading): Exclude<LineEnd, 'clear'> | null {
   const { letters, lines } = reading;
   const rows = rowsOf(reading);
-  const joins = rows.slice(1).map((row) => joinAt(reading, letters.findIndex(({ place }) => lines[place] === row)));
+  const joins = rows.slice(1).map((row) =>
+    joinAt(
+      reading,
+      letters.findIndex(({ place }) => lines[place] === row),
+    ),
+  );
   const broken = joins.filter((join) => join === 'broken').length;
   const damaged = joins.filter((join) => join !== 'whole').length;
-  const ending = (how: LineEnd) => rows.filter(({ start, end }) => start === how || end === how).length;
+  const ending = (how: LineEnd) =>
+    rows.filter(({ start, end }) => start === how || end === how).length;
 
   const harmAtEdge = ending('edge') * 2 >= rows.length ? damaged + broken : broken;
   if (ending('edge') && harmAtEdge >= BROKEN_SHARE * joins.length) return 'edge';
@@ -82,7 +105,8 @@ export function findLostSide(reading: Reading): Exclude<LineEnd, 'clear'> | null
 function stepBetween(upper: Line, lower: Line): number {
   const { glyphs } = upper.glyphs.length < lower.glyphs.length ? upper : lower;
   const x = glyphs[Math.floor(glyphs.length / 2)]?.x ?? 0;
-  const heightAt = (row: Line) => row.glyphs.reduce((a, b) => (Math.abs(a.x - x) <= Math.abs(b.x - x) ? a : b)).y;
+  const heightAt = (row: Line) =>
+    row.glyphs.reduce((a, b) => (Math.abs(a.x - x) <= Math.abs(b.x - x) ? a : b)).y;
   return heightAt(lower) - heightAt(upper);
 }
 
@@ -91,7 +115,11 @@ export function lacksRow(reading: Reading, sheet: Line[]): boolean {
   const { lines, letters, listed, list } = reading;
   const openers = list.items.filter(({ lead }) => lead !== 'comma');
   const opensPart = (row: Line) =>
-    listed.some((name) => lines[letters[name.from]?.place ?? -1] === row && openers.some(({ end }) => end === name.end));
+    listed.some(
+      (name) =>
+        lines[letters[name.from]?.place ?? -1] === row &&
+        openers.some(({ end }) => end === name.end),
+    );
   const rows = rowsOf(reading).filter((row) => sheet.includes(row));
   const steps = rows.flatMap((row, index) => {
     const above = rows[index - 1];
