@@ -1,18 +1,13 @@
-import { confidenceOf, describeLine, textOf } from './describeLine.ts';
+import { describeLine } from './describeLine.ts';
+import { confidenceOf, doubtOf, textOf } from './glyphs.ts';
 import type { View } from './image/view.ts';
 import { groupBlocks } from './layout/groupBlocks.ts';
-import { between, endOf, lengthOf, startOf, type Track } from './layout/track.ts';
+import type { Track } from './layout/track.ts';
 import { sum } from './numbers.ts';
 import type { Draft, Plan, PlannedRead } from './planReads.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Block, Glyph, Guide } from './types.ts';
 
-// In heights of the print.
-const END_PADDING = 0.7;
-const SAMPLE_LENGTH = 6.5;
-
-/** Letters that ran together often come apart when a line is read wider. */
-const REREAD_WIDENING = 1.4;
 const LIKELY = 0.5;
 const CONFIDENT = 0.85;
 
@@ -49,7 +44,7 @@ export class Reading {
   amountOf(kind: Draft['kind']): number {
     const sure = this.drafts
       .flat()
-      .filter((draft) => draft.kind === kind && draft.confidence >= CONFIDENT);
+      .filter((draft) => draft.kind === kind && confidenceOf(draft.glyphs) >= CONFIDENT);
     return sum(sure.map(({ glyphs }) => glyphs.length));
   }
 
@@ -64,18 +59,12 @@ export class Reading {
   }
 
   private async read({ draft, extent }: PlannedRead): Promise<void> {
-    const { track } = draft;
-    const isSample = extent === 'sample' && lengthOf(track) > SAMPLE_LENGTH * track.height;
-    draft.read = isSample ? 'sample' : 'whole';
-    draft.isReread = extent === 'again';
-    const glyphs = await this.tasks.recognise(
-      this.view,
-      isSample ? middleOf(track) : padded(track),
-      draft.isReread ? REREAD_WIDENING : 1,
-    );
-    const confidence = confidenceOf(glyphs);
-    if (draft.isReread && confidence < draft.confidence) return;
-    Object.assign(draft, { glyphs, confidence, kind: this.kindOf(glyphs) });
+    const glyphs = await this.tasks.recognise(this.view, draft.track, extent);
+    draft.read = extent === 'sample' ? 'sample' : 'whole';
+    draft.isReread = extent === 'wider';
+    if (draft.isReread && doubtOf(glyphs) > doubtOf(draft.glyphs)) return;
+    draft.glyphs = glyphs;
+    draft.kind = this.kindOf(glyphs);
   }
 
   private kindOf(glyphs: Glyph[]): Draft['kind'] {
@@ -90,17 +79,5 @@ const unread = (track: Track): Draft => ({
   read: 'none',
   glyphs: [],
   kind: 'other',
-  confidence: 0,
   isReread: false,
 });
-
-/** A core stops short of its line's first and last letters. */
-function padded(track: Track): Track {
-  const padding = END_PADDING * track.height;
-  return between(track, startOf(track).x - padding, endOf(track).x + padding);
-}
-
-function middleOf(track: Track): Track {
-  const spare = (lengthOf(track) - SAMPLE_LENGTH * track.height) / 2;
-  return between(track, startOf(track).x + spare, endOf(track).x - spare);
-}

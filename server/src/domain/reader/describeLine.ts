@@ -1,6 +1,6 @@
+import { confidenceOf, textOf } from './glyphs.ts';
 import { isOnPhoto, type View } from './image/view.ts';
 import { boxAround, endOf, startOf, type Track, yAt } from './layout/track.ts';
-import { mean } from './numbers.ts';
 import type { Draft } from './planReads.ts';
 import type { Glyph, Line, LineEnd } from './types.ts';
 
@@ -12,12 +12,7 @@ const END_LETTERS = 5;
 /** Letters this narrow, against the line's usual, are turned more than halfway out of sight. */
 const CURLED_WIDTH = 0.55;
 
-export const textOf = (glyphs: Glyph[]): string => glyphs.map(({ char }) => char).join('');
-
-export const confidenceOf = (glyphs: Glyph[]): number =>
-  mean(glyphs.map(({ probability }) => probability));
-
-export function describeLine(view: View, { track, glyphs, confidence, read }: Draft): Line {
+export function describeLine(view: View, { track, glyphs, read }: Draft): Line {
   const letters = read === 'whole' ? glyphs.filter(({ char }) => char !== ' ') : [];
   const margin = EDGE_MARGIN * track.height;
   const endAt = (x: number, inwards: Glyph[]): LineEnd => {
@@ -27,7 +22,7 @@ export function describeLine(view: View, { track, glyphs, confidence, read }: Dr
   return {
     text: textOf(glyphs),
     glyphs,
-    confidence,
+    confidence: confidenceOf(glyphs),
     read,
     box: boxAround([track]),
     height: track.height,

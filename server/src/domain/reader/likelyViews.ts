@@ -1,23 +1,21 @@
-import { type CoreMap, mapCores, scaleOf } from './detection/coreMap.ts';
+import { type CoreMap, mapCores } from './detection/coreMap.ts';
 import { findRing } from './detection/findRing.ts';
 import { outlinesOf } from './detection/outlines.ts';
 import { printDirections } from './detection/printDirections.ts';
 import { traceCores } from './detection/traceCores.ts';
 import type { Pyramid } from './image/pyramid.ts';
 import { turnedView, unrolledView, type View, wholePage } from './image/view.ts';
-import { joinFragments } from './layout/joinFragments.ts';
+import { assembleLines } from './layout/assembleLines.ts';
 import type { Track } from './layout/track.ts';
 import type { Tasks } from './threads/tasks.ts';
 
-const GLANCE_PIXELS = 350_000;
-const SEARCH_PIXELS = 1_800_000;
+const GLANCE_PIXELS = 280_000;
+const SEARCH_PIXELS = 1_500_000;
 
 /** One way of holding the photo, and the lines that run level when it is held so. */
 export interface Sighting {
   view: View;
   lines: Track[];
-  /** How large the detector saw the page. */
-  scale: number;
 }
 
 /** Likeliest and cheapest first. Each is worked out only when it is asked for. */
@@ -36,15 +34,14 @@ async function* sightings(photo: Pyramid, detect: (view: View) => Promise<CoreMa
   if (ring) views.unshift(unrolledView(photo, ring));
   for (const view of views) {
     const map = view.ring || view.turn ? await detect(view) : asTaken;
-    yield { view, lines: joinFragments(traceCores(map)), scale: scaleOf(map) };
+    yield { view, lines: assembleLines(traceCores(map)) };
   }
 }
 
-export const upsideDown = ({ view, lines, scale }: Sighting): Sighting => ({
+export const upsideDown = ({ view, lines }: Sighting): Sighting => ({
   view: { ...view, turn: view.turn + 180 },
   lines: lines.map(({ points, height }) => ({
     points: points.map(({ x, y }) => ({ x: view.width - x, y: view.height - y })).reverse(),
     height,
   })),
-  scale,
 });

@@ -1,40 +1,44 @@
 import { areaOf, mapCores, widenWithin } from './detection/coreMap.ts';
 import { traceCores } from './detection/traceCores.ts';
 import type { View } from './image/view.ts';
-import { joinFragments } from './layout/joinFragments.ts';
-import { mergeLooks } from './layout/mergeLooks.ts';
-import { boxAround, type Track } from './layout/track.ts';
-import { median } from './numbers.ts';
+import { assembleLines } from './layout/assembleLines.ts';
+import { boxAround, type Track, usualHeight } from './layout/track.ts';
+import { FIND_LISTS } from './planReads.ts';
 import type { Reading } from './Reading.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Box } from './types.ts';
 
-// The height of print as the detector sees it, in pixels.
-const RELIABLE_HEIGHT = 20;
-const BEST_HEIGHT = 20;
+/** The detector loses different lines at each size, so each look shows it the print another way. */
+const LOOKS = [
+  { printHeight: 17, narrowing: 1.2 },
+  { printHeight: 18, narrowing: 1.5 },
+  { printHeight: 26, narrowing: 1.3 },
+];
+const MARGIN_HEIGHTS = 3;
+/** A look that adds this many characters to the list shows that there may be more to find. */
+const TELLING_GAIN = 30;
+const MOST_PIXELS = 1_800_000;
 
-const NARROWING = 1.2;
-const MARGIN_HEIGHTS = 3.5;
-
-/** Where a list's print was small to the detector, detects again around it for what was missed. */
-export async function lookCloser(
-  tasks: Tasks,
-  reading: Reading,
-  firstScale: number,
-): Promise<void> {
-  const list = reading.tracks('list');
-  const height = median(list.map((track) => track.height));
-  if (!list.length || height * firstScale >= RELIABLE_HEIGHT) return;
+/** Detects again around the list, for lines and words that the first glance missed. */
+export async function lookCloser(tasks: Tasks, reading: Reading): Promise<void> {
   const { view } = reading;
-  const region = widenWithin(boxAround(list), MARGIN_HEIGHTS * height, view);
-  const pixels = areaOf(region) * (BEST_HEIGHT / height) ** 2;
-  const found = joinFragments(traceCores(await mapCores(tasks, view, region, pixels, NARROWING)));
-  const closer = found.filter((track) => !isCutShort(track, region, view));
-  reading.setLines(joinFragments(mergeLooks(reading.tracks(), closer)));
+  for (const { printHeight, narrowing } of LOOKS) {
+    const before = reading.amountOf('list');
+    const list = reading.tracks('list');
+    if (!list.length) return;
+    const height = usualHeight(list);
+    const region = widenWithin(boxAround(list), MARGIN_HEIGHTS * height, view);
+    const pixels = Math.min(MOST_PIXELS, areaOf(region) * (printHeight / height) ** 2);
+    const cores = traceCores(await mapCores(tasks, view, region, pixels, narrowing));
+    const inside = cores.filter((track) => !isSliced(track, region, view));
+    reading.setLines(assembleLines(inside, reading.tracks()));
+    await reading.follow(...FIND_LISTS);
+    if (reading.amountOf('list') - before < TELLING_GAIN) return;
+  }
 }
 
-/** The line runs out of the region, where the page goes on. */
-function isCutShort(track: Track, region: Box, view: View): boolean {
-  const { left, top, right, bottom } = widenWithin(boxAround([track]), track.height / 2, view);
-  return left < region.left || top < region.top || right > region.right || bottom > region.bottom;
+/** The region's top or bottom cuts through the line, although the page goes on there. */
+function isSliced(track: Track, region: Box, view: View): boolean {
+  const { top, bottom } = widenWithin(boxAround([track]), 0, view);
+  return top < region.top || bottom > region.bottom;
 }

@@ -3,6 +3,7 @@ import { sharpnessOf } from './image/sharpness.ts';
 import { likelyViews, type Sighting, upsideDown } from './likelyViews.ts';
 import { lookCloser } from './lookCloser.ts';
 import {
+  FIND_LISTS,
   followLists,
   followProse,
   readHeadlines,
@@ -20,13 +21,11 @@ const SURELY_UPRIGHT = 40;
 /** What a character of a list is worth, against one of other text, in choosing a view. */
 const LIST_WORTH = 5;
 
-const FIND_LISTS = [followLists, sampleEvery(4), sampleEvery(2)];
-
 export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promise<Page> {
   const photo = await tasks.decode(jpeg);
-  const { reading, scale } = await findBestView(tasks, photo, guide);
+  const reading = await findBestView(tasks, photo, guide);
   if (reading.amountOf('list') < SURELY_A_LIST) await reading.follow(followLists, sampleEvery(1));
-  await lookCloser(tasks, reading, scale);
+  await lookCloser(tasks, reading);
   await reading.follow(...FIND_LISTS, readHeadlines, followProse, rereadDoubtful);
   const { width, height, turn } = reading.view;
   return {
@@ -40,12 +39,12 @@ export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promis
 
 /** Samples one view after another until a list turns up, or else takes the most legible. */
 async function findBestView(tasks: Tasks, photo: Pyramid, guide: Guide) {
-  const trials: { reading: Reading; scale: number; worth: number }[] = [];
-  async function tryOut({ view, lines, scale }: Sighting) {
+  const trials: { reading: Reading; worth: number }[] = [];
+  async function tryOut({ view, lines }: Sighting) {
     const reading = new Reading(tasks, guide, view, lines);
     await reading.follow(...FIND_LISTS);
     const [list, prose] = [reading.amountOf('list'), reading.amountOf('prose')];
-    trials.push({ reading, scale, worth: LIST_WORTH * list + prose });
+    trials.push({ reading, worth: LIST_WORTH * list + prose });
     return list + prose;
   }
 
@@ -54,5 +53,5 @@ async function findBestView(tasks: Tasks, photo: Pyramid, guide: Guide) {
     if (legible < SURELY_UPRIGHT) await tryOut(upsideDown(sighting));
     if (trials.some(({ reading }) => reading.amountOf('list') >= SURELY_A_LIST)) break;
   }
-  return trials.reduce((best, trial) => (trial.worth > best.worth ? trial : best));
+  return trials.reduce((best, trial) => (trial.worth > best.worth ? trial : best)).reading;
 }

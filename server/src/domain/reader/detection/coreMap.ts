@@ -11,6 +11,7 @@ export interface CoreMap extends Raster {
 
 /** The detector takes only multiples of this size. */
 const GRID = 32;
+const WIDE_ASPECT = 3;
 const LARGEST_SCALE = 2;
 /** The detector's memory grows with what it is shown at once. */
 const MOST_TILE_PIXELS = 250_000;
@@ -66,13 +67,14 @@ export const widenWithin = (
   bottom: Math.min(bounds.height, box.bottom + margin),
 });
 
-/** An even number of tiles along the map's longer side. */
+/** An even number of tiles. A seam across the lines kinks them, so only a very wide map has one. */
 function tilesOf({ width, height }: Raster): Box[] {
-  const cells = Math.max(width, height) / GRID;
+  const isWide = width > WIDE_ASPECT * height;
+  const cells = (isWide ? width : height) / GRID;
   const count = Math.min(cells, 2 * Math.ceil((width * height) / (2 * MOST_TILE_PIXELS)));
   const cut = (at: number) => Math.round((cells * at) / count) * GRID;
   return range(count).map((at) =>
-    width > height
+    isWide
       ? { left: cut(at), right: cut(at + 1), top: 0, bottom: height }
       : { left: 0, right: width, top: cut(at), bottom: cut(at + 1) },
   );

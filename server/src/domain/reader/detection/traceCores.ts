@@ -3,8 +3,8 @@ import { fitTrack, type Track } from '../layout/track.ts';
 import { mean, median } from '../numbers.ts';
 import { type CoreMap, onPage, scaleOf } from './coreMap.ts';
 
-const ON_CORE = 0.3;
-const FAINTEST_CORE = 0.5;
+const ON_CORE = 0.2;
+const FAINTEST_CORE = 0.4;
 const SHORTEST_CORE = 4;
 const THINNEST_CORE = 1.5;
 const HEIGHT_PER_CORE = 2.5;
@@ -69,12 +69,11 @@ function onlyTouching(slices: Slice[], { top, bottom }: Slice): Slice | undefine
 
 function slicesOf({ width, height, values }: Raster, column: number): Slice[] {
   const slices: Slice[] = [];
-  const on = ON_CORE;
   for (let row = 0; row < height; row++) {
     const top = row;
     let mass = 0;
     let moment = 0;
-    for (; row < height && values[row * width + column]! > on; row++) {
+    for (; row < height && values[row * width + column]! > ON_CORE; row++) {
       mass += values[row * width + column]!;
       moment += values[row * width + column]! * (row + 0.5);
     }

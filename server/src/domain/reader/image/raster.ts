@@ -20,18 +20,33 @@ export const newGreyImage = (width: number, height: number): GreyImage => ({
   values: new Uint8Array(new SharedArrayBuffer(width * height)),
 });
 
-/** Blends the four nearest pixels, whose centres lie at halves. The border repeats outwards. */
-export function brightnessAt({ width, height, values }: GreyImage, x: number, y: number): number {
-  const column = Math.min(Math.max(x - 0.5, 0), width - 1);
-  const row = Math.min(Math.max(y - 0.5, 0), height - 1);
-  const left = column | 0;
-  const top = row | 0;
-  const across = column - left;
-  const down = row - top;
-  const upper = top * width + left;
-  const lower = down > 0 ? upper + width : upper;
-  const next = across > 0 ? 1 : 0;
-  const above = values[upper]! + (values[upper + next]! - values[upper]!) * across;
-  const below = values[lower]! + (values[lower + next]! - values[lower]!) * across;
-  return above + (below - above) * down;
+/** Evenly spaced points on a straight line. A pixel's centre lies at its coordinates plus a half. */
+export interface Ray {
+  x: number;
+  y: number;
+  stepX: number;
+  stepY: number;
+}
+
+/** Fills a column with the brightness along a ray, blending the four pixels nearest each point. */
+export function sampleColumn(image: GreyImage, ray: Ray, target: Raster, column: number): void {
+  const { width, values } = image;
+  const { values: samples, width: stride } = target;
+  const { stepX, stepY } = ray;
+  // The border repeats outwards. Staying just inside it keeps all four pixels on the image.
+  const lastX = width - 1.001;
+  const lastY = image.height - 1.001;
+  let rayX = ray.x - 0.5;
+  let rayY = ray.y - 0.5;
+  for (let at = column; at < samples.length; at += stride, rayX += stepX, rayY += stepY) {
+    const x = rayX < 0 ? 0 : rayX > lastX ? lastX : rayX;
+    const y = rayY < 0 ? 0 : rayY > lastY ? lastY : rayY;
+    const left = x | 0;
+    const top = y | 0;
+    const upper = top * width + left;
+    const lower = upper + width;
+    const above = values[upper]! + (values[upper + 1]! - values[upper]!) * (x - left);
+    const below = values[lower]! + (values[lower + 1]! - values[lower]!) * (x - left);
+    samples[at] = above + (below - above) * (y - top);
+  }
 }

@@ -1,6 +1,7 @@
+import { range } from '../numbers.ts';
 import type { Box } from '../types.ts';
 import { levelFor, type Pyramid } from './pyramid.ts';
-import { brightnessAt, newRaster, type Raster } from './raster.ts';
+import { newRaster, type Raster, sampleColumn } from './raster.ts';
 
 export const RADIANS = Math.PI / 180;
 
@@ -85,19 +86,34 @@ export const wholePage = ({ width, height }: View): Box => ({
   bottom: height,
 });
 
+/** Draws columns of the page that hang from these points, with `step` between their samples. */
+export function drawColumns(view: View, tops: Point[], rows: number, step: Point): Raster {
+  const { image, scale } = levelFor(view.photo, Math.min(step.x, step.y));
+  const locate = locator(view);
+  const drawn = newRaster(tops.length, rows);
+  tops.forEach(({ x, y }, column) => {
+    const first = locate(x, y + 0.5 * step.y);
+    const second = locate(x, y + 1.5 * step.y);
+    const ray = {
+      x: first.x * scale,
+      y: first.y * scale,
+      stepX: (second.x - first.x) * scale,
+      stepY: (second.y - first.y) * scale,
+    };
+    sampleColumn(image, ray, drawn, column);
+  });
+  return drawn;
+}
+
 /** Draws a part of the page at the given size. */
 export function drawRegion(view: View, region: Box, width: number, height: number): Raster {
-  const stepX = (region.right - region.left) / width;
-  const stepY = (region.bottom - region.top) / height;
-  const { image, scale } = levelFor(view.photo, Math.min(stepX, stepY));
-  const locate = locator(view);
-  const drawn = newRaster(width, height);
-  for (let row = 0, at = 0; row < height; row++) {
-    const pageY = region.top + (row + 0.5) * stepY;
-    for (let column = 0; column < width; column++) {
-      const { x, y } = locate(region.left + (column + 0.5) * stepX, pageY);
-      drawn.values[at++] = brightnessAt(image, x * scale, y * scale);
-    }
-  }
-  return drawn;
+  const step = {
+    x: (region.right - region.left) / width,
+    y: (region.bottom - region.top) / height,
+  };
+  const tops = range(width).map((column) => ({
+    x: region.left + (column + 0.5) * step.x,
+    y: region.top,
+  }));
+  return drawColumns(view, tops, height, step);
 }

@@ -1,5 +1,5 @@
 import type { Point } from '../image/view.ts';
-import { clamp, range } from '../numbers.ts';
+import { median, range } from '../numbers.ts';
 import type { Box } from '../types.ts';
 
 /** The path of a line of print: at least two points along its middle, from left to right. */
@@ -58,7 +58,7 @@ function fitLocally(points: Point[], x: number, height: number): number {
   // A letter or two can't show a slope, so this leans the shortest tracks towards the level.
   const damping = total * (height / 8) ** 2;
   const slope = (sumXY - (sumX * sumY) / total) / (sumXX - (sumX * sumX) / total + damping);
-  return (sumY - clamp(slope, -2, 2) * sumX) / total;
+  return (sumY - slope * sumX) / total;
 }
 
 export function boxAround(tracks: Track[]): Box {
@@ -83,3 +83,7 @@ export function dropBetween(upper: Track, lower: Track): number {
   const x = Math.max(startOf(upper).x, startOf(lower).x) + overlapOf(upper, lower) / 2;
   return yAt(lower, x) - yAt(upper, x);
 }
+
+/** The height of most of the print, with long lines counting for more. */
+export const usualHeight = (tracks: Track[]): number =>
+  median(tracks.flatMap(({ points, height }) => points.map(() => height)));

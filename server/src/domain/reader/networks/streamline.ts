@@ -2,6 +2,7 @@ import { floatAttribute, type Graph, intAttribute, type Node, type Weights } fro
 
 const SCALE_AND_SHIFT = ['Mul', 'Add'];
 const HARD_SWISH = ['Add', 'Clip', 'Mul', 'Div'];
+const TRACE = 1e-9;
 
 type Layer = [kernel: Weights, bias: Weights];
 
@@ -12,6 +13,7 @@ type Layer = [kernel: Weights, bias: Weights];
 export function streamline(graph: Graph): void {
   takeGreyInput(graph);
   for (const conv of graph.all('Conv')) {
+    dropTraces(graph, conv);
     const run = graph.after(conv, [...SCALE_AND_SHIFT, ...HARD_SWISH, ...SCALE_AND_SHIFT]);
     foldBackwards(graph, conv);
     if (!run) continue;
@@ -44,6 +46,15 @@ const mapWeights = ({ dims, values }: Weights, change: (value: number, at: numbe
   dims,
   values: values.map(change),
 });
+
+/** Training left some weights so near zero that a processor multiplies them very slowly. */
+function dropTraces(graph: Graph, conv: Node): void {
+  const round = (value: number) => (Math.abs(value) < TRACE ? 0 : value);
+  graph.setWeights(
+    conv,
+    graph.weightsOf(conv).map((weights) => mapWeights(weights, round)),
+  );
+}
 
 function foldBackwards(graph: Graph, conv: Node): void {
   const step = scaleAndShiftAfter(graph, conv);

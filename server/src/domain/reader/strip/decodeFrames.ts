@@ -5,6 +5,7 @@ import { range } from '../numbers.ts';
 import type { Glyph, Guess } from '../types.ts';
 
 const BLANK = '';
+const LAST_ASCII = '~';
 const NEGLIGIBLE = 0.002;
 const WORTH_TELLING = 0.02;
 
@@ -36,7 +37,7 @@ export function decodeFrames(
   return glyphs;
 }
 
-const keyOf = (char: string): string => (char === ' ' ? char : foldText(char));
+const keyOf = (char: string): string => (char > LAST_ASCII ? foldText(char) : char.toLowerCase());
 const likeliestFirst = (a: Guess, b: Guess): number => b.probability - a.probability;
 
 const worthTelling = (guesses: Guess[]): Guess[] =>
@@ -61,9 +62,10 @@ function runsOf({ width, height, values }: Raster, alphabet: string[]) {
 /** A letter's forms count as one guess, under the likeliest of them. */
 function guessesOf(probabilities: Float32Array, alphabet: string[]): Guess[] {
   const forms: Guess[] = [];
-  probabilities.forEach((probability, at) => {
+  for (let at = 0; at < probabilities.length; at++) {
+    const probability = probabilities[at]!;
     if (probability > NEGLIGIBLE) forms.push({ char: alphabet[at]!, probability });
-  });
+  }
   const guesses = new Map<string, Guess>();
   for (const form of forms.sort(likeliestFirst)) {
     const known = guesses.get(keyOf(form.char));

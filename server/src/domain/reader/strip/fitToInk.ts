@@ -5,7 +5,7 @@ import { straighten, type Strip } from './straighten.ts';
 
 const SEARCH_HEIGHTS = 2;
 const ROWS = 48;
-const COLUMNS_PER_HEIGHT = 40;
+const COLUMNS_PER_HEIGHT = 32;
 const ASCENDER_LEVEL = 0.15;
 const BASELINE_LEVEL = 0.5;
 const MARGIN_ABOVE = 0.14;

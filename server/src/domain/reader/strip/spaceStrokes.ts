@@ -5,15 +5,17 @@ import type { Strip } from './straighten.ts';
 /** The recogniser gives at most one character for each frame of this many columns. */
 export const FRAME_WIDTH = 8;
 
-const COLUMNS_PER_STROKE = 9;
+const COLUMNS_PER_STROKE = 8.5;
 const LEAST_STRETCH = 0.9;
 const MOST_STRETCH = 5;
+const END_WIDENING = 0.5;
 /** Shares of the strip's height at which small letters and capitals alike are crossed. */
 const COUNTED_ROWS = [0.42, 0.5, 0.58];
 /** The least change of brightness that is the side of a stroke. */
-const SWING = 0.2;
+const SWING = 0.08;
 
 // In heights of the strip.
+const END_LENGTH = 2;
 const WINDOW = 0.6;
 const STROKE_REACH = 0.15;
 
@@ -23,11 +25,22 @@ const STROKE_REACH = 0.15;
  */
 export function spaceStrokes(strip: Strip, widening: number): Strip {
   const unstretched = strip.height / strip.columnsPerHeight;
-  const widths = strokeDensity(strip).map((strokes) => {
+  const widths = strokeDensity(strip).map((strokes, column) => {
     const stretch = (strokes * COLUMNS_PER_STROKE) / unstretched;
-    return clamp(stretch, LEAST_STRETCH, MOST_STRETCH) * unstretched * widening;
+    return (
+      clamp(stretch, LEAST_STRETCH, MOST_STRETCH) *
+      unstretched *
+      widening *
+      endWidening(strip, column)
+    );
   });
   return pickColumns(strip, sourceColumns(widths));
+}
+
+/** Where a line curves away its strokes blur together, so too few are counted there. */
+function endWidening({ width, columnsPerHeight }: Strip, column: number): number {
+  const heightsFromEnd = Math.min(column, width - column) / columnsPerHeight;
+  return 1 + END_WIDENING * Math.max(0, 1 - heightsFromEnd / END_LENGTH);
 }
 
 /** Strokes for each column of print. Spaces are left out, or they would thin a line's ends. */
@@ -79,12 +92,12 @@ function sourceColumns(widths: Float32Array): number[] {
 function pickColumns(strip: Strip, sources: number[]): Strip {
   const { width, height, values, pageX } = strip;
   const picked = newRaster(sources.length, height);
-  for (let row = 0, at = 0; row < height; row++) {
-    for (const source of sources) {
-      const left = values[row * width + Math.floor(source)]!;
-      const right = values[row * width + Math.ceil(source)]!;
-      picked.values[at++] = left + (right - left) * (source - Math.floor(source));
+  sources.forEach((source, column) => {
+    const left = Math.min(Math.floor(source), width - 2);
+    const share = source - left;
+    for (let from = left, to = column; from < values.length; from += width, to += sources.length) {
+      picked.values[to] = values[from]! + (values[from + 1]! - values[from]!) * share;
     }
-  }
+  });
   return { ...strip, ...picked, pageX: sources.map((source) => pageX[Math.round(source)]!) };
 }

@@ -1,7 +1,6 @@
-import { levelFor } from '../image/pyramid.ts';
-import { brightnessAt, newRaster, type Raster } from '../image/raster.ts';
-import { locator, type View } from '../image/view.ts';
-import { endOf, startOf, type Track, yAt } from '../layout/track.ts';
+import type { Raster } from '../image/raster.ts';
+import { drawColumns, type Point, type View } from '../image/view.ts';
+import type { Track } from '../layout/track.ts';
 
 /** A line of print laid flat. */
 export interface Strip extends Raster {
@@ -11,40 +10,37 @@ export interface Strip extends Raster {
   columnsPerHeight: number;
 }
 
-/** Samples the photo along a track, so that a curved or tilted line comes out level. */
+/**
+ * Samples the photo along a track, so that a curved or tilted line comes out level. Columns stay
+ * upright, as letters on a bottle do.
+ */
 export function straighten(
   view: View,
   track: Track,
   rows: number,
   columnsPerHeight: number,
 ): Strip {
-  const columns = walk(track, track.height / columnsPerHeight);
-  const rowStep = track.height / rows;
-  const { image, scale } = levelFor(view.photo, track.height / columnsPerHeight);
-  const locate = locator(view);
-  const strip = newRaster(columns.length, rows);
-  columns.forEach(({ x, y }, column) => {
-    const middle = locate(x, y);
-    const below = locate(x, y + rowStep);
-    for (let row = 0; row < rows; row++) {
-      const rowsDown = row + 0.5 - rows / 2;
-      strip.values[row * strip.width + column] = brightnessAt(
-        image,
-        (middle.x + (below.x - middle.x) * rowsDown) * scale,
-        (middle.y + (below.y - middle.y) * rowsDown) * scale,
-      );
-    }
-  });
-  return { ...strip, columnsPerHeight, pageX: columns.map(({ x }) => x) };
+  const step = { x: track.height / columnsPerHeight, y: track.height / rows };
+  const tops = walkTopEdge(track, step.x);
+  const { width, height, values } = drawColumns(view, tops, rows, step);
+  return { width, height, values, columnsPerHeight, pageX: tops.map(({ x }) => x) };
 }
 
-function walk(track: Track, stride: number) {
-  const reach = track.height / 2;
-  const steps = [];
-  for (let x = startOf(track).x; x <= endOf(track).x;) {
-    const angle = Math.atan2(yAt(track, x + reach) - yAt(track, x - reach), 2 * reach);
-    steps.push({ x, y: yAt(track, x) });
-    x += stride * Math.cos(angle);
+function walkTopEdge({ points, height }: Track, stride: number): Point[] {
+  const steps: Point[] = [];
+  let along = 0;
+  for (let next = 1; next < points.length; next++) {
+    const from = points[next - 1]!;
+    const to = points[next]!;
+    const length = Math.hypot(to.x - from.x, to.y - from.y);
+    for (; along < length; along += stride) {
+      const share = along / length;
+      steps.push({
+        x: from.x + (to.x - from.x) * share,
+        y: from.y + (to.y - from.y) * share - height / 2,
+      });
+    }
+    along -= length;
   }
   return steps;
 }

@@ -7,7 +7,7 @@ import { loadDetector } from '../networks/detector.ts';
 import { loadRecogniser } from '../networks/recogniser.ts';
 import { decodeFrames } from '../strip/decodeFrames.ts';
 import { FRAME_WIDTH } from '../strip/spaceStrokes.ts';
-import { prepareStrip, STRIP_HEIGHT } from '../strip/prepareStrip.ts';
+import { type Extent, prepareStrip, STRIP_HEIGHT } from '../strip/prepareStrip.ts';
 import type { Box } from '../types.ts';
 
 export type Tasks = Awaited<ReturnType<typeof loadTasks>>;
@@ -26,8 +26,8 @@ export async function loadTasks() {
     detect: (view: View, region: Box, width: number, height: number) =>
       detector(drawRegion(view, region, width, height)),
 
-    recognise: async (view: View, track: Track, widening: number) => {
-      const strip = prepareStrip(view, track, widening);
+    recognise: async (view: View, track: Track, extent: Extent) => {
+      const strip = prepareStrip(view, track, extent);
       const placeOf = (frame: number) => {
         const x = strip.pageX[(frame + 0.5) * FRAME_WIDTH]!;
         return { x, y: yAt(track, x) };

@@ -1,0 +1,60 @@
+import { joinFragments } from './joinFragments.ts';
+import {
+  between,
+  dropBetween,
+  endOf,
+  lengthOf,
+  overlapOf,
+  startOf,
+  type Track,
+  yAt,
+} from './track.ts';
+
+// In heights of the print.
+const SAME_ROW = 0.5;
+const SAME_END = 0.7;
+const SAME_PATH = 0.25;
+const SHORTEST_REMAINDER = 1;
+
+/** A closer look's track wins unless the earlier one is this many times as long. */
+const CLOSER_ADVANTAGE = 1.15;
+
+/**
+ * Makes whole lines of traced cores, together with the lines of an earlier look. An earlier line
+ * stays the same object where the cores add nothing to it, so that it need not be read again.
+ */
+export function assembleLines(cores: Track[], earlier: Track[] = []): Track[] {
+  const fresh = joinFragments(cores).filter(
+    (track) => !earlier.some((line) => covers(line, track)),
+  );
+  const claimOf = (track: Track) =>
+    lengthOf(track) * (earlier.includes(track) ? 1 : CLOSER_ADVANTAGE);
+  const kept: Track[] = [];
+  for (const track of [...earlier, ...fresh].sort((a, b) => claimOf(b) - claimOf(a))) {
+    kept.push(...kept.reduce(withoutPartsOn, [track]));
+  }
+  return joinFragments(kept);
+}
+
+const covers = (line: Track, { points }: Track): boolean =>
+  points.every(
+    ({ x, y }) =>
+      x >= startOf(line).x - SAME_END * line.height &&
+      x <= endOf(line).x + SAME_END * line.height &&
+      Math.abs(yAt(line, x) - y) <= SAME_PATH * line.height,
+  );
+
+function withoutPartsOn(pieces: Track[], line: Track): Track[] {
+  return pieces.flatMap((piece) => {
+    const isOnLine =
+      overlapOf(piece, line) > 0 && Math.abs(dropBetween(piece, line)) <= SAME_ROW * line.height;
+    if (!isOnLine) return piece;
+    const ends = [
+      [startOf(piece).x, startOf(line).x],
+      [endOf(line).x, endOf(piece).x],
+    ] as const;
+    return ends
+      .filter(([left, right]) => right - left >= SHORTEST_REMAINDER * line.height)
+      .map(([left, right]) => between(piece, left, right));
+  });
+}
