@@ -1,3 +1,4 @@
+import { identify, ingredientKey } from '@dewprint/core/ingredients';
 import { MAX_LISTED_INGREDIENTS } from '@dewprint/core/records';
 import { GAPS } from './advice.ts';
 import type { FoundList } from './list/findList.ts';
@@ -14,8 +15,21 @@ interface Findings {
   isDoubtful: (item: Item) => boolean;
 }
 
+/** A scent or preservative printed outside the list, and in no claim, has strayed from it. */
+function hasStrayName(list: FoundList): boolean {
+  const listed = new Set(list.items.map(({ text }) => ingredientKey(text)));
+  return list.unlistedNames.some(
+    ({ text }) =>
+      !listed.has(ingredientKey(text)) &&
+      identify(text)?.families.some(
+        (family) => family === 'fragrance' || family === 'preservative',
+      ),
+  );
+}
+
 /** What the wording alone shows to be missing. */
-function gapsInWording({ headings, items, isSeveral }: FoundList): string[] {
+function gapsInWording(list: FoundList): string[] {
+  const { headings, items, isSeveral } = list;
   const hasOnly = (heading: string) => headings.every((found) => found === heading);
   const isWholeProduct = items.some(({ text }) => strengthOf(text) === 100);
   return [
@@ -23,6 +37,7 @@ function gapsInWording({ headings, items, isSeveral }: FoundList): string[] {
     hasOnly('active') && !isWholeProduct && GAPS.activesOnly,
     hasOnly('inactive') && GAPS.inactivesOnly,
     hasOnly('mayContain') && GAPS.start,
+    hasStrayName(list) && GAPS.stray,
     isSeveral && GAPS.several,
     items.length > MAX_LISTED_INGREDIENTS && GAPS.tooLong,
   ].filter((gap) => gap !== false);

@@ -1,9 +1,12 @@
+import { hasTechnicalWord, judge } from './judge.ts';
 import { ENDS_IN_FREE } from './markers.ts';
 import type { Piece } from './pieces.ts';
 
 /** A sentence with more names than this is the list itself, whatever opened it. */
 const MOST_NAMES_IN_ASIDE = 5;
 const MOST_NAMES_IN_PROSE = 3;
+const ASIDE_LEADS: Piece['lead'][] = ['negation', 'absence', 'section'];
+const FREE_OF_SOMETHING = /(?:^| )\S+[ -]free$/i;
 const HAS_CONJUNCTION = /(?:^| )(?:and|or|nor|&) /i;
 const INTRODUCES_NAMES = /\b(?:with|avec|con|mit|such as|like|including)\b/i;
 const AWAITS_ITEMS = /\b(?:without|from|of|contains?|no)$/i;
@@ -45,19 +48,39 @@ function isAside([first, ...rest]: Piece[]): boolean {
         return names <= MOST_NAMES_IN_ASIDE;
       }
       if (first.verdict !== 'prose') return false;
-      return names < (INTRODUCES_NAMES.test(first.text) ? MOST_NAMES_IN_ASIDE : MOST_NAMES_IN_PROSE);
+      return (
+        names < (INTRODUCES_NAMES.test(first.text) ? MOST_NAMES_IN_ASIDE : MOST_NAMES_IN_PROSE)
+      );
     default:
       return false;
   }
 }
 
+/** "Fragrance free" is a claim; "Bergamot Oil bergaptene free" is a name. */
 const isClaim = ({ lead, text }: Piece) =>
-  lead === 'negation' || lead === 'section' || ENDS_IN_FREE.test(text);
+  ASIDE_LEADS.includes(lead) ||
+  (ENDS_IN_FREE.test(text) &&
+    !(lead === 'comma' && judge(text.replace(FREE_OF_SOMETHING, '')) === 'name'));
+
+/** "…, Fragrance without phthalates, Limonene": the list goes on after a remark in its midst. */
+function interruptsList(
+  [first, ...rest]: Piece[],
+  previous: Piece | undefined,
+  text: string,
+): boolean {
+  if (!first || previous?.lead !== 'comma' || previous.verdict === 'prose') return false;
+  const isUnbroken = !/[.\n]/.test(text.slice(previous.end, first.start));
+  return (
+    isUnbroken &&
+    !/ n?or /i.test(rest.at(-1)?.text ?? '') &&
+    rest.some((piece) => hasTechnicalWord(piece.text))
+  );
+}
 
 /** Marks as prose the names that a label only talks about: "made without alcohol, silicones". */
-export const markAsides = (pieces: Piece[]): Piece[] =>
-  sentencesOf(pieces).flatMap((sentence) =>
-    isAside(sentence)
+export const markAsides = (pieces: Piece[], text: string): Piece[] =>
+  sentencesOf(pieces).flatMap((sentence, index, sentences) =>
+    isAside(sentence) && !interruptsList(sentence, sentences[index - 1]?.at(-1), text)
       ? sentence.map(asProse)
       : sentence.map((piece) => (isClaim(piece) ? asProse(piece) : piece)),
   );

@@ -1,12 +1,15 @@
 import { identify, ingredientKey } from '@dewprint/core/ingredients';
 import type { Piece } from './pieces.ts';
-import { namesIn, type Run } from './runs.ts';
+import { namesIn, opensWithWater, type Run } from './runs.ts';
 
 const HEADING_WORTH_IN_NAMES = 3;
 /** Prose rarely strings this many names together. */
 const NAMES_THAT_MAKE_A_LIST = 4;
 const LONGEST_INTERRUPTION = 120;
 const NEW_SHARE_OF_A_REPEAT = 0.25;
+
+/** "*Naturally occurring: Linalool, Limonene". */
+const NAMES_MORE = /(?<!not |n't )(?:contains?|occurring|allergens|essential oils)$/i;
 
 const isHeaded = ({ heading }: Run) => heading !== null && heading !== 'key';
 const isMostlyNames = (run: Run) => namesIn(run).length * 2 >= run.items.length;
@@ -21,10 +24,15 @@ function worthOf(run: Run): number {
 function adjoins(run: Run, neighbour: Run, pieces: Piece[]): boolean {
   const [earlier, later] = run.from < neighbour.from ? [run, neighbour] : [neighbour, run];
   const distance = (pieces[later.from]?.start ?? 0) - (pieces[earlier.to - 1]?.end ?? 0);
-  if (distance > LONGEST_INTERRUPTION || (later.heading && later.heading !== 'mayContain')) return false;
+  if (distance > LONGEST_INTERRUPTION || (later.heading && later.heading !== 'mayContain'))
+    return false;
   const between = pieces.slice(earlier.to, later.from);
-  const isSubheading = between.length === 1 && between[0]?.lead === 'comma';
-  if (!between.length || isSubheading) return true;
+  if (opensWithWater(later) && !earlier.items.some(({ text }) => text.includes('%'))) return false;
+  const isSubheading =
+    between.length === 1 &&
+    between.some(({ lead, text }) => lead === 'comma' || NAMES_MORE.test(text));
+  const isRemark = between.length === 1 && later.items[0]?.lead === 'comma' && between[0]?.isAside;
+  if (!between.length || isSubheading || isRemark) return true;
   return namesIn(run).length > 1 && between.every(({ verdict }) => verdict !== 'prose');
 }
 

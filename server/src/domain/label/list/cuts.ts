@@ -50,7 +50,8 @@ function isCommaInName(text: string, { start, end }: Span): boolean {
   }
   if (/(?<!\p{L})N'?$/u.test(left)) return /^N'?-/.test(right);
   const opensName = /(?:^|[,;:.(/•\n] ?|\p{L} )\d$/u.test(left);
-  if (opensName && /^\d(?:,\d)?[ -]{0,3}\p{L}{3}/u.test(right)) return !/\p{L} \d$/u.test(left) || !/^\d,/.test(right);
+  if (opensName && /^\d(?:,\d)?[ -]{0,3}\p{L}{3}/u.test(right))
+    return !/\p{L} \d$/u.test(left) || !/^\d,/.test(right);
   if (/(?:^|[,;:.(\n] ?)\d ?$/.test(left)) return /^\s?\d[ -]{0,3}\p{L}{3}/u.test(right);
   return /\p{L}-\d$/u.test(left) && /^ ?\d-(?:di|tri|diene)/i.test(right);
 }
@@ -68,12 +69,16 @@ function isDotInName(text: string, { start, end }: Span): boolean {
 /** "Blend (Lanolin, Limonene)" holds ingredients; "Aqua (Water, Eau)" holds other names for one. */
 function holdsIngredients(inside: string): boolean {
   if (!inside.includes(',')) return false;
-  const parts = inside.split(',').filter((part) => !/\d{5}/.test(part));
+  const parts = inside
+    .replace(/^contains:? /i, '')
+    .split(',')
+    .filter((part) => !/\d{5}/.test(part));
   return new Set(parts.flatMap((part) => identify(part)?.inci ?? [])).size > 1;
 }
 
-/** Marks each character that lies between a pair of brackets and belongs to the name outside. */
-function markBracketed(text: string): Uint8Array {
+/** Marks the characters in brackets that belong to the name outside, and finds those that open a list. */
+function readBrackets(text: string) {
+  const listOpenings: Span[] = [];
   const bracketed = new Uint8Array(text.length);
   const opened: number[] = [];
   for (const { index, 0: bracket } of text.matchAll(/[()[\]]/g)) {
@@ -84,11 +89,11 @@ function markBracketed(text: string): Uint8Array {
     const start = opened.pop();
     if (start === undefined || index - start > LONGEST_BRACKET) continue;
     const inside = text.slice(start + 1, index);
-    if (inside.search(MAY_CONTAIN) < 0 && !holdsIngredients(inside)) {
-      bracketed.fill(1, start + 1, index);
-    }
+    if (inside.search(MAY_CONTAIN) >= 0) continue;
+    if (holdsIngredients(inside)) listOpenings.push({ start, end: start + 1 });
+    else bracketed.fill(1, start + 1, index);
   }
-  return bracketed;
+  return { bracketed, listOpenings };
 }
 
 /** Without a colon, "ingredients" heads a list only where it opens a line or a sentence. */
@@ -96,7 +101,11 @@ function isHeading(text: string, { start, end }: Span): boolean {
   const opensLine = /(?:^|[\n.:)#*•] ?)$/.test(before(text, start));
   const isFootnote = /(?<!\*)\* ?$/.test(before(text, start));
   if (text[end - 1] === ':') return true;
-  return opensLine && !isFootnote && !/^ (?:are|is|may|from|of|that|in|with|lists)\b/i.test(after(text, end));
+  return (
+    opensLine &&
+    !isFootnote &&
+    !/^ (?:are|is|may|from|of|that|in|with|lists)\b/i.test(after(text, end))
+  );
 }
 
 function purposeCuts(text: string, headings: Cut[]): Cut[] {
@@ -113,7 +122,7 @@ function purposeCuts(text: string, headings: Cut[]): Cut[] {
 
 /** Every place where punctuation or a phrase surely divides the text, in order. */
 export function findCuts(text: string): Cut[] {
-  const bracketed = markBracketed(text);
+  const { bracketed, listOpenings } = readBrackets(text);
   const inTheOpen = (pattern: RegExp) =>
     spansOf(text, pattern).filter(({ start }) => !bracketed[start]);
   const as = (lead: Lead) => (span: Span) => ({ ...span, lead });
@@ -131,12 +140,14 @@ export function findCuts(text: string): Cut[] {
     ...headings,
     ...spansOf(text, MAY_CONTAIN).map(as('mayContain')),
     ...purposeCuts(text, headings),
-    ...spansOf(text, DRUG_PURPOSE).filter(({ start }) => /%\)? $/.test(before(text, start))).map(as('comma')),
+    ...spansOf(text, DRUG_PURPOSE)
+      .filter(({ start }) => /%\)? $/.test(before(text, start)))
+      .map(as('comma')),
     ...opening(ABSENCE, 'absence'),
     ...opening(NEGATION, 'negation'),
     ...opening(OTHER_SECTION, 'section'),
     ...opening(FOOTNOTE, 'section'),
-    ...[...separators, ...dividingDashes].map(as('comma')),
+    ...[...separators, ...dividingDashes, ...listOpenings].map(as('comma')),
     ...inTheOpen(STOP)
       .filter((span) => !isDotInName(text, span))
       .map(as('stop')),

@@ -1,10 +1,9 @@
-import { ingredientKey } from '@dewprint/core/ingredients';
 import { foldText } from '@dewprint/core/text';
 import { markAsides } from './asides.ts';
 import { chooseRuns, dropRepeats } from './chooseRuns.ts';
 import { splitIntoPieces, type Piece } from './pieces.ts';
 import { tidyName } from './printedName.ts';
-import { findRuns, namesIn, type Item, type Run } from './runs.ts';
+import { findRuns, namesIn, opensWithWater, type Item, type Run } from './runs.ts';
 
 export interface FoundList {
   /** Each ingredient once, in order. Places refer to the text that was searched. */
@@ -46,13 +45,9 @@ function textOutside(text: string, runs: Run[]): string {
     .join('\n');
 }
 
-const opensWithWater = ({ items }: Run) =>
-  items.length >= SHORTEST_SECOND_LIST &&
-  ingredientKey(items[0]?.text ?? '') === ingredientKey('Aqua');
-
 /** Finds the ingredient list in a label's text, whether typed or read from a photo. */
 export function findList(text: string): FoundList {
-  const pieces = markAsides(splitIntoPieces(text));
+  const pieces = markAsides(splitIntoPieces(text), text);
   const everyRun = findRuns(pieces);
   const runs = chooseRuns(everyRun, pieces);
   const kept = dropRepeats(runs);
@@ -60,11 +55,15 @@ export function findList(text: string): FoundList {
   return {
     items: distinct(kept.flatMap(({ items }) => items)),
     headings: runs.map(({ heading }) => heading),
-    skipped: unrepeated.flatMap((run, index) =>
-      index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
-    ).filter(({ isAside }) => !isAside),
+    skipped: unrepeated
+      .flatMap((run, index) =>
+        index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
+      )
+      .filter(({ isAside }) => !isAside),
     unlistedNames: everyRun.filter((run) => !runs.includes(run)).flatMap(namesIn),
-    isSeveral: unrepeated.filter(opensWithWater).length > 1,
+    isSeveral:
+      unrepeated.filter((run) => opensWithWater(run) && run.items.length >= SHORTEST_SECOND_LIST)
+        .length > 1,
     prose: textOutside(text, runs),
   };
 }

@@ -6,7 +6,7 @@ import type { Part } from './pieces.ts';
 import { unwrap } from './wraps.ts';
 
 const CONJUNCTION = / (?:and|&|\+|[-–—]) |(?<=%\)?) (?=\p{L})/giu;
-const SLASH = / ?[/\\] ?/g;
+const SLASHES = [/ [/\\] /g, /[/\\]/g];
 const NAMES_THAT_PROVE_A_LIST = 3;
 
 function splitAt(part: Part, gaps: Span[]): Part[] {
@@ -19,7 +19,8 @@ function splitAt(part: Part, gaps: Span[]): Part[] {
 }
 
 const countDistinct = (names: string[]) => new Set(names.map(ingredientKey)).size;
-const isWholeName = (name: string) => name.includes('(') === name.includes(')') && judge(name) === 'name';
+const isWholeName = (name: string) =>
+  name.includes('(') === name.includes(')') && judge(name) === 'name';
 
 /** Divides "A & B", "A 3% B 5%", "A / B / C / D" and "A B C", where the parts are distinct names. */
 export function splitJoined(text: string, part: Part): Part[] {
@@ -29,20 +30,36 @@ export function splitJoined(text: string, part: Part): Part[] {
   if (!/[ /]/.test(whole)) return [part];
 
   const joined = splitAt(part, spansOf(print, CONJUNCTION));
-  if (joined.length > 1 && countDistinct(joined.map(textOf)) > 1 && joined.map(textOf).every(isWholeName)) return joined;
+  if (
+    joined.length > 1 &&
+    countDistinct(joined.map(textOf)) > 1 &&
+    joined.map(textOf).every(isWholeName)
+  )
+    return joined;
   if (isKnownName(whole) || !mayRunOn(whole)) return [part];
 
   const isList = (parts: Part[]) => {
     const known = countDistinct(parts.map(textOf).filter(isKnownName));
     return known >= NAMES_THAT_PROVE_A_LIST && known * 3 > parts.length;
   };
-  const slashed = splitAt(part, spansOf(print, SLASH));
-  if (part.lead !== 'comma' && isList(slashed)) return slashed;
+  const slashed = SLASHES.map((slash) => splitAt(part, spansOf(print, slash))).find(isList);
+  if (slashed && part.lead !== 'comma' && !/polymer|ferment/i.test(textOf(slashed.at(-1) ?? part)))
+    return slashed;
 
-  const runOn = splitAt(part, findNameStarts(print).map((start) => ({ start, end: start })));
+  const runOn = splitAt(
+    part,
+    findNameStarts(print).map((start) => ({ start, end: start })),
+  );
   const names = runOn.map(textOf);
   if (isList(runOn) || (names.every(isKnownName) && countDistinct(names) > 1)) return runOn;
   const [first, next] = runOn;
-  const runsIntoProse = first?.lead === 'comma' && next && isKnownName(textOf(first)) && judge(textOf(next)) === 'prose' && !/^free/i.test(textOf(next));
-  return runsIntoProse && judge(whole) === 'prose' ? [first, { ...next, end: part.end, lead: 'section' }] : [part];
+  const runsIntoProse =
+    first?.lead === 'comma' &&
+    next &&
+    isKnownName(textOf(first)) &&
+    judge(textOf(next)) === 'prose' &&
+    !/^free/i.test(textOf(next));
+  return runsIntoProse && judge(whole) === 'prose'
+    ? [first, { ...next, end: part.end, lead: 'section' }]
+    : [part];
 }

@@ -1,10 +1,11 @@
 import { MAX_INGREDIENT_NAME_LENGTH } from '@dewprint/core/records';
 
 const FOOTNOTE_MARKS = /[*†‡°^]+/g;
-const LEADING_CLUTTER = /^(?:(?:and|&) |\d{1,2}\) |[-–—+>"“'‘_=)\]}/\\ ])+/i;
+const LEADING_CLUTTER = /^(?:(?:and|&|contains) |[-–—+>"“'‘_=)\]}/\\ ])+/i;
 const TRAILING_CLUTTER = /[-–—+"”_=([{}/\\,;: ]{1,12}$/;
 /** A maker's formula number: <ILN41207>, [V3545a], (F.I.L. C12345/1). */
-const FORMULA_CODE = / ?(?:<[^<>]{1,20}>|[[(](?!ci)(?:[a-z]{1,3} ?\d{4,}|(?:code )?f\.?i\.?l)[\w ./]{0,16}[\])]?)$/i;
+const FORMULA_CODE =
+  / ?(?:<[^<>]{1,20}>|[[(](?!ci)(?:[a-z]{1,3} ?\d{4,}|(?:code )?f\.?i\.?l)[\w ./]{0,16}[\])]?)$/i;
 const PERCENT = /(?<![\d.,])(\d{1,3}(?:[.,]\d{1,6})?|\.\d{1,6}) ?%/;
 const PARTS_PER_MILLION = /(?<![\d.,])(\d[\d,]{0,8}(?:\.\d{1,4})?) ?ppm/i;
 const PPM_IN_A_PERCENT = 10_000;
@@ -28,7 +29,9 @@ export function tidyName(text: string): string {
     .trim()
     .replace(FORMULA_CODE, '')
     .replace(TRAILING_CLUTTER, '');
-  return dropLoneBracket(bare).slice(0, MAX_INGREDIENT_NAME_LENGTH).replace(/[\ud800-\udbff]$/, '');
+  return dropLoneBracket(bare)
+    .slice(0, MAX_INGREDIENT_NAME_LENGTH)
+    .replace(/[\ud800-\udbff]$/, '');
 }
 
 /** The strength that a name states, in percent. "100% organic" describes it and is no strength. */

@@ -1,3 +1,4 @@
+import { ingredientKey } from '@dewprint/core/ingredients';
 import { hasTechnicalWord } from './judge.ts';
 import type { Heading } from './markers.ts';
 import type { Piece } from './pieces.ts';
@@ -23,6 +24,9 @@ const isOpener = (lead: Piece['lead']): lead is NonNullable<Run['heading']> =>
 export const namesIn = ({ items }: Pick<Run, 'items'>): Item[] =>
   items.filter(({ verdict }) => verdict === 'name');
 
+export const opensWithWater = ({ items }: Run): boolean =>
+  items.length > 1 && ingredientKey(items[0]?.text ?? '') === ingredientKey('Aqua');
+
 /** A run goes on through commas, and through full stops or new lines where those divide it. */
 function continues(run: Run, piece: Piece): boolean {
   if (piece.lead === 'comma') return true;
@@ -36,14 +40,19 @@ function isListed(piece: Piece, previous?: Piece, next?: Piece): boolean {
   if (piece.isAside) return false;
   const followsName = piece.lead === 'comma' && previous?.verdict !== 'prose';
   const leadsToName = next?.lead === 'comma' && next.verdict !== 'prose';
-  return (followsName && leadsToName) || ((followsName || leadsToName) && hasTechnicalWord(piece.text));
+  return (
+    (followsName && leadsToName) || ((followsName || leadsToName) && hasTechnicalWord(piece.text))
+  );
 }
 
 export function findRuns(pieces: Piece[]): Run[] {
   const runs: Run[] = [];
   let heading: Run['heading'] = null;
+  let lastOpener: Run['heading'] = null;
   pieces.forEach((piece, index) => {
-    if (isOpener(piece.lead)) heading = piece.lead;
+    if (isOpener(piece.lead)) heading = lastOpener = piece.lead;
+    // The rows of a Drug Facts table are divided by all sorts of things, but each has a strength.
+    if (lastOpener === 'active' && piece.text.includes('%')) heading = 'active';
     if (!isListed(piece, pieces[index - 1], pieces[index + 1])) {
       if (!isOpener(piece.lead)) heading = null;
       return;

@@ -16,4 +16,5 @@ export const tidyText = (text: string): string =>
     .replace(/[،‚]/g, ',')
     .replace(/(?:[^\S\n\t]|[^\P{Cc}\n\t])+/gu, ' ')
     .replace(/ ?\n ?/g, '\n')
+    .replace(/^ ?\d{1,3}[.)] (?=\S)/gm, '• ')
     .trim();

@@ -14,8 +14,18 @@ export class WordFinder {
   /** Where the last long word ends that needed no mending, and the last that was part of a name. */
   private speltTo = 0;
   private listedTo = 0;
+  private plainTo = 0;
 
   constructor(private readonly letters: Letter[]) {}
+
+  /** Nothing starts or ends inside a typed word, or inside one that is plainly there. */
+  isInsideWord(at: number): boolean {
+    return (
+      at > 0 &&
+      (at < this.plainTo || this.letters[at]?.betweenWords === Infinity) &&
+      !this.hasGapBefore(at)
+    );
+  }
 
   /** `before` is the likeliest token to end at this letter. */
   wordsAt(at: number, before: Token | null): Match[] {
@@ -31,9 +41,10 @@ export class WordFinder {
     for (const { spelling, end } of exact) {
       if (spelling.length >= TELLING_WORD) this.speltTo = Math.max(this.speltTo, end - 1);
     }
+    const plain = mayStartWord && exact.find((match) => this.isPlain(at, match));
+    if (plain) this.plainTo = plain.end;
     const isMendable = this.letters[at]?.cheapestEdit !== Infinity;
-    if (!isMendable || !mayStartWord || exact.some((match) => this.isPlain(at, match)))
-      return exact;
+    if (!isMendable || !mayStartWord || plain) return exact;
     return matchWords(this.letters, at, isInList ? THOROUGH : QUICK);
   }
 

@@ -47,11 +47,18 @@ const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 400 
 const FUNCTION = new Set(wordsOf(FUNCTION_WORDS));
 
 const cheapest = <Option extends { cost: number }>(options: (Option | null)[]) =>
-  options.reduce((best, option) => (option && option.cost < (best?.cost ?? Infinity) ? option : best), null);
+  options.reduce(
+    (best, option) => (option && option.cost < (best?.cost ?? Infinity) ? option : best),
+    null,
+  );
 
 const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
 
-const dearer = ({ cost, token, previous }: Path, extra: number): Path => ({ cost: cost + extra, token, previous });
+const dearer = ({ cost, token, previous }: Path, extra: number): Path => ({
+  cost: cost + extra,
+  token,
+  previous,
+});
 
 /** A Viterbi search, letter by letter. A state is the grammar's context, or `null` in prose. */
 class Decoder {
@@ -78,6 +85,11 @@ class Decoder {
   }
 
   private advance(letter: Letter, at: number): void {
+    if (this.finder.isInsideWord(at)) {
+      this.growStrangeWord(letter, at, []);
+      this.growNoise(at, null);
+      return;
+    }
     const closed = this.closeName(at);
     const openings = this.openingsAt(letter, at, closed);
     const prose = this.proseAt(letter, at, closed);
@@ -146,9 +158,15 @@ class Decoder {
       for (const { path, cost, context, opensName } of openings) {
         const isConjunction = opensName && word.text === 'and';
         const next = isConjunction ? context : this.grammar.advance(context, word);
-        const total = cost + mending + (isConjunction ? COST.conjunction : this.grammar.cost(context, word));
+        const total =
+          cost + mending + (isConjunction ? COST.conjunction : this.grammar.cost(context, word));
         if (!this.isCheapest(next, end, total)) continue;
-        this.arrive(next, path, { ...tokenOf('word', start, end, opensName), word, mending }, total);
+        this.arrive(
+          next,
+          path,
+          { ...tokenOf('word', start, end, opensName), word, mending },
+          total,
+        );
       }
     }
   }
@@ -167,7 +185,8 @@ class Decoder {
       for (const { path, cost, context, opensName } of openings) {
         const token = tokenOf('figure', start, end, opensName);
         if (gap.includes('%')) this.arrive(context, path, token, cost + COST.strength);
-        const asNumber = cost + this.grammar.cost(context, ANY_NUMBER) + COST.figureDigit * (end - start);
+        const asNumber =
+          cost + this.grammar.cost(context, ANY_NUMBER) + COST.figureDigit * (end - start);
         this.arrive(this.grammar.advance(context, ANY_NUMBER), path, token, asNumber);
       }
       if (!isDigit(code) || !/^[-/.,]$/.test(gap)) return;
@@ -175,7 +194,11 @@ class Decoder {
   }
 
   private addGloss(start: number, openings: Opening[]): void {
-    const length = 1 + this.letters.slice(start + 1, start + LONGEST_GLOSS).findIndex(({ gap }) => /[(),]/.test(gap));
+    const length =
+      1 +
+      this.letters
+        .slice(start + 1, start + LONGEST_GLOSS)
+        .findIndex(({ gap }) => /[(),]/.test(gap));
     if (!length || !this.letters[start + length]?.gap.includes(')')) return;
     for (const { path, cost, context, opensName } of openings) {
       const total = cost + Math.min(COST.dearestGloss, COST.gloss + COST.glossLetter * length);
@@ -193,14 +216,27 @@ class Decoder {
 
   private growStrangeWord(letter: Letter, at: number, openings: Opening[]): void {
     const begun = openings.map(({ path, cost, context, opensName }) => ({
-      cost: cost + this.grammar.costOfStranger(context) + COST.strangeWord + COST.strangeFirstLetters + (at ? unparted(letter) : 0),
+      cost:
+        cost +
+        this.grammar.costOfStranger(context) +
+        COST.strangeWord +
+        COST.strangeFirstLetters +
+        (at ? unparted(letter) : 0),
       token: tokenOf('strange', at, at + 1, opensName),
       previous: path,
     }));
-    this.strange = cheapest([this.lengthen(this.strange, letter.withinWord + this.letterCost(at)), ...begun]);
-    if (!this.strange?.token) return;
+    this.strange = cheapest([
+      this.lengthen(this.strange, letter.withinWord + this.letterCost(at)),
+      ...begun,
+    ]);
+    if (!this.strange?.token || this.finder.isInsideWord(at + 1)) return;
     const { cost, token, previous } = this.strange;
-    this.arrive(this.grammar.afterStranger, previous, token, cost + unparted(this.letters[at + 1] ?? letter));
+    this.arrive(
+      this.grammar.afterStranger,
+      previous,
+      token,
+      cost + unparted(this.letters[at + 1] ?? letter),
+    );
   }
 
   private letterCost(at: number): number {
@@ -216,13 +252,18 @@ class Decoder {
       previous: prose,
     };
     this.noise = cheapest([this.lengthen(this.noise, COST.noiseLetter), begun]);
-    if (this.noise?.token) this.arrive(null, this.noise.previous, this.noise.token, this.noise.cost);
+    if (this.noise?.token)
+      this.arrive(null, this.noise.previous, this.noise.token, this.noise.cost);
   }
 
   private lengthen(path: Path | null, cost: number): Path | null {
     if (!path?.token) return null;
     const { kind, start, end, opensName } = path.token;
-    return { cost: path.cost + cost, token: tokenOf(kind, start, end + 1, opensName), previous: path.previous };
+    return {
+      cost: path.cost + cost,
+      token: tokenOf(kind, start, end + 1, opensName),
+      previous: path.previous,
+    };
   }
 }
 

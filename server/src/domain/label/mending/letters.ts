@@ -148,11 +148,13 @@ function blindInsertCost(glyphs: Glyph[], at: number): number {
   return COST.insertAmidUnsure + sureness * (COST.insertAmidSure - COST.insertAmidUnsure);
 }
 
+const leastOf = (costs: number[]) => costs.reduce((a, b) => Math.min(a, b));
+
 const editCosts = (replace: number[], insertBefore: number[], drop: number): EditCosts => ({
   replace,
   insertBefore,
   drop,
-  cheapestEdit: Math.min(...replace, ...insertBefore, drop),
+  cheapestEdit: Math.min(leastOf(replace), leastOf(insertBefore), drop),
 });
 
 /** It follows the last letter and holds the marks after it. */

@@ -15,6 +15,8 @@ const BROKEN_SHARE_WITHOUT_CAUSE = 0.5;
 const SEVERAL_LETTERS = 3;
 /** A row this much narrower than the widest would have had room for another name. */
 const SHORT_ROW = 0.7;
+/** A row this much lower than the one above has lost its lower part. */
+const SLICED_ROW = 0.8;
 /** In steps from one row to the next. */
 const ROOM_FOR_A_ROW = 1.7;
 
@@ -45,9 +47,11 @@ export function lacksEnd(reading: Reading): boolean {
   const rows = rowsOf(reading);
   const widths = rows.map(({ box }) => box.right - box.left);
   const isFullRow = (widths.at(-1) ?? 0) > SHORT_ROW * Math.max(...widths);
+  const [above, last] = [rows.at(-2), rows.at(-1)];
+  if (last?.edgeBelow && last.height < SLICED_ROW * (above?.height ?? 0)) return true;
   if (closingMarks.includes('.')) return false;
   return (
-    (isFullRow && Boolean(rows.at(-1)?.edgeBelow)) ||
+    (isFullRow && Boolean(last?.edgeBelow)) ||
     closingMarks.includes(',') ||
     looksLikeMore(reading, to, to + LETTERS_BESIDE_LIST)
   );

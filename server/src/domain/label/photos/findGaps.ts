@@ -1,5 +1,4 @@
 import type { Line } from '#server/domain/reader/types.ts';
-import { identify, ingredientKey } from '@dewprint/core/ingredients';
 import { GAPS } from '../advice.ts';
 import { lettersOf } from '../vocabulary/words.ts';
 import { certaintyOf } from './doubts.ts';
@@ -7,16 +6,6 @@ import { findLostSide, lacksEnd, lacksRow, lacksStart } from './edges.ts';
 import { rowsOf, type Reading } from './reading.ts';
 
 const UNEXPLAINED_LETTERS = 4;
-
-/** A scent or preservative printed outside the list, and in no claim, has strayed from it. */
-function hasStrayName({ list }: Reading): boolean {
-  const listed = new Set(list.items.map(({ text }) => ingredientKey(text)));
-  return list.unlistedNames.some(
-    ({ text }) =>
-      !listed.has(ingredientKey(text)) &&
-      identify(text)?.families.some((family) => family === 'fragrance' || family === 'preservative'),
-  );
-}
 
 /** What the photos show to be missing from the list: a sentence each. */
 export function findGaps(reading: Reading, sheets: Line[][]): string[] {
@@ -30,8 +19,8 @@ export function findGaps(reading: Reading, sheets: Line[][]): string[] {
     lostSide === 'curled' && GAPS.wrapped,
     sheets.filter((sheet) => sheet.some((line) => rows.includes(line))).length > 1 && GAPS.unjoined,
     sheets.some((sheet) => lacksRow(reading, sheet)) && GAPS.missedLine,
-    lettersOf(skipped.map(({ text }) => text).join('')).length >= UNEXPLAINED_LETTERS && GAPS.skipped,
-    hasStrayName(reading) && GAPS.stray,
+    lettersOf(skipped.map(({ text }) => text).join('')).length >= UNEXPLAINED_LETTERS &&
+      GAPS.skipped,
     items.some((item) => certaintyOf(item, reading) === 'illegible') && GAPS.illegible,
   ].filter((gap) => gap !== false);
 }
