@@ -80,6 +80,15 @@ describe('single records', () => {
     expect((await ann.get('/journal')).body.items).toEqual([]);
   });
 
+  test('of parallel writes to one record the latest wins', async () => {
+    for (let round = 0; round < 5; round += 1) {
+      const step = aStep();
+      const stamps = [5, 4, 3, 2, 1].map((day) => `2024-03-0${day}T09:00:00.000Z`);
+      await Promise.all(stamps.map((updatedAt) => put(ann, 'steps', { ...step, updatedAt })));
+      expect((await ann.get(`/steps/${step.id}`)).body.updatedAt).toBe(stamps[0]);
+    }
+  });
+
   test('an id in capitals names the same record', async () => {
     const step = aStep();
     await put(ann, 'steps', { ...step, id: step.id.toUpperCase() });

@@ -1,5 +1,4 @@
 import {
-  journalEntrySchema,
   KEY_SCHEMAS,
   keyFieldsOf,
   keyOf,
@@ -19,12 +18,12 @@ import { z } from 'zod';
 import { readChanges } from '#server/domain/records/changes.ts';
 import { readRecord } from '#server/domain/records/index.ts';
 import type { PlainKind } from '#server/domain/records/tables.ts';
-import { deleting } from '#server/domain/records/write.ts';
+import { commitWrites, deleting } from '#server/domain/records/write.ts';
 import { onlyRow } from '#server/global/database.ts';
 import { route } from '#server/global/http/route.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { commitWrites, sync } from './sync.ts';
+import { sync } from './sync.ts';
 
 const NOUNS: Record<RecordKind, string> = {
   profile: 'the skin profile',
@@ -41,18 +40,17 @@ const addressOf = (kind: RecordKind) => ({
   params: KEY_SCHEMAS[kind],
 });
 
-/** The record, free to leave out what the path says. `applyWrites` checks it as a whole. */
-function bodySchemaOf(kind: RecordKind) {
-  const { shape } = z.object({
+/** The record, free to leave out what the path says. The write path checks it as a whole. */
+const bodySchemaOf = (kind: RecordKind) =>
+  z.object({
     ...WRITABLE_SCHEMAS[kind].shape,
     ...KEY_SCHEMAS[kind].partial().shape,
-    ...(kind === 'journal' && { createdAt: journalEntrySchema.shape.createdAt.optional() }),
+    ...(kind === 'journal' && { createdAt: stampSchema.optional() }),
+    updatedAt: stampSchema,
   });
-  return z.object({ ...shape, updatedAt: stampSchema });
-}
 
-async function commitWrite(services: Services, userId: string, write: Write) {
-  const result = onlyRow(await commitWrites(services, userId, [write]));
+async function commitWrite({ db, now }: Services, userId: string, write: Write) {
+  const result = onlyRow(await commitWrites(db, userId, [write], now));
   if ('refusal' in result) throw new Refusal(result.refusal.code, result.refusal);
   return result.change.record;
 }

@@ -1,19 +1,16 @@
 import { pathOf } from '@dewprint/core/records';
-import type { SyncRequest, SyncResponse, Write } from '@dewprint/core/sync';
+import type { SyncRequest, SyncResponse } from '@dewprint/core/sync';
 import { readChanges } from '#server/domain/records/changes.ts';
-import { applyWrites } from '#server/domain/records/write.ts';
+import { commitWrites } from '#server/domain/records/write.ts';
 import type { Services } from '#server/global/services.ts';
 
-export const commitWrites = async ({ db, now }: Services, userId: string, writes: Write[]) =>
-  writes.length ? db.transaction((tx) => applyWrites(tx, userId, writes, now())) : [];
-
 export async function sync(
-  services: Services,
+  { db, now }: Services,
   userId: string,
   { cursor, writes }: SyncRequest,
 ): Promise<SyncResponse> {
-  const results = await commitWrites(services, userId, writes);
-  const page = await readChanges(services.db, userId, cursor);
+  const results = await commitWrites(db, userId, writes, now);
+  const page = await readChanges(db, userId, cursor);
 
   const refused = results.flatMap((result, index) =>
     'refusal' in result ? { ...result.refusal, index } : [],

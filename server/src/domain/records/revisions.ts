@@ -8,7 +8,11 @@ import { revisionMarks } from './tables.ts';
 
 const isThisAccount = and(eq(users.id, sql.placeholder('userId')), isLiveAccount);
 
-const takeRevisions = builtOnce((db) => {
+/**
+ * The part of a statement that takes `count` revisions. It locks the account until the commit, so
+ * revisions are committed in order and a cursor can never pass one that is still to come.
+ */
+export function takingRevisions(db: Queries) {
   const moved = db.$with('moved').as(
     db
       .update(users)
@@ -16,22 +20,21 @@ const takeRevisions = builtOnce((db) => {
       .where(isThisAccount)
       .returning({ id: users.id, revision: users.revision }),
   );
-  return db
-    .with(moved)
-    .insert(revisionMarks)
-    .select(sql`select id, revision, gen_random_uuid() from ${moved}`)
-    .returning({ revision: revisionMarks.revision })
-    .prepare('take_revisions');
+  const marked = db
+    .$with('marked')
+    .as(db.insert(revisionMarks).select(sql`select id, revision, gen_random_uuid() from ${moved}`));
+  return { moved, marked };
+}
+
+const takeRevision = builtOnce((db) => {
+  const { moved, marked } = takingRevisions(db);
+  return db.with(moved, marked).select().from(moved).prepare('take_revision');
 });
 
-/**
- * Takes `count` revisions and returns the first. This also locks the account until the transaction
- * ends, so revisions are committed in order and a cursor can never pass one that is still to come.
- */
-export async function nextRevision(tx: Transaction, userId: string, count = 1): Promise<number> {
-  const [last] = await takeRevisions(tx).execute({ userId, count });
-  if (!last) throw new Refusal('signed_out');
-  return last.revision - count + 1;
+export async function nextRevision(tx: Transaction, userId: string): Promise<number> {
+  const [account] = await takeRevision(tx).execute({ userId, count: 1 });
+  if (!account) throw new Refusal('signed_out');
+  return account.revision;
 }
 
 /** The revision reached, then the account's revision and its mark at the time. */

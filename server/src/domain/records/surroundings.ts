@@ -1,10 +1,9 @@
-import { pathOf } from '@dewprint/core/records';
-import { linkedScanIds, linkedStepIds } from '@dewprint/core/sync';
+import { pathOf, type Written } from '@dewprint/core/records';
+import { linkedScanIds, linkedStepIds, type Write } from '@dewprint/core/sync';
 import { and, eq, inArray, or, sql } from 'drizzle-orm';
-import { builtOnce, type Transaction } from '#server/global/database.ts';
+import { builtOnce, type Queries } from '#server/global/database.ts';
 import { scans } from '../scan/tables.ts';
 import { isKeyedById, records, type RecordRow } from './tables.ts';
-import type { CheckedWrite } from './writeTypes.ts';
 
 const rowsWithKeys = builtOnce((db) =>
   db
@@ -28,23 +27,23 @@ export interface Surroundings {
 }
 
 export async function readSurroundings(
-  tx: Transaction,
+  db: Queries,
   userId: string,
-  writes: readonly CheckedWrite[],
+  writes: readonly Write[],
+  contents: readonly Written[],
 ): Promise<Surroundings> {
-  const contents = writes.flatMap(({ written }) => written ?? []);
   const keys = new Set([...writes.map(({ key }) => key), ...contents.flatMap(linkedStepIds)]);
   const scanIds = new Set(contents.flatMap(linkedScanIds));
   const found: Surroundings = { own: new Map(), foreign: new Set(), liveScanIds: new Set() };
 
-  const rows = await rowsWithKeys(tx).execute({ userId, keys: [...keys] });
+  const rows = await rowsWithKeys(db).execute({ userId, keys: [...keys] });
   for (const row of rows) {
     if (row.userId === userId) found.own.set(pathOf(row.kind, row.key), row);
     else found.foreign.add(pathOf(row.kind, row.key));
   }
   if (!scanIds.size) return found;
 
-  const linked = await tx
+  const linked = await db
     .select({ id: scans.id, ownerId: scans.userId, deletedAt: scans.deletedAt })
     .from(scans)
     .where(inArray(scans.id, [...scanIds]));

@@ -2,13 +2,15 @@ import type { Scan } from '@dewprint/core/records';
 import { withoutScans } from '@dewprint/core/sync';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Transaction } from '#server/global/database.ts';
-import { nextRevision } from './revisions.ts';
-import { saveRows } from './rows.ts';
+import { saveRows } from './saveRows.ts';
 import { records } from './tables.ts';
 
 const SCAN_LINKING_KINDS = ['steps', 'journal', 'suggestions'] as const;
 
-/** Moves revisions and not stamps, so that an edit made offline before this still wins. */
+/**
+ * Moves revisions and not stamps, so that an edit made offline before this still wins. The caller
+ * holds the account's lock.
+ */
 export async function unlinkScan(
   tx: Transaction,
   userId: string,
@@ -21,16 +23,10 @@ export async function unlinkScan(
     .where(
       and(eq(records.userId, userId), inArray(records.kind, SCAN_LINKING_KINDS), mentionsScan),
     );
-  if (!rows.length) return;
-
-  const firstRevision = await nextRevision(tx, userId, rows.length);
   const deleted = new Map([[id, productName]]);
-  await saveRows(
-    tx,
-    rows.map((row, place) => ({
-      ...row,
-      revision: firstRevision + place,
-      record: row.record && withoutScans(row.record, deleted),
-    })),
-  );
+  const unlinked = rows.map((row) => ({
+    ...row,
+    record: row.record && withoutScans(row.record, deleted),
+  }));
+  await saveRows(tx, userId, unlinked);
 }

@@ -1,31 +1,52 @@
-import { keyOf, type RecordInput, type RecordKind } from '@dewprint/core/records';
-import { validateWrite, type Write } from '@dewprint/core/sync';
 import { randomUUID } from 'node:crypto';
-import type { Transaction } from '#server/global/database.ts';
-import { writePlainRecords } from './writePlainRecords.ts';
+import { keyOf, type RecordInput, type RecordKind } from '@dewprint/core/records';
+import type { Write } from '@dewprint/core/sync';
+import type { Database, Transaction } from '#server/global/database.ts';
+import { lockAccount } from '../account/users.ts';
+import { discardUnlistedPhotos } from '../journalPhotos/discardUnlistedPhotos.ts';
+import { planWrites } from './planWrites.ts';
+import { saveRows } from './saveRows.ts';
+import type { WriteResult } from './writeResult.ts';
 import { writeScan } from './writeScan.ts';
-import type { CheckedWrite, WriteResult } from './writeTypes.ts';
 
-/** The one way in which owners' records change. Each write gets a result of its own, in order. */
+const isToScan = ({ kind }: Write) => kind === 'scans';
+
+/** Applies writes under the account's lock. Each gets a result of its own, in order. */
 export async function applyWrites(
   tx: Transaction,
   userId: string,
   writes: readonly Write[],
   now: Date,
 ): Promise<WriteResult[]> {
-  const results: WriteResult[] = [];
-  const plain: CheckedWrite[] = [];
+  await lockAccount(tx, userId);
   // Scans go first, so that the other writes see which of them are deleted.
-  for (const [index, write] of writes.entries()) {
-    const checked = validateWrite(write, now);
-    if ('refusal' in checked) results[index] = checked;
-    else if (write.kind !== 'scans') plain.push({ ...write, ...checked, index });
-    else results[index] = await writeScan(tx, userId, { ...write, ...checked, index }, now);
+  const scanResults: WriteResult[] = [];
+  for (const write of writes.filter(isToScan)) {
+    scanResults.push(await writeScan(tx, userId, write, now));
   }
-  for (const [index, result] of await writePlainRecords(tx, userId, plain, now)) {
-    results[index] = result;
+  const others = writes.filter((write) => !isToScan(write));
+  const { results, changed } = await planWrites(tx, userId, others, now);
+  await saveRows(tx, userId, changed);
+  await discardUnlistedPhotos(tx, userId, changed);
+  return writes.flatMap((write) => (isToScan(write) ? scanResults : results).shift() ?? []);
+}
+
+/**
+ * The same, but most writes get by with one read and one statement. Those that can't, or that meet
+ * another write to the same record, are applied again under the lock, which is harmless.
+ */
+export async function commitWrites(
+  db: Database,
+  userId: string,
+  writes: readonly Write[],
+  now: () => Date,
+): Promise<WriteResult[]> {
+  if (!writes.length) return [];
+  if (!writes.some(isToScan)) {
+    const { results, changed, standsAlone } = await planWrites(db, userId, writes, now());
+    if (standsAlone && (await saveRows(db, userId, changed))) return results;
   }
-  return results;
+  return db.transaction((tx) => applyWrites(tx, userId, writes, now()));
 }
 
 /** Any stamp from the future is clamped to the present, and so beats whatever is stored. */

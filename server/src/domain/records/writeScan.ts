@@ -1,5 +1,5 @@
 import type { ScanPatch } from '@dewprint/core/records';
-import { judgeWrite } from '@dewprint/core/sync';
+import { judgeWrite, validateWrite, type Write } from '@dewprint/core/sync';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '#server/global/database.ts';
 import { deleteScan } from '../scan/deleteScan.ts';
@@ -7,15 +7,17 @@ import { editColumns } from '../scan/rows.ts';
 import { scans } from '../scan/tables.ts';
 import { nextRevision } from './revisions.ts';
 import { SCAN_AND_REPORT_COLUMNS, scanChange } from './rows.ts';
-import { NOT_FOUND, type CheckedWrite, type WriteResult } from './writeTypes.ts';
+import { NOT_FOUND, type WriteResult } from './writeResult.ts';
 
 /** Edits or deletes a scan. Only an upload can make one. */
 export async function writeScan(
   tx: Transaction,
   userId: string,
-  write: CheckedWrite,
+  write: Write,
   now: Date,
 ): Promise<WriteResult> {
+  const checked = validateWrite(write, now);
+  if ('refusal' in checked) return checked;
   const revision = await nextRevision(tx, userId);
   const isThisScan = and(eq(scans.id, write.key), eq(scans.userId, userId));
   const [row] = await tx.select(SCAN_AND_REPORT_COLUMNS).from(scans).where(isThisScan);
@@ -28,12 +30,17 @@ export async function writeScan(
   if (verdict.outcome === 'loses') return { change: stored };
 
   const updatedAt = new Date(verdict.version.updatedAt);
-  if (!write.written) {
+  if (!checked.written) {
     await deleteScan(tx, userId, row.id, updatedAt);
     return { change: scanChange({ ...row, deletedAt: updatedAt, report: null }) };
   }
   const { clamped } = verdict.version;
-  const columns = { ...editColumns(row, write.written as ScanPatch), updatedAt, clamped, revision };
+  const columns = {
+    ...editColumns(row, checked.written as ScanPatch),
+    updatedAt,
+    clamped,
+    revision,
+  };
   await tx.update(scans).set(columns).where(isThisScan);
   return { change: scanChange({ ...row, ...columns }) };
 }
