@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { catalogue, knownNames } from '../ingredients/index.ts';
+import { catalogue } from '../ingredients/index.ts';
 import { namesIn, rowsOf } from '../ingredients/tables.ts';
 import { checkAvoidances, matchTag } from './index.ts';
 
@@ -80,7 +80,9 @@ describe('a tag', () => {
   });
 
   it('always flags a name that contains it', () => {
-    const names = fc.constantFrom(...knownNames().map(({ name }) => name));
+    const names = fc.constantFrom(
+      ...catalogue().flatMap(({ inci, synonyms }) => [inci, ...synonyms]),
+    );
     fc.assert(
       fc.property(names, fc.nat(8), fc.integer({ min: 2, max: 12 }), (name, start, length) => {
         const tag = name.slice(start, start + length).trim();

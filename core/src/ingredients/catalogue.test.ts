@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { catalogue, FAMILIES, identify, KINDS, knownNames, LEVELS, plants } from './index.ts';
+import { catalogue, FAMILIES, identify, KINDS, LEVELS, plants } from './index.ts';
 import { keyOfName } from './spelling.ts';
 
 const name = z.string().regex(/^[\p{L}\d][\p{L}\d ,./'()-]*$/u);
@@ -42,7 +42,7 @@ describe('the catalogue', () => {
   });
 
   it('gives no name to two entries, or twice to one', () => {
-    expect(repeated(knownNames().map(({ name }) => name))).toEqual([]);
+    expect(repeated(catalogue().flatMap(({ inci, synonyms }) => [inci, ...synonyms]))).toEqual([]);
   });
 
   it('finds each entry by every one of its names, in capitals too', () => {

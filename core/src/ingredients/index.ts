@@ -3,7 +3,7 @@ export { catalogue } from './catalogue.ts';
 export { FAMILIES, type Family } from './families.ts';
 export { familiesOf, identify, ingredientKey } from './identify.ts';
 export { KINDS, type Kind } from './kinds.ts';
-export { knownNames, suggestIngredients, type KnownName } from './names.ts';
+export { suggestIngredients } from './names.ts';
 export { plantGenera, plants } from './plants.ts';
 export { namesIn, rowsOf } from './tables.ts';
 export { LEVELS, type Identity, type Level, type Plant } from './types.ts';

@@ -6,18 +6,6 @@ import { keyOf, numbersOf, tidy, wordsOf } from './spelling.ts';
 const LETTERS_PER_SLIP = 5;
 const MOST_SLIPS = 3;
 
-export interface KnownName {
-  name: string;
-  commonness: number;
-}
-
-/** Every standard name and synonym in the catalogue, commonest first. */
-export const knownNames = lazy((): readonly KnownName[] =>
-  catalogue().flatMap(({ inci, synonyms, commonness }) =>
-    [inci, ...synonyms].map((name) => ({ name, commonness })),
-  ),
-);
-
 /** A name made ready for searching. Names of one `meaning` are offered once. */
 export interface Searchable {
   name: string;
