@@ -12,8 +12,8 @@ export const KIND_LOOKS: Record<EntryKind, { icon: IconName; tone: Tone }> = {
 
 export const KINDS_IN_ORDER = Object.keys(KIND_LOOKS) as EntryKind[];
 
-export const LEAD_LOOKS: Record<Suspect['lead'], { label: string; tone: Tone }> = {
-  strong: { label: 'Strong lead', tone: 'poor' },
-  fair: { label: 'Possible lead', tone: 'mixed' },
-  weak: { label: 'Weak lead', tone: 'neutral' },
+export const LEAD_TONES: Record<Suspect['lead'], Tone> = {
+  strong: 'poor',
+  fair: 'mixed',
+  weak: 'neutral',
 };

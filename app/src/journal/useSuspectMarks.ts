@@ -1,8 +1,7 @@
 import { ingredientKey } from '@dewprint/core/ingredients';
-import { describeSuspect, findSuspects } from '@dewprint/core/insights';
+import { describeSuspect, findSuspects, LEAD_TITLES } from '@dewprint/core/insights';
 import { useMemo } from 'react';
 import { useSkinContext } from '#app/store/records/index.ts';
-import { LEAD_LOOKS } from './looks.ts';
 
 /** Why the journal suspects an ingredient, by its index among `names`. */
 export function useSuspectMarks(names: readonly string[]): Map<number, string> {
@@ -11,7 +10,7 @@ export function useSuspectMarks(names: readonly string[]): Map<number, string> {
   return useMemo(() => {
     const marks = new Map<number, string>();
     for (const suspect of suspects) {
-      const reason = `${LEAD_LOOKS[suspect.lead].label} from your journal. ${describeSuspect(suspect)}`;
+      const reason = `${LEAD_TITLES[suspect.lead]} from your journal. ${describeSuspect(suspect)}`;
       names.forEach((name, index) => {
         if (ingredientKey(name) === suspect.key) marks.set(index, reason);
       });

@@ -1,15 +1,19 @@
+export { analyseJournal } from './analyse.ts';
 export { careFor, currentCare, type CareAdvice } from './care.ts';
 export * from './entries.ts';
 export { lastTickedDays } from './lastTicked.ts';
 export { compareText } from './lists.ts';
 export { symptomsOf } from './notes.ts';
+export type { Pattern, PatternSearch } from './patterns/findPatterns.ts';
+export * from './patterns/wording.ts';
 export { milestonesOf, type Milestone } from './spells.ts';
-export {
-  describeAlike,
-  describeSuspect,
-  findSuspects,
-  type Suspect,
-} from './suspects/findSuspects.ts';
+export { gatherSummary } from './summary/gatherSummary.ts';
+export { summaryCsv } from './summary/summaryCsv.ts';
+export { summaryText } from './summary/summaryText.ts';
+export { findSuspects, type Suspect } from './suspects/findSuspects.ts';
+export { TOLERATED_AFTER_DAYS, type Tolerated } from './suspects/findTolerated.ts';
+export * from './suspects/wording.ts';
 export * from './timeline.ts';
 export * from './titles.ts';
+export { TREND_RANGES, trendOf, type Period, type Trend, type TrendRange } from './trends.ts';
 export { LOOK_BACK_WEEKS, PURGING_NOTE, whatChanged, type Change } from './whatChanged.ts';

@@ -33,7 +33,7 @@ export const LOOK_BACK_WEEKS: Record<TroubleKind, number> = {
 };
 
 export const PURGING_NOTE =
-  'Retinoids and exfoliating acids speed up the skin’s renewal, so early breakouts may be purging: spots that were already forming come up sooner, where you usually get them, and settle within about six weeks. Spots in new places, itching or burning point to irritation instead.';
+  'Retinoids and exfoliating acids speed up the skin’s renewal, so early breakouts may be purging: spots that were already forming come up sooner, where you usually get them, and settle within six to eight weeks. Spots in new places, itching or burning point to irritation instead.';
 
 const ACIDS: readonly Family[] = ['aha', 'bha', 'pha'];
 const RENEWING_STEP = phrases(

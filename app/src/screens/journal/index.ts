@@ -4,6 +4,8 @@ import type { Area } from '#app/app/routes.ts';
 import { JournalUpkeep } from '#app/journal/JournalUpkeep.tsx';
 import { EntryScreen } from './entry/EntryScreen.tsx';
 import { EntryFormScreen } from './form/EntryFormScreen.tsx';
+import { SummaryScreen } from './SummaryScreen.tsx';
+import { ComparePhotosScreen } from './photos/ComparePhotosScreen.tsx';
 import { PhotoScreen } from './photos/PhotoScreen.tsx';
 
 export { DayCheckIn } from './DayCheckIn.tsx';
@@ -14,9 +16,17 @@ export type JournalRoutes = {
   EntryForm: { entryId?: string; kind?: EntryKind; date?: Day; scanId?: string } | undefined;
   Entry: { entryId: string };
   EntryPhoto: { entryId: string; photoId: string };
+  ComparePhotos: { photoId: string } | undefined;
+  JournalSummary: undefined;
 };
 
 export const journalArea: Area = {
-  screens: { EntryForm: EntryFormScreen, Entry: EntryScreen, EntryPhoto: PhotoScreen },
+  screens: {
+    EntryForm: EntryFormScreen,
+    Entry: EntryScreen,
+    EntryPhoto: PhotoScreen,
+    ComparePhotos: ComparePhotosScreen,
+    JournalSummary: SummaryScreen,
+  },
   Upkeep: JournalUpkeep,
 };

@@ -13,6 +13,8 @@ export interface Trial {
   daysUsed: number;
 }
 
+export type Trials = Record<'blamed' | 'tolerated', Trial[]>;
+
 /** About one product in five is blamed wrongly. */
 const RIGHTLY_BLAMED = 0.8;
 
@@ -28,7 +30,7 @@ function blameByProduct({ journal }: SkinContext): Map<string, number> {
 }
 
 /** Products that are linked to a reaction or were ticked. Two scans of one formula count once. */
-export function trialsOf(context: SkinContext): { blamed: Trial[]; tolerated: Trial[] } {
+export function trialsOf(context: SkinContext): Trials {
   const blame = blameByProduct(context);
   const daysUsed = new Map(routineUseOf(context).usages.map(({ key, days }) => [key, days.length]));
   const met = context.products

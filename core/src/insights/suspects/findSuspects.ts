@@ -1,10 +1,9 @@
 import type { SkinContext } from '../../context/index.ts';
 import { identify } from '../../ingredients/index.ts';
-import { countOf, listOf } from '../../text/index.ts';
 import { plainName, reputationOf } from '../ingredientNames.ts';
 import { groupBy, sum } from '../lists.ts';
-import { trialsOf, type Trial } from './evidence.ts';
-import { scoreIngredient } from './score.ts';
+import { trialsOf, type Trial, type Trials } from './evidence.ts';
+import { scoreIngredient, type Score } from './score.ts';
 
 export interface Suspect {
   /** As `ingredientKey` gives it. */
@@ -22,15 +21,17 @@ export interface Suspect {
   alike: string[];
 }
 
-interface Candidate {
+interface Candidate extends Score {
   key: string;
   printed: string;
   blamed: Trial[];
   tolerated: Trial[];
-  score: number;
 }
 
-const MOST_SUSPECTS = 5;
+const MOST_RIVALS = 5;
+const FURTHER_SEARCHES = 2;
+/** Keeps out what is in nearly every product, such as glycerin. */
+const LEAST_SUPPORT = 3;
 /** An ingredient is left out when the leader is this many times likelier. */
 const OUTCLASSED = 300;
 const STRONG_LEAD = { products: 3, share: 0.5 };
@@ -44,7 +45,7 @@ function trialsByIngredient(trials: readonly Trial[]) {
 }
 
 /** The likeliest first. In a tie the label's order stands, which puts the larger amount first. */
-function rankCandidates(trials: { blamed: Trial[]; tolerated: Trial[] }): Candidate[] {
+function rankCandidates(trials: Trials): Candidate[] {
   const toleratedListings = trialsByIngredient(trials.tolerated);
   return [...trialsByIngredient(trials.blamed)]
     .flatMap(([key, listings]) => {
@@ -53,8 +54,7 @@ function rankCandidates(trials: { blamed: Trial[]; tolerated: Trial[] }): Candid
       if (identity?.kind === 'water') return [];
       const blamed = listings.map(({ trial }) => trial);
       const tolerated = toleratedListings.get(key)?.map(({ trial }) => trial) ?? [];
-      const score = scoreIngredient(identity, blamed, tolerated);
-      return { key, printed, blamed, tolerated, score };
+      return { key, printed, blamed, tolerated, ...scoreIngredient(identity, blamed, tolerated) };
     })
     .sort((a, b) => b.score - a.score);
 }
@@ -74,18 +74,44 @@ function leadOf({ blamed, score }: Candidate, all: readonly Candidate[]): Suspec
 
 const productNames = (trials: Trial[]) => trials.map(({ product }) => product.productName);
 
+/** The leader and those that could take its place. */
+function shortlist(candidates: readonly Candidate[]): Candidate[] {
+  const supported = candidates.filter(({ support }) => support >= Math.log(LEAST_SUPPORT));
+  const [leader] = supported;
+  if (!leader) return [];
+  return supported
+    .filter(({ score }) => score > leader.score - Math.log(OUTCLASSED))
+    .filter(({ blamed }) => blamed.length >= leader.blamed.length / 2)
+    .slice(0, MOST_RIVALS);
+}
+
+/** A person can have several allergies, so the products that a leader leaves are searched again. */
+function leadsByKey(candidates: readonly Candidate[], { blamed, tolerated }: Trials) {
+  let ranked = shortlist(candidates);
+  const leads = new Map(ranked.map((suspect) => [suspect.key, leadOf(suspect, candidates)]));
+  let unexplained = blamed;
+  for (let search = 0; ranked[0] && search < FURTHER_SEARCHES; search++) {
+    const { key } = ranked[0];
+    unexplained = unexplained.filter(({ names }) => !names.has(key));
+    const remaining = rankCandidates({ blamed: unexplained, tolerated });
+    ranked = shortlist(remaining).filter((suspect) => leadOf(suspect, remaining) !== 'weak');
+    if (ranked[0]) leads.set(ranked[0].key, leadOf(ranked[0], remaining));
+  }
+  return leads;
+}
+
 /** The ingredients that best explain the reactions of the whole journal, likeliest first. */
 export function findSuspects(context: SkinContext): Suspect[] {
   const trials = trialsOf(context);
   const candidates = rankCandidates(trials);
-  const leastScore = Math.max(0, (candidates[0]?.score ?? 0) - Math.log(OUTCLASSED));
-  return candidates
-    .filter(({ score }) => score > leastScore)
-    .slice(0, MOST_SUSPECTS)
-    .map((candidate) => ({
+  const leads = leadsByKey(candidates, trials);
+  return candidates.flatMap((candidate) => {
+    const lead = leads.get(candidate.key);
+    if (!lead) return [];
+    return {
       key: candidate.key,
       name: plainName(candidate.printed),
-      lead: leadOf(candidate, candidates),
+      lead,
       reputation: reputationOf(identify(candidate.printed)),
       blamedIn: productNames(candidate.blamed),
       blamedCount: trials.blamed.length,
@@ -93,16 +119,6 @@ export function findSuspects(context: SkinContext): Suspect[] {
       alike: candidates
         .filter((other) => areAlike(candidate, other))
         .map(({ printed }) => plainName(printed)),
-    }));
+    };
+  });
 }
-
-/** "In 3 of the 4 products linked to your reactions, and in none that you used without one." */
-export function describeSuspect({ blamedIn, blamedCount, toleratedIn }: Suspect): string {
-  const share = blamedCount === 1 ? '' : `${blamedIn.length} of `;
-  return `In ${share}the ${countOf(blamedCount, 'product')} linked to reactions, and in ${toleratedIn.length || 'none'} used without one.`;
-}
-
-export const describeAlike = ({ alike, blamedIn }: Suspect): string | null =>
-  alike.length
-    ? `Can’t be told apart from ${listOf(alike, 3)}, found in the same ${blamedIn.length === 1 ? 'product' : 'products'}.`
-    : null;

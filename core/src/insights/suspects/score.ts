@@ -3,11 +3,14 @@ import { sum } from '../lists.ts';
 import type { Trial } from './evidence.ts';
 
 /** How much likelier an ingredient is to be a culprit, before the journal is read. */
-const ALLERGEN_ODDS: Record<Level, number> = { none: 1, low: 6, moderate: 15, high: 25 };
-const IRRITANT_ODDS: Record<Level, number> = { none: 1, low: 1.5, moderate: 4, high: 8 };
+const ALLERGEN_ODDS: Record<Level, number> = { none: 1, low: 3, moderate: 5.5, high: 7.5 };
+const IRRITANT_ODDS: Record<Level, number> = { none: 1, low: 1.3, moderate: 2.5, high: 4 };
 
 /** One brand's products share rare ingredients, so no coincidence is taken to be rarer than this. */
-const LEAST_COINCIDENCE = 0.04;
+const LEAST_COINCIDENCE = 0.025;
+/** Few people are allergic to what few products hold. */
+const chanceOfMeeting = (commonness: number): number => (commonness + 0.003) ** 0.85;
+
 /** The chance that a culprit goes unnoticed in a product that is used for weeks. */
 const UNNOTICED = { leaveOn: 0.05, rinseOff: 0.15 };
 /** Each day of use leaves this much of the doubt that it was too little to tell. */
@@ -18,22 +21,32 @@ function chanceUnnoticed({ product, daysUsed }: Trial): number {
   return Math.max(least, DOUBT_KEPT_DAILY ** daysUsed);
 }
 
+/** Both are logarithms. */
+export interface Score {
+  /** How much better it explains the products that hold it than coincidence does. */
+  support: number;
+  /** The odds that it is the culprit, up to a factor that all ingredients share. */
+  score: number;
+}
+
 /**
- * The log odds that an ingredient is the culprit, up to a constant that all ingredients share,
- * from the blamed and the tolerated products that contain it. A blamed product without it costs
- * only the chance of a wrong blame, which is how a culprit survives one.
+ * Takes the blamed and the tolerated products that hold the ingredient. A blamed product without
+ * it costs only the chance of a wrong blame, which is how a culprit survives one.
  */
 export function scoreIngredient(
   identity: Identity | null,
   blamed: readonly Trial[],
   tolerated: readonly Trial[],
-): number {
+): Score {
   const { allergen = 'none', irritant = 'none', commonness = 0 } = identity ?? {};
   const coincidence = Math.min(1, commonness + LEAST_COINCIDENCE);
-  const odds = [
+  const support = logOfProduct([
     Math.max(ALLERGEN_ODDS[allergen], IRRITANT_ODDS[irritant]),
-    ...blamed.map(({ blame }) => 1 + blame / (1 - blame) / coincidence),
+    ...blamed.map(({ blame }) => blame / coincidence + 1 - blame),
     ...tolerated.map(chanceUnnoticed),
-  ];
-  return sum(odds.map(Math.log));
+  ]);
+  const wrongBlamesSpared = logOfProduct(blamed.map(({ blame }) => 1 / (1 - blame)));
+  return { support, score: support + wrongBlamesSpared + Math.log(chanceOfMeeting(commonness)) };
 }
+
+const logOfProduct = (factors: number[]): number => sum(factors.map(Math.log));

@@ -1,36 +1,19 @@
 import { addDays } from '@dewprint/core/calendar';
-import { compareText, lastTickedDays } from '@dewprint/core/insights';
 import { MAX_ENTRY_PRODUCTS } from '@dewprint/core/records';
 import { listOf } from '@dewprint/core/text';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { ChoiceChip } from '#app/components/base/ChoiceChip.tsx';
 import { Section } from '#app/components/base/Section.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { useProductChoices } from '#app/journal/products.ts';
 import { toggled } from '#app/lib/toggled.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
-import { useRecords, useSkinContext } from '#app/store/records/index.ts';
-import { ProductsSheet, type ProductChoice } from './ProductsSheet.tsx';
+import { ProductsSheet } from '../ProductsSheet.tsx';
 import type { EntryForm } from './useEntryForm.ts';
 
 const RECENT_DAYS = 7;
 const OFFERED = { least: 3, most: 8 };
-
-/** Those ticked most recently come first, and then the newest scans. */
-function useProductChoices(date: string): ProductChoice[] {
-  const context = useSkinContext();
-  const scans = useRecords('scans');
-  return useMemo(() => {
-    const lastTicked = lastTickedDays(context, date);
-    return scans
-      .filter(({ summary }) => summary)
-      .map((scan) => ({ scan, tickedOn: lastTicked.get(scan.id) ?? '' }))
-      .sort(
-        (a, b) =>
-          compareText(b.tickedOn, a.tickedOn) || compareText(b.scan.createdAt, a.scan.createdAt),
-      );
-  }, [context, scans, date]);
-}
 
 export function ProductsField({ form: { fields, saved, change } }: { form: EntryForm }) {
   const { kind, date, scanIds } = fields;
@@ -80,7 +63,7 @@ export function ProductsField({ form: { fields, saved, change } }: { form: Entry
       ) : null}
       {isChoosing && (
         <ProductsSheet
-          choices={choices}
+          date={date}
           chosenIds={scanIds}
           onToggle={toggle}
           onClose={() => setChoosing(false)}

@@ -1,6 +1,5 @@
 import type { Day } from '@dewprint/core/calendar';
 import { matchWords } from '@dewprint/core/insights';
-import type { Scan } from '@dewprint/core/records';
 import { formatDate } from '@dewprint/core/titles';
 import { useState } from 'react';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
@@ -8,15 +7,11 @@ import { ChoiceCard } from '#app/components/base/ChoiceCard.tsx';
 import { SearchField } from '#app/components/base/SearchField.tsx';
 import { Sheet } from '#app/components/base/Sheet.tsx';
 import { Text } from '#app/components/base/Text.tsx';
-
-export interface ProductChoice {
-  scan: Scan;
-  /** Empty for a product that was never ticked. */
-  tickedOn: Day;
-}
+import { useProductChoices } from '#app/journal/products.ts';
 
 interface Props {
-  choices: readonly ProductChoice[];
+  /** The products last ticked up to this day come first. */
+  date: Day;
   chosenIds: readonly string[];
   onToggle: (scanId: string) => void;
   onClose: () => void;
@@ -24,10 +19,10 @@ interface Props {
 
 const MOST_LISTED = 30;
 
-export function ProductsSheet({ choices, chosenIds, onToggle, onClose }: Props) {
+export function ProductsSheet({ date, chosenIds, onToggle, onClose }: Props) {
   const [query, setQuery] = useState('');
   const matches = matchWords(query);
-  const found = choices.filter(({ scan }) => matches(scan.productName));
+  const found = useProductChoices(date).filter(({ scan }) => matches(scan.productName));
   return (
     <Sheet
       title="Products"

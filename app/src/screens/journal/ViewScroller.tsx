@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { spacing } from '#app/theme/index.ts';
+
+/** Scrolls one of the journal's views beneath the switch between them. */
+export function ViewScroller({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.gutter, paddingTop: spacing.xs },
+});

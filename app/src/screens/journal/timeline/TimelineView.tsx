@@ -1,0 +1,90 @@
+import {
+  currentCare,
+  filterEntries,
+  filterMilestones,
+  milestonesOf,
+  NO_FILTER,
+  timelineOf,
+  type TimelineRow,
+} from '@dewprint/core/insights';
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '#app/components/base/ActionButton.tsx';
+import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
+import { EmptyView } from '#app/components/state/EmptyView.tsx';
+import { useEntries } from '#app/journal/deletion.ts';
+import { useProductNames } from '#app/journal/products.ts';
+import { useSkinContext } from '#app/store/records/index.ts';
+import { spacing } from '#app/theme/index.ts';
+import { CareNotice } from '../CareNotice.tsx';
+import { DraftNotice } from '../DraftNotice.tsx';
+import { FilterBar, type FilterProps } from '../FilterBar.tsx';
+import { TimelineItem } from './TimelineItem.tsx';
+
+const keyOf = ({ key }: TimelineRow) => key;
+const typeOf = ({ type }: TimelineRow) => type;
+
+export function TimelineView({ filter, onFilter }: FilterProps) {
+  const context = useSkinContext();
+  const { today } = context;
+  const entries = useEntries();
+  const names = useProductNames();
+  const milestones = useMemo(() => milestonesOf(context), [context]);
+  const advice = useMemo(() => currentCare(entries, today), [entries, today]);
+  const applied = useDeferredValue(filter);
+  const rows = useMemo(
+    () => timelineOf(filterEntries(entries, applied, names), filterMilestones(milestones, applied)),
+    [entries, milestones, applied, names],
+  );
+  const renderRow = useCallback(
+    ({ item }: { item: TimelineRow }) => <TimelineItem row={item} today={today} names={names} />,
+    [today, names],
+  );
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      renderItem={renderRow}
+      // Holding on to the top row would leave a new entry out of sight above it.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SyncNotice />
+          <CareNotice advice={advice} />
+          <DraftNotice />
+          {entries.length || filter !== NO_FILTER ? (
+            <FilterBar filter={filter} onFilter={onFilter} />
+          ) : (
+            <EmptyView
+              icon="book-outline"
+              title="Start your skin journal"
+              detail="Log good days and bad ones in seconds. Dewprint sets them beside your products and their ingredients."
+            />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        applied === NO_FILTER ? null : (
+          <EmptyView icon="search-outline" title="No entries match" detail="Try fewer words.">
+            <ActionButton
+              label="Clear search and filters"
+              kind="secondary"
+              onPress={() => onFilter(NO_FILTER)}
+            />
+          </EmptyView>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+  header: { gap: spacing.md },
+});
