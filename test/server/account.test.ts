@@ -122,7 +122,7 @@ describe('deleting an account', () => {
       await images.put(key, jpeg);
     });
     expect((await uploadScan(user, [await blankPhoto()])).status).toBe(401);
-    await letTimePass(MINUTE);
+    await server.sweep();
     expect(await placesHolding(user)).toEqual([]);
   });
 

@@ -248,7 +248,6 @@ describe('adding a photo', () => {
     const { id } = await finishedScan(user, (await uploadScan(user, photos)).body.id);
     expect((await addPhoto(id, photos[3])).body).toEqual({ id, status: 'ready' });
     expect((await addPhoto(id)).body.message).toBe('A scan can have at most 4 photos');
-    server.advanceClock(MINUTE);
     expect(await storedImages()).toHaveLength(4);
   });
 });

@@ -119,7 +119,7 @@ export const scanRoutes = [
     params,
     body: rebuildRequestSchema,
     response: scanWithReportSchema,
-    refusals: ['not_found', 'conflict'],
+    refusals: ['not_found', 'conflict', 'too_many_tries'],
     handle: async (call) =>
       toScanWithReport(await rebuildScan(call.services, scanOf(call), call.body, todayOf(call))),
   }),

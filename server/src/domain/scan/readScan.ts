@@ -16,7 +16,7 @@ import { failReading, saveReport, type Failure } from './transitions.ts';
 const HEARTBEAT_INTERVAL = 3 * SECOND;
 const LONGEST_SILENCE = 15 * SECOND;
 const MAX_ATTEMPTS = 3;
-const REQUEUED_AT_ONCE = 500;
+const REQUEUED_PER_SWEEP = 500;
 
 const OUR_FAULT: Failure = {
   failReason: 'We could not finish reading this label',
@@ -99,7 +99,7 @@ export async function requeueSilentScans({ db, now }: Services): Promise<void> {
       .from(scans)
       .where(lte(scans.heartbeatAt, before(now(), LONGEST_SILENCE)))
       .orderBy(scans.heartbeatAt)
-      .limit(REQUEUED_AT_ONCE)
+      .limit(REQUEUED_PER_SWEEP)
       .for('no key update', { skipLocked: true });
     const requeued = await tx
       .update(scans)

@@ -8,7 +8,7 @@ import { after, MINUTE } from '../time.ts';
 
 /** Longer than the image store's timeouts, so that no write lands after its erasure. */
 const TIME_TO_CLAIM = MINUTE;
-const ERASED_AT_ONCE = 200;
+const ERASED_PER_SWEEP = 200;
 const AT_ONCE = new Date(0);
 
 /**
@@ -26,11 +26,17 @@ export async function storeImages<Result>(
   const eraseAt = after(now(), TIME_TO_CLAIM);
   await db.insert(strayImages).values(keys.map((key) => ({ key, eraseAt })));
   await Promise.all(files.map(({ key, jpeg }) => images.put(key, jpeg)));
-  return db.transaction(async (tx) => {
-    const claimed = await tx.delete(strayImages).where(inArray(strayImages.key, keys)).returning();
-    if (claimed.length < keys.length) throw new Refusal('unavailable');
-    return record(tx, keys);
-  });
+  const areOurs = inArray(strayImages.key, keys);
+  try {
+    return await db.transaction(async (tx) => {
+      const claimed = await tx.delete(strayImages).where(areOurs).returning();
+      if (claimed.length < keys.length) throw new Refusal('unavailable');
+      return record(tx, keys);
+    });
+  } catch (error) {
+    await db.update(strayImages).set({ eraseAt: AT_ONCE }).where(areOurs);
+    throw error;
+  }
 }
 
 /** Call it in the transaction that drops the keys. The next sweep erases the images. */
@@ -46,7 +52,7 @@ export async function eraseStrayImages({ db, images, now }: Services): Promise<v
       .select({ key: strayImages.key })
       .from(strayImages)
       .where(lte(strayImages.eraseAt, now()))
-      .limit(ERASED_AT_ONCE)
+      .limit(ERASED_PER_SWEEP)
       .for('update', { skipLocked: true });
     const strays = await tx.delete(strayImages).where(inArray(strayImages.key, due)).returning();
     await Promise.all(strays.map(({ key }) => images.erase(key)));
