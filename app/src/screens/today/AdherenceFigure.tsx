@@ -11,7 +11,9 @@ interface Props {
 
 export function AdherenceFigure({ adherence: { percent, done, scheduled }, isNight }: Props) {
   const ink = isNight ? 'onDark' : 'ink';
-  const steps = scheduled ? `${done} of ${countOf(scheduled, 'step')}` : 'No steps';
+  const steps = scheduled
+    ? `${done} of ${countOf(scheduled, 'step')} done`
+    : 'No steps to count yet';
   return (
     <View accessible style={styles.hero}>
       <Text variant="figure" ink={ink}>
@@ -19,10 +21,10 @@ export function AdherenceFigure({ adherence: { percent, done, scheduled }, isNig
       </Text>
       <View style={styles.words}>
         <Text variant="heading" ink={ink}>
-          Adherence
+          {ADHERENCE_DAYS}-day adherence
         </Text>
         <Text variant="caption" ink={isNight ? 'onDarkSecondary' : 'secondary'}>
-          {steps} in the last {ADHERENCE_DAYS} days
+          {steps}
         </Text>
       </View>
     </View>
@@ -31,5 +33,5 @@ export function AdherenceFigure({ adherence: { percent, done, scheduled }, isNig
 
 const styles = StyleSheet.create({
   hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
-  words: { flexGrow: 1, flexBasis: 100 },
+  words: { flexGrow: 1, flexBasis: 90 },
 });
