@@ -49,6 +49,7 @@ describe('finding claims', () => {
     'Follow with your hydrating cream.',
     'Massage in with gentle circular motions.',
     'For dehydration lines.',
+    'Use of a sunscreen with a minimum\nSPF15 is recommended.',
     'Do not use with retinol. Pairs well with vitamin C. Does not contain niacinamide.',
   ])('finds no claim in %j', (prose) => {
     expect(claimsIn(prose)).toEqual([]);

@@ -1,7 +1,8 @@
 import { bandOf, SUB_SCORE_WEIGHTS, type Band, type SubScoreKey } from '@dewprint/core/report';
 import { capitalise } from '@dewprint/core/text';
+import { isStrongActive } from './formula/actives.ts';
 import type { Formula } from './formula/formula.ts';
-import type { Person } from './person/person.ts';
+import { isRaised, type Person } from './person/person.ts';
 import type { Finding, Tally } from './scores/tally.ts';
 
 /** Points times the sub-score's weight: about two points of the overall score. */
@@ -26,7 +27,12 @@ function byImpact(tallies: readonly Tally[]) {
     .sort((a, b) => b.impact - a.impact);
 }
 
-function judge(tallies: readonly Tally[], overall: number, { skin }: Person): string {
+function judge(
+  formula: Formula,
+  tallies: readonly Tally[],
+  overall: number,
+  { skin, reactivity }: Person,
+): string {
   const findings = byImpact(tallies);
   const serious = findings.findLast(({ alert }) => alert);
   if (serious) return `take care with this one: ${serious.says}`;
@@ -46,7 +52,9 @@ function judge(tallies: readonly Tally[], overall: number, { skin }: Person): st
     concerns.find(({ key, headline }) => headline && key === 'routineFit') ??
       concerns.find(({ impact, headline }) => impact <= -WORTH_A_MENTION || headline),
   );
-  const match = band === 'good' && comfort === 'mixed' ? 'one to try slowly' : MATCHES[band];
+  const needsEasingIn =
+    comfort === 'mixed' && (isRaised(reactivity) || formula.components.some(isStrongActive));
+  const match = band === 'good' && needsEasingIn ? 'one to try slowly' : MATCHES[band];
   const opening = `${match} for your ${skin}`;
   if (merit) return concern ? `${opening}: ${merit}, but ${concern}` : `${opening}: ${merit}`;
   if (!concern) return opening;
@@ -66,7 +74,7 @@ export function writeVerdict(
   if (recognised < LEAST_RECOGNISED_SHARE * components.length && !hasAlert) {
     return `Too few of these names were recognised to say how it suits your ${person.skin}.`;
   }
-  const sentence = judge(tallies, overall, person);
+  const sentence = judge(formula, tallies, overall, person);
   return read === 'partial'
     ? `From the part that was read, ${sentence}.`
     : `${capitalise(sentence)}.`;

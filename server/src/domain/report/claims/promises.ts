@@ -44,7 +44,7 @@ const PROMISES = [
   ),
   promise(
     'Gentle',
-    'gentle(?! (circ|motion|upward|stroke|press|massag|m[ae]n))|non irritating',
+    'gentle(?! (circ|motion|upward|stroke|press|massag|m[ae]n|ness))|non irritating',
     judgeGentle,
   ),
   promise(
@@ -162,11 +162,13 @@ const ADVICE = phrase(
     'follow(ed)? (up )?(with|by|$)',
     '\\b(using|used|mix|pairs?|combines?|layers?|works|together|conjunction|compatible) (it|well)? $',
     '\\b(with|any|using) other',
-    '\\bavoid|\\bif you',
+    '\\bavoid|\\bif you|\\buse of\\b',
+    '(minimum|at least) (of)? $',
   ].join('|'),
 );
 /** A line that stops on one of these words runs on into the next. */
-const FINISHED_LINE = /(?<!\b(?:an?|your|other|with|by|use|wear|spectrum|before|after))\n/;
+const FINISHED_LINE =
+  /(?<!\b(?:an?|your|other|with|by|use|wear|spectrum|minimum|least|before|after))\n/;
 
 /** The promises that folded prose makes, in the order in which it makes them. */
 export function findPromises(text: string): { text: string; judge: Judge }[] {

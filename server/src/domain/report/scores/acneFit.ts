@@ -76,6 +76,7 @@ export function scoreAcneFit(formula: Formula, person: Person): Tally {
       label: 'Unlikely to clog pores',
       points: 10,
       says: 'nothing high in its list is rated pore-clogging',
+      gist: 'it is unlikely to clog pores',
     };
   return tally(
     'acneFit',

@@ -48,8 +48,8 @@ function seriousFindings(formula: Formula): Finding[] {
     about(leftOn, (from) => ({
       label: 'Meant only for rinse-off products',
       points: SERIOUS,
-      says: `it leaves ${inWords(from)} on the skin, which the EU allows only in rinse-off products`,
-      alert: `The EU allows ${inWords(from)} only in products that are rinsed off, and this one appears to stay on the skin.`,
+      says: `it lists ${inWords(from)}, which the EU allows only in rinse-off products`,
+      alert: `The EU allows ${inWords(from)} only in products that are rinsed off, and this one appears to stay on the skin. If it does rinse off, set its category to Cleanser.`,
     })),
     about(peels, (from) => ({
       label: 'Acid at peel strength',
@@ -71,7 +71,6 @@ function allergyFindings(formula: Formula, { reactivity }: Person): (Finding | n
     label,
     points: -taperedSum(from.map(allergenPoints)) * (sensitive ? SENSITIVE_SKIN_WEIGHT : 1),
     says: `${inWords(from)} can cause a contact allergy in some people`,
-    gist: `it has ${label.toLowerCase()}`,
     because: sensitive ? reactivity.fact : null,
   });
   const others = formula.components.filter((it) => isKnownAllergen(it) && !isScent(it));
