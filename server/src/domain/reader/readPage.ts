@@ -1,3 +1,4 @@
+import { fillVacancies, unreadInk } from './fillVacancies.ts';
 import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
 import { likelyViews, type Sighting, upsideDown } from './likelyViews.ts';
@@ -25,7 +26,8 @@ export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promis
   const photo = await tasks.decode(jpeg);
   const reading = await findBestView(tasks, photo, guide);
   if (reading.amountOf('list') < SURELY_A_LIST) await reading.follow(followLists, sampleEvery(1));
-  await lookCloser(tasks, reading);
+  if (unreadInk(reading).length) await lookCloser(tasks, reading);
+  await fillVacancies(tasks, reading);
   await reading.follow(...FIND_LISTS, readHeadlines, followProse, rereadDoubtful);
   const { width, height, turn } = reading.view;
   return {
@@ -51,6 +53,8 @@ async function findBestView(tasks: Tasks, photo: Pyramid, guide: Guide) {
   for await (const sighting of likelyViews(tasks, photo)) {
     const legible = await tryOut(sighting);
     if (legible < SURELY_UPRIGHT) await tryOut(upsideDown(sighting));
+    // What looked like a ring may be straight print, which then reads better as it is.
+    if (sighting.view.ring) continue;
     if (trials.some(({ reading }) => reading.amountOf('list') >= SURELY_A_LIST)) break;
   }
   return trials.reduce((best, trial) => (trial.worth > best.worth ? trial : best)).reading;

@@ -9,11 +9,11 @@ const SPREAD = 8;
 const SLIGHT_TILT = 8;
 const DISTINCT = 40;
 
-/** The ends of lines alone give the direction across them nearly this share of the votes. */
+/** With fewer votes than this, the better second guess is square to the first. */
 const LEAST_SECOND_SHARE = 0.2;
 
-/** The one or two ways that print runs, commonest first, in degrees clockwise from -90 to 90. */
-export function printDirections(outlines: OutlinePoint[]): number[] {
+/** The two likeliest ways for print to run, in degrees clockwise from -90 to 90. */
+export function printDirections(outlines: OutlinePoint[]): [number, number] {
   const votes = new Array<number>(HALF_TURN).fill(0);
   for (const { direction } of outlines)
     votes[Math.round(direction / RADIANS + HALF_TURN) % HALF_TURN]!++;
@@ -22,8 +22,11 @@ export function printDirections(outlines: OutlinePoint[]): number[] {
     .sort((a, b) => b.support - a.support);
   const first = ranked[0]!;
   const second = ranked.find(({ degrees }) => angleBetween(degrees, first.degrees) >= DISTINCT)!;
-  const found = second.support > LEAST_SECOND_SHARE * first.support ? [first, second] : [first];
-  return found.map(({ degrees }) => squared(degrees));
+  const isSeen = second.support > LEAST_SECOND_SHARE * first.support;
+  return [
+    squared(first.degrees),
+    squared(isSeen ? second.degrees : (first.degrees + 90) % HALF_TURN),
+  ];
 }
 
 const angleBetween = (a: number, b: number): number =>

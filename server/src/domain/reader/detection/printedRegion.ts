@@ -3,8 +3,9 @@ import type { Box } from '../types.ts';
 import { newRaster, type Raster } from '../image/raster.ts';
 import { drawRegion, type View, wholePage } from '../image/view.ts';
 
-const JUDGED_SIDE = 768;
-const CELL = 12;
+const JUDGED_SIDE = 640;
+const CELL = 10;
+const BUSIEST = 0.98;
 /** Against the busiest cells of the photo. Print in shadow or under glare is this much fainter. */
 const FAINTEST_PRINT = 0.25;
 const FEWEST_BUSY_NEIGHBOURS = 5;
@@ -31,7 +32,7 @@ export function printedRegion(view: View): Box {
   };
 }
 
-/** How much brightness changes in each cell's calmest direction: letters have none, outlines do. */
+/** How much brightness changes in each cell's calmest direction. Along a plain edge, it doesn't. */
 function detailByCell({ width, height, values }: Raster): Raster {
   const detail = newRaster(width / CELL, height / CELL);
   for (let cell = 0; cell < detail.values.length; cell++) {
@@ -52,7 +53,7 @@ function detailByCell({ width, height, values }: Raster): Raster {
 }
 
 function busyCells({ width, values }: Raster): number[] {
-  const least = FAINTEST_PRINT * quantile(values, 0.98);
+  const least = FAINTEST_PRINT * quantile(values, BUSIEST);
   const isBusy = (cell: number) => (values[cell] ?? 0) > least;
   const around = [-width, 0, width].flatMap((row) => [row - 1, row, row + 1]);
   return range(values.length).filter(

@@ -1,20 +1,10 @@
 import { joinFragments } from './joinFragments.ts';
-import {
-  between,
-  dropBetween,
-  endOf,
-  lengthOf,
-  overlapOf,
-  startOf,
-  type Track,
-  yAt,
-} from './track.ts';
+import { endOf, lengthOf, partsClearOf, startOf, type Track, yAt } from './track.ts';
 
 // In heights of the print.
 const SAME_ROW = 0.5;
 const SAME_END = 0.7;
 const SAME_PATH = 0.25;
-const SHORTEST_REMAINDER = 1;
 
 /** A closer look's track wins unless the earlier one is this many times as long. */
 const CLOSER_ADVANTAGE = 1.15;
@@ -31,7 +21,7 @@ export function assembleLines(cores: Track[], earlier: Track[] = []): Track[] {
     lengthOf(track) * (earlier.includes(track) ? 1 : CLOSER_ADVANTAGE);
   const kept: Track[] = [];
   for (const track of [...earlier, ...fresh].sort((a, b) => claimOf(b) - claimOf(a))) {
-    kept.push(...kept.reduce(withoutPartsOn, [track]));
+    kept.push(...partsClearOf(track, kept, (line) => SAME_ROW * line.height));
   }
   return joinFragments(kept);
 }
@@ -43,18 +33,3 @@ const covers = (line: Track, { points }: Track): boolean =>
       x <= endOf(line).x + SAME_END * line.height &&
       Math.abs(yAt(line, x) - y) <= SAME_PATH * line.height,
   );
-
-function withoutPartsOn(pieces: Track[], line: Track): Track[] {
-  return pieces.flatMap((piece) => {
-    const isOnLine =
-      overlapOf(piece, line) > 0 && Math.abs(dropBetween(piece, line)) <= SAME_ROW * line.height;
-    if (!isOnLine) return piece;
-    const ends = [
-      [startOf(piece).x, startOf(line).x],
-      [endOf(line).x, endOf(piece).x],
-    ] as const;
-    return ends
-      .filter(([left, right]) => right - left >= SHORTEST_REMAINDER * line.height)
-      .map(([left, right]) => between(piece, left, right));
-  });
-}

@@ -4,12 +4,8 @@ import { boxAround, dropBetween, overlapOf, type Track } from './track.ts';
 
 // In heights of the print.
 const LEAST_DROP = 0.4;
+const ROOM_FOR_A_ROW = 0.6;
 const MOST_DROP = 3.2;
-
-/** A line this many times further off than the nearest belongs to a later row. */
-const NEXT_ROW = 1.5;
-/** A mark with less than this share of two lines' overlap does not stand between them. */
-const STRAY_SHARE = 0.08;
 
 interface Link {
   from: Track;
@@ -40,10 +36,12 @@ function linkBetween(from: Track, to: Track): Link | null {
     : null;
 }
 
-const isShortCut = (other: Link, link: Link): boolean =>
-  (other.from === link.from || other.to === link.to) &&
-  other.drop * NEXT_ROW < link.drop &&
-  other.overlap > STRAY_SHARE * link.overlap;
+/** `other` leads to a row that lies between the two lines of `link`. */
+function isShortCut(other: Link, link: Link): boolean {
+  if (other.from !== link.from && other.to !== link.to) return false;
+  const room = ROOM_FOR_A_ROW * Math.min(link.from.height, link.to.height);
+  return other.drop >= room && link.drop - other.drop >= room;
+}
 
 /** Down a column first, then on to the column at its right. */
 function inReadingOrder(blocks: Track[][]): Track[][] {

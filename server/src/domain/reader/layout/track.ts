@@ -10,6 +10,7 @@ export interface Track {
 
 /** How far along a line, in heights, its bends are smoothed. */
 const SMOOTHING = 1.5;
+const LEVELLING = 0.125;
 
 export const startOf = (track: Track): Point => track.points[0]!;
 export const endOf = (track: Track): Point => track.points.at(-1)!;
@@ -56,7 +57,7 @@ function fitLocally(points: Point[], x: number, height: number): number {
     sumXY += weight * offset * point.y;
   }
   // A letter or two can't show a slope, so this leans the shortest tracks towards the level.
-  const damping = total * (height / 8) ** 2;
+  const damping = total * (LEVELLING * height) ** 2;
   const slope = (sumXY - (sumX * sumY) / total) / (sumXX - (sumX * sumX) / total + damping);
   return (sumY - slope * sumX) / total;
 }
@@ -87,3 +88,33 @@ export function dropBetween(upper: Track, lower: Track): number {
 /** The height of most of the print, with long lines counting for more. */
 export const usualHeight = (tracks: Track[]): number =>
   median(tracks.flatMap(({ points, height }) => points.map(() => height)));
+
+export const lengthened = (track: Track, heights: number): Track =>
+  between(
+    track,
+    startOf(track).x - heights * track.height,
+    endOf(track).x + heights * track.height,
+  );
+
+export const shifted = ({ points, height }: Track, drop: number): Track => ({
+  points: points.map(({ x, y }) => ({ x, y: y + drop })),
+  height,
+});
+
+/** What is left of a track, scraps aside, without the stretches that run too close to other lines. */
+export function partsClearOf(
+  track: Track,
+  lines: Track[],
+  clearanceOf: (line: Track) => number,
+): Track[] {
+  const cut = (piece: Track, line: Track): Track[] => {
+    if (overlapOf(piece, line) <= 0 || Math.abs(dropBetween(piece, line)) > clearanceOf(line))
+      return [piece];
+    const before = [startOf(piece).x, startOf(line).x] as const;
+    const after = [endOf(line).x, endOf(piece).x] as const;
+    return [before, after]
+      .filter(([left, right]) => right - left >= line.height)
+      .map(([left, right]) => between(piece, left, right));
+  };
+  return lines.reduce((pieces, line) => pieces.flatMap((piece) => cut(piece, line)), [track]);
+}

@@ -1,13 +1,21 @@
 import type { View } from '../image/view.ts';
-import type { Track } from '../layout/track.ts';
+import { shifted, type Track } from '../layout/track.ts';
 import { clamp } from '../numbers.ts';
 import { straighten, type Strip } from './straighten.ts';
 
 const SEARCH_HEIGHTS = 2;
-const ROWS = 48;
 const COLUMNS_PER_HEIGHT = 32;
+const ROWS = 48;
+const FEWEST_LETTER_ROWS = 12;
+const MOST_LETTER_ROWS = 36;
+
+// Shares of the ink in a line's fullest row.
 const ASCENDER_LEVEL = 0.15;
 const BASELINE_LEVEL = 0.5;
+const GAP_DEPTH = 0.3;
+const NEXT_LINE_RISE = 0.15;
+
+// Shares of the height of a capital.
 const MARGIN_ABOVE = 0.14;
 const MARGIN_BELOW = 0.3;
 
@@ -20,15 +28,12 @@ export function fitToInk(view: View, track: Track): Track {
   const ink = inkByRow(straighten(view, searched, ROWS, COLUMNS_PER_HEIGHT));
   const top = ROWS / 2 - reachOf(ink.slice(0, ROWS / 2).reverse(), ASCENDER_LEVEL);
   const baseline = ROWS / 2 + reachOf(ink.slice(ROWS / 2), BASELINE_LEVEL);
-  const letters = clamp(baseline - top, ROWS / 4, ROWS * 0.75);
+  const letters = clamp(baseline - top, FEWEST_LETTER_ROWS, MOST_LETTER_ROWS);
   const upper = baseline - letters * (1 + MARGIN_ABOVE);
   const lower = baseline + letters * MARGIN_BELOW;
   const rowStep = searched.height / ROWS;
   const shift = ((upper + lower - ROWS) / 2) * rowStep;
-  return {
-    height: (lower - upper) * rowStep,
-    points: track.points.map(({ x, y }) => ({ x, y: y + shift })),
-  };
+  return { ...shifted(track, shift), height: (lower - upper) * rowStep };
 }
 
 function inkByRow({ width, height, values }: Strip): number[] {
@@ -47,7 +52,8 @@ function reachOf(ink: number[], level: number): number {
   let valley = 0;
   for (let row = 1; row < ink.length; row++) {
     const depth = ink[peak]! - ink[valley]!;
-    const isNextLine = depth > 0.3 * ink[peak]! && ink[row]! - ink[valley]! > 0.15 * depth;
+    const isNextLine =
+      depth > GAP_DEPTH * ink[peak]! && ink[row]! - ink[valley]! > NEXT_LINE_RISE * depth;
     if (isNextLine) break;
     if (ink[row]! > ink[peak]!) peak = valley = row;
     if (ink[row]! < ink[valley]!) valley = row;

@@ -1,7 +1,7 @@
 import type { View } from '../image/view.ts';
 import { between, endOf, lengthOf, startOf, type Track } from '../layout/track.ts';
 import { evenLight } from './evenLight.ts';
-import { extendToInk } from './extendToInk.ts';
+import { extendToInk } from './inkAlong.ts';
 import { fitToInk } from './fitToInk.ts';
 import { spaceStrokes } from './spaceStrokes.ts';
 import { straighten, type Strip } from './straighten.ts';

@@ -4,6 +4,9 @@ import type { Strip } from './straighten.ts';
 
 /** The recogniser gives at most one character for each frame of this many columns. */
 export const FRAME_WIDTH = 8;
+const FEWEST_FRAMES = 2;
+/** The recogniser's memory grows with the square of this. It holds over 300 characters. */
+const MOST_FRAMES = 700;
 
 const COLUMNS_PER_STROKE = 8.5;
 const LEAST_STRETCH = 0.9;
@@ -79,7 +82,7 @@ function countStrokes({ width, height, values }: Strip): Float32Array {
 /** Given the width that each column is to take, where each new column lies among the old. */
 function sourceColumns(widths: Float32Array): number[] {
   const total = widths.reduce((a, b) => a + b, 0);
-  const count = Math.ceil(total / FRAME_WIDTH) * FRAME_WIDTH;
+  const count = clamp(Math.ceil(total / FRAME_WIDTH), FEWEST_FRAMES, MOST_FRAMES) * FRAME_WIDTH;
   let column = 0;
   let passed = 0;
   return Array.from({ length: count }, (_, at) => {
