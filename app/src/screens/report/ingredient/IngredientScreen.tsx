@@ -12,6 +12,7 @@ import { Section } from '#app/components/base/Section.tsx';
 import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { AvoidButton } from '#app/components/domain/AvoidButton.tsx';
 import { Disclaimer } from '#app/components/domain/Disclaimer.tsx';
 import { OtherProductsCard } from '#app/history/index.ts';
 import { spacing } from '#app/theme/index.ts';
@@ -45,6 +46,7 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
   const { scan, report, suspects } = open;
   const { name, inci, role, evidence, strength, forYou } = ingredient;
   const factors = factorsNaming(report, name);
+  const isAvoided = open.avoidance.matches.some((match) => match.index === index);
   const suspicion = suspects.get(index);
   return (
     <Screen title="Ingredient">
@@ -94,6 +96,8 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
           This is a general note on ingredients of its kind, worked out from the name.
         </Text>
       )}
+
+      {inci !== null && !isAvoided && <AvoidButton name={inci} />}
 
       {factors.length > 0 && (
         <Section title="Its part in the score" hint="Points can be shared with other ingredients.">
