@@ -38,7 +38,13 @@ export default (): ExpoConfig =>
     orientation: 'portrait',
     icon: './assets/icon.png',
     extra: { apiUrl: apiUrl() },
-    ios: { bundleIdentifier: APP_ID, userInterfaceStyle: 'light' },
+    ios: {
+      bundleIdentifier: APP_ID,
+      userInterfaceStyle: 'light',
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: APP_ID,
       allowBackup: false,
