@@ -35,7 +35,7 @@ export class WordFinder {
       (before?.word ?? before?.proseWord) && length >= SHORT_WORD && at >= this.speltTo;
     const isInList = at - this.listedTo <= LONGEST_GARBLED_STRETCH;
     const mayStartWord =
-      at === 0 || this.hasGapBefore(at) || followsWord || (isInList && this.isBesideNumber(at));
+      at === 0 || this.hasGapBefore(at) || followsWord || (isInList && this.isBesideNumber(at, before));
 
     const exact = matchWords(this.letters, at, EXACT);
     for (const { spelling, end } of exact) {
@@ -53,9 +53,9 @@ export class WordFinder {
   }
 
   /** A number's first digit is often read as a letter: "Cl2-15". */
-  private isBesideNumber(at: number): boolean {
+  private isBesideNumber(at: number, before: Token | null): boolean {
     const digits = this.letters.slice(Math.max(0, at - 1), at + 3).map(({ code }) => isDigit(code));
-    return digits.includes(true) && !(digits[0] && digits[1]);
+    return digits.includes(true) && (!(digits[0] && digits[1]) || before?.word?.class === 'stem');
   }
 
   /** Whether the word is surely there, and is not the start of a longer one that was misread. */

@@ -222,6 +222,9 @@ export function lettersOfText(text: string): Letter[] {
   return [...letters, endMark(text.slice((letters.at(-1)?.place ?? -1) + 1), text.length, NEVER)];
 }
 
+/** Cyrillic comes out with capitals and digits in the middle of words. */
+export const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
+
 /** The letters from `start` up to `end`, as they were read. */
 export const printOf = (letters: Letter[], start: number, end: number): string =>
   letters

@@ -1,6 +1,6 @@
 import { tokenOf, type Token } from './tokens.ts';
 import { DIVIDES_NAMES } from './gaps.ts';
-import type { Letter } from './letters.ts';
+import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
 
 /** One ingredient with all its synonyms, or everything that lies between two ingredients. */
 export interface Passage {
@@ -28,13 +28,13 @@ function isBracketed(gaps: string[], index: number, tokensBefore: number): boole
 
 /** A little noise between two names, closed by a comma, is a name all the same. */
 function isUnplacedName({ tokens, from, to }: Passage, letters: Letter[]): boolean {
-  const noise = tokens.reduce(
-    (sum, { kind, start, end }) => sum + (kind === 'noise' ? end - start : 0),
-    0,
-  );
+  const isWholeWord = ({ kind, start, end }: Token) => kind === 'prose' && letters[start]?.gap && letters[end]?.gap;
+  const noise = tokens.reduce((sum, token) => sum + (isWholeWord(token) ? 0 : token.end - token.start), 0);
   return (
     noise * 3 >= to - from &&
     to - from <= LONGEST_UNPLACED_NAME &&
+    !tokens.some(({ proseWord }) => proseWord === 'free' || proseWord === 'no') &&
+    !ANOTHER_SCRIPT.test(printOf(letters, from, to)) &&
     !/[.(]/.test(letters[from]?.gap ?? '') &&
     /[,•·]/.test(letters[to]?.gap ?? '')
   );

@@ -2,14 +2,12 @@ import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { WORD, type Word } from '../vocabulary/words.ts';
 import type { Token } from './tokens.ts';
-import { printOf, type Letter } from './letters.ts';
+import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
 const CAPITALS_SHARE = 0.7;
-/** Its "CI" has been read as a bracket. */
-const BARE_COLOUR_INDEX = /^\(([1-7]\d{4})\)$/;
-/** Cyrillic comes out with capitals and digits in the middle of words. */
-const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
+/** A colour index whose "CI" was read as a bracket, or with its "I" twice. */
+const MISREAD_COLOUR_INDEX = /^\(([1-7]\d{4})\)$|\bCI 1([1-7]\d{4})\b/;
 
 const pairKey = (...words: (Word | null | undefined)[]) =>
   words.map((word) => (word && word.class !== 'number' ? word.text : '#')).join(' ');
@@ -96,7 +94,7 @@ export function writeName({ tokens, from, to }: Passage, letters: Letter[]): str
     .map((joint, index) => joint + (words[index] ?? ''))
     .join('');
   const latin = name
-    .replace(BARE_COLOUR_INDEX, 'CI $1')
+    .replace(MISREAD_COLOUR_INDEX, 'CI $1$2')
     .replace(/ ?\([^()]*\)/g, (gloss) => (ANOTHER_SCRIPT.test(gloss) ? '' : gloss));
   return isInCapitals(printOf(letters, from, to)) ? latin.toUpperCase() : latin;
 }

@@ -10,7 +10,7 @@ const MOST_TITLE_WORDS = 10;
 const TITLE_LINES = 3;
 const SENTENCE_OPENER =
   /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains)\b/i;
-const BARE_CLAIM = /comedogenic|tested|hypoallergenic|unscented|vegan|cruelty/i;
+const BARE_CLAIM = /(?:comedogenic|tested|hypoallergenic|unscented|vegan|recommended)$/i;
 
 const NOTABLE_FAMILIES: Family[] = [
   'retinoid',
@@ -28,6 +28,7 @@ export const couldBeTitle = (line: string): boolean =>
   line.split(' ').length <= MOST_TITLE_WORDS &&
   !SENTENCE_OPENER.test(line) &&
   !ENDS_IN_FREE.test(line) &&
+  !BARE_CLAIM.test(line) &&
   [HEADING, OTHER_SECTION, ABSENCE].every((marker) => line.search(marker) < 0) &&
   line.search(NEGATION) !== 0;
 
@@ -40,7 +41,7 @@ export function findTypedName(textAboveList: string): string | null {
       .trim(),
   );
   const isTitleCase = (line: string) =>
-    /^[\p{Lu}\d]\S* (?:.* )?[\p{Lu}\d]\S*$/u.test(line) && !BARE_CLAIM.test(line);
+    /^[\p{Lu}\d]\S* (?:.* )?[\p{Lu}\d]\S*$/u.test(line);
   const titles = lines.filter((line) => couldBeTitle(line) && !line.endsWith('.'));
   return (
     titles.find(categoryOfName) ??

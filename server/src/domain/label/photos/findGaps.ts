@@ -2,7 +2,9 @@ import type { Line } from '#server/domain/reader/types.ts';
 import { GAPS } from '../advice.ts';
 import { lettersOf } from '../vocabulary/words.ts';
 import { certaintyOf } from './doubts.ts';
-import { findLostSide, lacksEnd, lacksRow, lacksStart } from './edges.ts';
+import { lacksEnd, lacksStart } from './ends.ts';
+import { lacksRow } from './missingRow.ts';
+import { findLostSide } from './sides.ts';
 import { rowsOf, type Reading } from './reading.ts';
 
 const UNEXPLAINED_LETTERS = 4;

@@ -6,13 +6,15 @@ import { categoryOfName } from '../pack/category.ts';
 import { couldBeTitle } from '../pack/productName.ts';
 
 const CLEAR_LINE = 0.9;
-const CLEAR_LETTER = 0.85;
+const CLEAR_LETTER = 0.75;
 const MOST_LINES = 3;
 const MOST_CANDIDATES = 12;
 const LONGEST_BRAND_WORD = 14;
 /** In heights of the line that names the kind of product. */
 const NEIGHBOUR = { smallest: 0.75, farthest: 1.5 };
-const BRAND_WORD = /^(?:\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}+)?|\p{Lu}+|\p{Lu}?\d{1,3})$/u;
+/** What ™ and ® are read as. */
+const STRAY_MARKS = /[^-&+%'./ ]/g;
+const BRAND_WORD = /^(?:\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}+)?|\p{Lu}+|\p{Lu}?\d{1,3}(?:ml|g)?)$/u;
 /** The reader turns Cyrillic and Greek into the Latin letters that they resemble. */
 const MAY_BE_ANOTHER_SCRIPT = /^[ABCEHKMNOPRTUWXYabcegmnoprtuwxy]+$/;
 
@@ -36,7 +38,7 @@ function titleText(line: Line): string | null {
       letters.slice(start, end).every(({ probability }) => probability >= CLEAR_LETTER);
     if (!isSpelt && !isBrand) return null;
     const isRunTogether = isSpelt && !/^\p{Lu}?\p{Ll}+$/u.test(print);
-    text += index ? letters[start]?.gap : '';
+    text += index ? letters[start]?.gap.replace(STRAY_MARKS, ' ').replace(/ +/g, ' ') : '';
     text += isRunTogether ? within.map((token) => printOf(letters, token.start, token.end)).join(' ') : print;
   }
   text += /^[%+]/.exec(letters.at(-1)?.gap ?? '')?.[0] ?? '';

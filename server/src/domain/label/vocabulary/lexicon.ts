@@ -1,9 +1,10 @@
 import { catalogue, lazy, plantGenera, plants } from '@dewprint/core/ingredients';
 import { capitalise, foldText } from '@dewprint/core/text';
-import { BINOMIALS, GENERA, PLANT_WORDS, SPECIES } from './data/botany.ts';
+import { GENERA, PLANT_WORDS, SPECIES } from './data/botany.ts';
 import { NAMES_BY_COMMONNESS } from './data/names.ts';
 import { FORMS, MODIFIERS, NAME_WORDS, PARTS } from './data/nameWords.ts';
 import { FUNCTION_WORDS, HEADING_WORDS, LABEL_WORDS } from './data/prose.ts';
+import { SPECIES_BY_GENUS } from './data/species.ts';
 import { derivedWords } from './derivedWords.ts';
 import { classByShape, WORD, wordsOf, type Word, type WordClass } from './words.ts';
 
@@ -32,6 +33,12 @@ const DERIVED_WORD_WEIGHT = 0.03;
 const entriesOf = (list: string) => list.split(/[;\n]/).map((entry) => entry.trim()).filter(Boolean);
 const spellingsOf = (text: string) => text.match(WORD) ?? [];
 
+const binomials = () =>
+  entriesOf(SPECIES_BY_GENUS).flatMap((entry) => {
+    const [genus, ...species] = entry.split(/(?<=^\w+) |, /);
+    return species.map((name) => `${genus} ${name}`);
+  });
+
 function plantExamples(): { name: string; commonness: number }[] {
   return [
     ...plants().flatMap(({ latin, otherLatin, common, commonness }) => [
@@ -42,7 +49,7 @@ function plantExamples(): { name: string; commonness: number }[] {
         ...common.map((everyday) => ({ name: `${name} (${everyday}) Extract`, commonness: 0 })),
       ]),
     ]),
-    ...entriesOf(BINOMIALS).map((name) => ({ name: `${name} Extract`, commonness: 0 })),
+    ...binomials().map((name) => ({ name: `${name} Extract`, commonness: 0 })),
   ];
 }
 
@@ -50,7 +57,7 @@ function plantExamples(): { name: string; commonness: number }[] {
 function listedClasses(): Map<string, WordClass> {
   const latin = [
     ...plants().flatMap((plant) => [plant.latin, ...plant.otherLatin]),
-    ...entriesOf(BINOMIALS),
+    ...binomials(),
   ].map(wordsOf);
   const lists: [WordClass, string[]][] = [
     ['species', [...wordsOf(SPECIES), ...latin.flatMap((words) => words.slice(1))]],

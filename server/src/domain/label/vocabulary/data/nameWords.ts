@@ -78,6 +78,19 @@ Tripotassium Tris Tyrosinate Tyrosyl Undecylenic Uronic Ursolate Ursolic Usnate 
 Ximenynate Ximenynic Xylityl Xyloside
 `;
 
+const ACIDS = `
+Abietic Aconitic Alginic Anisic Arachidic Asiatic Behenic Betulinic Boswellic Carminic Cholic Chrysophanic Cocoic Decenedioic Dehydroascorbic Dioic
+Dodecanedioic Erucic Ethylhexanoic Fusidic Gentisic Glucoheptonic Gluconic Glyceric Hydroxycitric Isophthalic Isostearic Itaconic Lignoceric Madecassic
+Mevalonic Mucic Neodecanoic Nervonic Nitric Oleanic Palmitoyl Perfluoro Phenylacetic Pidolic Punicic Quinic Rosmarinic Sinapic Suberic Sulfamic Syringic
+Terephthalic Threonic Undecanedioic Uric Valeric Vanillic Veratric
+`;
+
+const SMALL_PARTS = `
+Aldehyde Alketh Amide Amine Anhydro Carbaldehyde Carboxy Chloro Cresyl Crotonate Cyclo Dehydro Deoxy Dibenzoyl Dichloro Dilauroyl Dimyristoyl Diol Dioleoyl
+Dione Distearoyl Epoxy Estolides Formate Glycoside Glycosides Guaiacyl Hydro Isomerized Keto Lactone Mercapto Nitrile Nitro Octyldecanol Oleosin Oxo Oxy
+Perhydro Propenyl Saccharide Saccharides Sitosteryl Stigmasteryl Sulfo Sulfonyl Thio Thiol Trimethylhexanoate Triol
+`;
+
 const SUBSTANCES = `
 Acetone Acetylcysteine Adenine Aesculin Agarose Albumen Albumin Aldioxa Alcloxa Aloesin Aloin Amber Amethyst Ammonia Amylase Amylodextrin Amylopectin Amylose
 Andrographolide Anthocyanins Apigenin Arabinogalactan Arabinose Artemisinin Aspartame Atelocollagen Attapulgite Avenanthramides Azulene Baicalein Baicalin
@@ -136,4 +149,4 @@ And Of Blend Base Complex Derived Essential Flavor Flavour Colour Color Colorant
 Amino Salt Sugar Milk Gel Jelly Clay Earth Lake Provitamin Pro Vit Vitamin Medical Secretion Concentrated Enzymes Polymer Dimer
 `;
 
-export const NAME_WORDS = [CHEMICAL_GROUPS, SUBSTANCES, SCENTS, MICROBES, SHORT_FORMS_AND_QUALIFIERS].join('');
+export const NAME_WORDS = [CHEMICAL_GROUPS, ACIDS, SMALL_PARTS, SUBSTANCES, SCENTS, MICROBES, SHORT_FORMS_AND_QUALIFIERS].join('');
