@@ -23,6 +23,7 @@ export interface Cut extends Span {
   lead: Lead;
 }
 
+const NEARBY = 20;
 const LONGEST_BRACKET = 160;
 const LONGEST_ACTIVES_PANEL = 600;
 
@@ -38,22 +39,25 @@ export const spansOf = (text: string, pattern: RegExp): Span[] =>
     end: index + match.length,
   }));
 
-const before = (text: string, at: number, length = 12) => text.slice(Math.max(0, at - length), at);
-const after = (text: string, at: number, length = 16) => text.slice(at, at + length);
+const before = (text: string, at: number) => text.slice(Math.max(0, at - NEARBY), at);
+const after = (text: string, at: number) => text.slice(at, at + NEARBY);
+
+/** Positions in a molecule rise, and name a diol or the like: 1,2-Hexanediol, but not Red 4,2-Bromo. */
+function isBetweenLocants(left: string, right: string): boolean {
+  const first = /(?<!\d)(\d) ?$/.exec(left)?.[1];
+  const second = /^\s?(\d)(?:,\d)?[\s-]{0,3}\p{L}*(?:di|tri|ene|ole)/iu.exec(right)?.[1];
+  return first !== undefined && second !== undefined && first < second;
+}
 
 /** The commas of 1,2-Hexanediol, N,N-Dimethyl, 0,5% and 10,000 ppm. */
 function isCommaInName(text: string, { start, end }: Span): boolean {
   if (text[start] !== ',') return false;
   const [left, right] = [before(text, start), after(text, end)];
-  if (/(?<![\d-])\d{1,3}$/.test(left) && /^\d{1,3}(?:[,.]\d+)? ?(?:%|pp[mb]|iu|mg)/i.test(right)) {
-    return true;
-  }
-  if (/(?<!\p{L})N'?$/u.test(left)) return /^N'?-/.test(right);
-  const opensName = /(?:^|[,;:.(/•\n] ?|\p{L} )\d$/u.test(left);
-  if (opensName && /^\d(?:,\d)?[ -]{0,3}\p{L}{3}/u.test(right))
-    return !/\p{L} \d$/u.test(left) || !/^\d,/.test(right);
-  if (/(?:^|[,;:.(\n] ?)\d ?$/.test(left)) return /^\s?\d[ -]{0,3}\p{L}{3}/u.test(right);
-  return /\p{L}-\d$/u.test(left) && /^ ?\d-(?:di|tri|diene)/i.test(right);
+  const isInStrength =
+    /(?<![\d-])\d{1,3}$/.test(left) && /^\d{1,3}(?:[,.]\d+)? ?(?:%|pp[mb]|iu|mg)/i.test(right);
+  return (
+    isInStrength || isBetweenLocants(left, right) || (/\bN'?$/i.test(left) && /^N'?-/i.test(right))
+  );
 }
 
 /** The dots of 0.5%, C.I. 77491, Yellow No. 5, St. John's Wort and example.com. */

@@ -59,7 +59,9 @@ export function findList(text: string): FoundList {
       .flatMap((run, index) =>
         index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
       )
-      .filter(({ isAside }) => !isAside),
+      .filter(
+        ({ isAside, verdict, end }) => !isAside && !(verdict === 'prose' && text[end] === ':'),
+      ),
     unlistedNames: everyRun.filter((run) => !runs.includes(run)).flatMap(namesIn),
     isSeveral:
       unrepeated.filter((run) => opensWithWater(run) && run.items.length >= SHORTEST_SECOND_LIST)

@@ -1,4 +1,4 @@
-import { identify, type Identity } from '@dewprint/core/ingredients';
+import { identify, memoised, type Identity } from '@dewprint/core/ingredients';
 import { guide, LIKELY } from '../vocabulary/guide.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { canCloseName, wordsOf } from '../vocabulary/words.ts';
@@ -14,12 +14,14 @@ const outsideBrackets = (text: string) => text.replace(/[([][^()[\]]{0,160}[)\]]
 
 /** Looking up noise is slow, since the catalogue then searches for a slip of the pen. */
 function identifyIfLikely(text: string): Identity | null {
-  const isSpelt = wordsOf(outsideBrackets(text)).every((word) => /^\d/.test(word) || lexicon().nameWords.has(word));
+  const isSpelt = wordsOf(outsideBrackets(text)).every(
+    (word) => /^\d/.test(word) || lexicon().nameWords.has(word),
+  );
   return isSpelt || guide.listLikeness(text) >= LIKELY ? identify(text) : null;
 }
 
 /** Whether a piece of text reads as an ingredient's name, as ordinary language, or as neither. */
-export function judge(text: string): Verdict {
+export const judge = memoised((text): Verdict => {
   const { nameWords, proseWords } = lexicon();
   const words = wordsOf(outsideBrackets(text)).filter((word) => !/^\d/.test(word));
   const inNames = words.filter((word) => nameWords.has(word)).length;
@@ -34,22 +36,28 @@ export function judge(text: string): Verdict {
   }
   const last = nameWords.get(words.at(-1) ?? '');
   return last && canCloseName(last, words.length) ? 'name' : 'unknown';
-}
+});
 
 /** Whether it has a word that only ingredients use. */
 export function hasTechnicalWord(text: string): boolean {
   const { nameWords, proseWords } = lexicon();
-  return wordsOf(text).some((word) => word.length >= SHORTEST_TECHNICAL_WORD && nameWords.has(word) && !proseWords.has(word));
+  return wordsOf(text).some(
+    (word) =>
+      word.length >= SHORTEST_TECHNICAL_WORD && nameWords.has(word) && !proseWords.has(word),
+  );
 }
 
 /** A quick test of whether more than one name could be in it. */
-export function mayRunOn(text: string): boolean {
+export const mayRunOn = memoised((text): boolean => {
   const words = wordsOf(outsideBrackets(text));
-  if (words.filter((word) => lexicon().nameWords.has(word)).length < 2 && !hasTechnicalWord(text)) return false;
+  if (words.filter((word) => lexicon().nameWords.has(word)).length < 2 && !hasTechnicalWord(text))
+    return false;
   if (words.length > MOST_WORDS_OF_UNKNOWN_NAME || !identifyIfLikely(text)) return true;
   return words.some((_, count) => lexicon().names.has(words.slice(0, count).join('')));
-}
+});
 
 /** Listed in the catalogue or the vocabulary, and not merely well formed. */
-export const isKnownName = (text: string): boolean =>
-  lexicon().names.has(wordsOf(text).join('')) || identifyIfLikely(text)?.general === false;
+export const isKnownName = memoised(
+  (text): boolean =>
+    lexicon().names.has(wordsOf(text).join('')) || identifyIfLikely(text)?.general === false,
+);

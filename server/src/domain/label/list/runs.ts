@@ -28,10 +28,10 @@ export const opensWithWater = ({ items }: Run): boolean =>
   items.length > 1 && ingredientKey(items[0]?.text ?? '') === ingredientKey('Aqua');
 
 /** A run goes on through commas, and through full stops or new lines where those divide it. */
-function continues(run: Run, piece: Piece): boolean {
+function continues(run: Run, piece: Piece, next?: Piece): boolean {
   if (piece.lead === 'comma') return true;
   const divider = run.items[1]?.lead;
-  return divider ? piece.lead === divider : piece.verdict === 'name';
+  return divider ? piece.lead === divider : piece.verdict === 'name' && next?.lead !== 'comma';
 }
 
 /** Wordy names occur: "Blend of Essential Oils". A comma to a name beside them keeps them listed. */
@@ -58,7 +58,7 @@ export function findRuns(pieces: Piece[]): Run[] {
       return;
     }
     let run = runs.at(-1);
-    if (run?.to !== index || isOpener(piece.lead) || !continues(run, piece)) {
+    if (run?.to !== index || isOpener(piece.lead) || !continues(run, piece, pieces[index + 1])) {
       run = { heading, items: [], from: index, to: index };
       runs.push(run);
     }

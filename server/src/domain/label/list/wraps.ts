@@ -5,16 +5,20 @@ import { isKnownName, judge } from './judge.ts';
 const DANGLES = /(?:[-/\\([&]|\b(?:and|or|nor|of|from|with|without|no))$/i;
 const OPEN_BRACKET = /\([^()]*$/;
 
+const isWord = (letters: string) => lexicon().nameWords.has(letters.toLowerCase());
+
 /** Puts wrapped text on one line. A hyphen goes only where it breaks a word: Niacin-amide. */
 export function unwrap(text: string): string {
-  const { nameWords } = lexicon();
-  const isWord = (letters: string) => nameWords.has(letters.toLowerCase());
+  if (!/-\s|\s\s|[\n\t]/.test(text)) return text;
   return text
-    .replace(/(?<![\p{L}\d])([\p{L}\d]+)-\s(?=([\p{L}\d]+))/gu, (_, left: string, right: string) => {
-      const isBroken =
-        isWord(left + right) || (/^\p{Ll}/u.test(right) && !isWord(left) && !isWord(right));
-      return isBroken && !/\d/.test(left + right) ? left : `${left}-`;
-    })
+    .replace(
+      /(?<![\p{L}\d])([\p{L}\d]+)-\s(?=([\p{L}\d]+))/gu,
+      (_, left: string, right: string) => {
+        const isBroken =
+          isWord(left + right) || (/^\p{Ll}/u.test(right) && !isWord(left) && !isWord(right));
+        return isBroken && !/\d/.test(left + right) ? left : `${left}-`;
+      },
+    )
     .replace(/(?<=\S[/\\])\n/g, '')
     .replace(/\s+/g, ' ');
 }

@@ -91,7 +91,7 @@ class Decoder {
       return;
     }
     const closed = this.closeName(at);
-    const openings = this.openingsAt(letter, at, closed);
+    const openings = this.isZeroPercent(letter, at) ? [] : this.openingsAt(letter, at, closed);
     const prose = this.proseAt(letter, at, closed);
     const before = cheapest([...(this.arrivals[at]?.values() ?? [])])?.token ?? null;
     for (const match of this.finder.wordsAt(at, before)) {
@@ -102,6 +102,11 @@ class Decoder {
     if (letter.gap.includes('(')) this.addGloss(at, openings);
     this.growStrangeWord(letter, at, openings);
     this.growNoise(at, prose);
+  }
+
+  /** "0% parfum" is a claim, and no strength. */
+  private isZeroPercent({ char, gap }: Letter, at: number): boolean {
+    return /[0o]/i.test(char) && /\s/.test(gap) && Boolean(this.letters[at + 1]?.gap.includes('%'));
   }
 
   private isCheapest(state: Context | null, end: number, cost: number): boolean {
@@ -177,17 +182,20 @@ class Decoder {
     return marks < word.text.split(/\D/).length;
   }
 
-  /** Any number may stand in a name, and a strength may stand anywhere in it. */
+  /** Any number may stand in a name, and a strength anywhere in it. */
   private addFigures(start: number, openings: Opening[]): void {
     for (let end = start + 1; end <= start + LONGEST_FIGURE; end++) {
       const { gap = '', code = -1 } = this.letters[end] ?? {};
       if (!gap && isDigit(code)) continue;
       for (const { path, cost, context, opensName } of openings) {
         const token = tokenOf('figure', start, end, opensName);
-        if (gap.includes('%')) this.arrive(context, path, token, cost + COST.strength);
-        const asNumber =
-          cost + this.grammar.cost(context, ANY_NUMBER) + COST.figureDigit * (end - start);
-        this.arrive(this.grammar.advance(context, ANY_NUMBER), path, token, asNumber);
+        if (!gap.includes('%')) {
+          const asNumber =
+            this.grammar.cost(context, ANY_NUMBER) + COST.figureDigit * (end - start);
+          this.arrive(this.grammar.advance(context, ANY_NUMBER), path, token, cost + asNumber);
+        } else {
+          this.arrive(context, path, token, cost + COST.strength);
+        }
       }
       if (!isDigit(code) || !/^[-/.,]$/.test(gap)) return;
     }

@@ -55,6 +55,7 @@ const LOOK_ALIKES = [
 ];
 /** Letters that the reader makes of two characters printed close together. */
 const FUSED_PAIRS: Record<string, string> = { m: 'rn', U: 'li', O: 'ci', d: 'cl', N: '/v' };
+const ZEROS_READ_AS_LETTERS = /(?<=\d\.?)o+(?![a-z\d])/gi;
 const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,
@@ -68,6 +69,7 @@ const COST = {
   insertAmidSure: 6,
   insertOutOfSight: 2.5,
   insertDouble: 2.5,
+  insertAmidStrokes: 3,
   thinLetterDiscount: 1,
 };
 /** Below this mean probability nearby, the reader is losing letters freely. */
@@ -126,7 +128,10 @@ function dropCost(glyph: Glyph, code: number): number {
 
 function insertCosts(blind: number, previousCode: number, faint: Guess[]): number[] {
   const costs = forAnyLetter(blind);
-  THIN_LETTERS.forEach((code) => lower(costs, code, blind - COST.thinLetterDiscount));
+  const thin = THIN_LETTERS.includes(previousCode) ? COST.insertAmidStrokes : Infinity;
+  THIN_LETTERS.forEach((code) =>
+    lower(costs, code, Math.min(thin, blind - COST.thinLetterDiscount)),
+  );
   if (!isDigit(previousCode)) lower(costs, previousCode, COST.insertDouble);
   faint.forEach(({ char, probability }) => lower(costs, codeOf(char), -Math.log(probability)));
   return costs;
@@ -174,9 +179,11 @@ export function lettersOfLines(lines: Line[]): Letter[] {
   let faint: Guess[] = [];
   let isOutOfSight = false;
   lines.forEach((line, place) => {
+    const text = line.text.replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length));
     isOutOfSight ||= line.start !== 'clear';
     line.glyphs.forEach((glyph, at) => {
-      const { char, probability } = glyph;
+      const { probability } = glyph;
+      const char = text.charAt(at);
       const code = codeOf(char);
       faint.push(...glyph.missedBefore, ...oftenLostBefore(line.text, at));
       if (code < 0) {

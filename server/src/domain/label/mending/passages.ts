@@ -28,8 +28,12 @@ function isBracketed(gaps: string[], index: number, tokensBefore: number): boole
 
 /** A little noise between two names, closed by a comma, is a name all the same. */
 function isUnplacedName({ tokens, from, to }: Passage, letters: Letter[]): boolean {
-  const isWholeWord = ({ kind, start, end }: Token) => kind === 'prose' && letters[start]?.gap && letters[end]?.gap;
-  const noise = tokens.reduce((sum, token) => sum + (isWholeWord(token) ? 0 : token.end - token.start), 0);
+  const isWholeWord = ({ kind, start, end }: Token) =>
+    kind === 'prose' && letters[start]?.gap && letters[end]?.gap;
+  const noise = tokens.reduce(
+    (sum, token) => sum + (isWholeWord(token) ? 0 : token.end - token.start),
+    0,
+  );
   return (
     noise * 3 >= to - from &&
     to - from <= LONGEST_UNPLACED_NAME &&
@@ -73,7 +77,10 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
     }
   });
   return passages.map((passage, index) =>
-    passages[index - 1] && passages[index + 1] && isUnplacedName(passage, letters)
+    !passage.isName &&
+    passages[index - 1] &&
+    passages[index + 1] &&
+    isUnplacedName(passage, letters)
       ? asName(passage)
       : passage,
   );
