@@ -28,6 +28,8 @@ interface Span {
 /** Three weeks without a tick are a pause, if other products were ticked on a week's worth of them. */
 const PAUSE_DAYS = 21;
 const TRACKED_DAYS_IN_PAUSE = 7;
+/** A first tick this soon after the step was added leaves that day as the start. */
+const SLACK_DAYS = 2;
 
 function scheduledSpans({ steps }: Usage): Span[] {
   const spans: Span[] = [];
@@ -50,7 +52,8 @@ function usedSpans(
   for (const day of days.filter((day) => day >= scheduled.start && day <= scheduled.end)) {
     const last = spans.at(-1);
     if (last && !isPause(last.end, day)) last.end = day;
-    else spans.push({ start: day, end: day });
+    else
+      spans.push({ start: day - scheduled.start > SLACK_DAYS ? day : scheduled.start, end: day });
   }
   const last = spans.at(-1);
   if (!last) return scheduled.end > scheduled.start ? [scheduled] : [];
@@ -59,9 +62,9 @@ function usedSpans(
 }
 
 export function spellsOf(context: SkinContext): Spell[] {
-  const { usages, ticksByDay } = routineUseOf(context);
+  const { usages, tickedDays } = routineUseOf(context);
   const today = dayNumber(context.today);
-  const trackedDays = [...ticksByDay.keys()];
+  const trackedDays = [...tickedDays];
   const isPause = (after: number, until: number) =>
     Math.min(until, today) - after > PAUSE_DAYS &&
     trackedDays.filter((day) => day > after && day < until).length >= TRACKED_DAYS_IN_PAUSE;

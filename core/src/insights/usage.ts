@@ -18,14 +18,37 @@ export interface Usage {
 
 export interface RoutineUse {
   usages: readonly Usage[];
-  /** How many products were ticked, by the number of each day on which any was. */
-  ticksByDay: ReadonlyMap<number, number>;
+  /** The numbers of the days on which anything was ticked. */
+  tickedDays: ReadonlySet<number>;
 }
 
-function readRoutineUse({ steps, checks, products, today }: SkinContext): RoutineUse {
+/** Keeps a result for as long as its argument lives. Records and their lists are never mutated. */
+function remembered<Given extends object, Result>(work: (given: Given) => Result) {
+  const results = new WeakMap<Given, Result>();
+  return (given: Given): Result => {
+    const result = results.get(given) ?? work(given);
+    results.set(given, result);
+    return result;
+  };
+}
+
+/** Years of ticks are the bulk of a context, and every screen's context shares one list of them. */
+const tickedDaysByStep = remembered((checks: SkinContext['checks']) => {
+  const daysByStep = new Map<string, number[]>();
+  for (const [stepId, ofStep] of groupBy(checks, (check) => check.stepId)) {
+    const days = ofStep.filter(({ done }) => done).map(({ date }) => dayNumber(date));
+    daysByStep.set(stepId, days.sort(ascending));
+  }
+  return daysByStep;
+});
+
+const ascending = (a: number, b: number) => a - b;
+
+export const routineUseOf = remembered((context: SkinContext): RoutineUse => {
+  const { steps, checks, products } = context;
+  const today = dayNumber(context.today);
   const productsById = new Map(products.map((product) => [product.id, product]));
-  const ticks = checks.filter(({ done, date }) => done && date <= today);
-  const ticksByStep = groupBy(ticks, ({ stepId }) => stepId);
+  const daysByStep = tickedDaysByStep(checks);
   const stepsByProduct = groupBy(
     [...steps].sort((a, b) => compareText(a.createdOn, b.createdOn) || compareText(a.id, b.id)),
     ({ scanId, name }) => scanId ?? foldText(name),
@@ -33,26 +56,14 @@ function readRoutineUse({ steps, checks, products, today }: SkinContext): Routin
 
   const usages = [...stepsByProduct].map(([key, held]): Usage => {
     const product = productsById.get(key) ?? null;
-    const days = new Set<number>();
-    for (const { id } of held) {
-      for (const { date } of ticksByStep.get(id) ?? []) days.add(dayNumber(date));
-    }
-    const name = product?.productName ?? held[0].name;
-    return { key, name, product, steps: held, days: [...days].sort((a, b) => a - b) };
+    const days = held
+      .flatMap(({ id }) => daysByStep.get(id) ?? [])
+      .sort(ascending)
+      .filter((day, index, all) => day <= today && day !== all[index + 1]);
+    return { key, name: product?.productName ?? held[0].name, product, steps: held, days };
   });
 
-  const ticksByDay = new Map<number, number>();
-  for (const { days } of usages) {
-    for (const day of days) ticksByDay.set(day, (ticksByDay.get(day) ?? 0) + 1);
-  }
-  return { usages, ticksByDay };
-}
-
-const known = new WeakMap<SkinContext, RoutineUse>();
-
-/** Nearly every insight starts from this, so it is worked out once for a context. */
-export function routineUseOf(context: SkinContext): RoutineUse {
-  const use = known.get(context) ?? readRoutineUse(context);
-  known.set(context, use);
-  return use;
-}
+  const tickedDays = new Set<number>();
+  for (const { days } of usages) days.forEach((day) => tickedDays.add(day));
+  return { usages, tickedDays };
+});

@@ -17,13 +17,14 @@ export interface Change {
    */
   how: 'started' | 'resumed' | 'listed' | 'tried';
   daysBefore: number;
+  hadStopped: boolean;
   /** Notable ingredients that no earlier product had, by what makes them notable. */
   newIngredients: { reason: string; names: string[] }[];
   /** The entry is a breakout, and this product speeds up the skin's renewal. */
   mayPurge: boolean;
 }
 
-type Start = Pick<Change, 'key' | 'name' | 'product' | 'how'> & { date: Day };
+type Start = Pick<Change, 'key' | 'name' | 'product' | 'how'> & { date: Day; to: Day | null };
 
 /** A clogged pore takes weeks to become a spot. */
 export const LOOK_BACK_WEEKS: Record<TroubleKind, number> = {
@@ -35,6 +36,7 @@ export const LOOK_BACK_WEEKS: Record<TroubleKind, number> = {
 export const PURGING_NOTE =
   'Retinoids and exfoliating acids speed up the skin’s renewal, so early breakouts may be purging: spots that were already forming come up sooner, where you usually get them, and settle within six to eight weeks. Spots in new places, itching or burning point to irritation instead.';
 
+const PURGE_OUTLASTS_DAYS = 14;
 const ACIDS: readonly Family[] = ['aha', 'bha', 'pha'];
 const RENEWING_STEP = phrases(
   'retin(ol|al|oid|oin| a)s?',
@@ -62,10 +64,10 @@ function whyNotable(name: string, place: number, kind: TroubleKind): string | nu
 /** Every time that a product came into use, oldest first. */
 function startsOf(context: SkinContext): Start[] {
   const firstDay = context.steps.map(({ createdOn }) => createdOn).sort()[0];
-  const inRoutine = spellsOf(context).map(({ usage, from, isResumed }): Start => {
+  const inRoutine = spellsOf(context).map(({ usage, from, to, isResumed }): Start => {
     const { key, name, product, steps } = usage;
     const firstTime = steps[0]?.createdOn === firstDay ? 'listed' : 'started';
-    return { key, name, product, date: from, how: isResumed ? 'resumed' : firstTime };
+    return { key, name, product, date: from, to, how: isResumed ? 'resumed' : firstTime };
   });
 
   const firstLinked = new Map<string, Day>();
@@ -77,7 +79,7 @@ function startsOf(context: SkinContext): Start[] {
     const { id: key, productName: name } = product;
     const date = firstLinked.get(key);
     if (!date || startsByKey.get(key)?.some((start) => start.date <= date)) return [];
-    return [{ key, name, product, date, how: 'tried' }];
+    return [{ key, name, product, date, to: null, how: 'tried' }];
   });
   return [...inRoutine, ...tried].sort((a, b) => compareText(a.date, b.date));
 }
@@ -104,7 +106,7 @@ export function whatChanged(
 
   return [...latestStarts.values()]
     .filter((start) => daysBetween(start.date, date) <= LOOK_BACK_WEEKS[kind] * 7)
-    .map(({ date: since, ...start }): Change => {
+    .map(({ date: since, to, ...start }): Change => {
       const ingredients = start.product?.ingredients;
       const notable = (ingredients ?? []).flatMap((name, place) => {
         const reason = whyNotable(name, place, kind);
@@ -115,8 +117,15 @@ export function whatChanged(
         ([reason, group]) => ({ reason, names: group.map(({ name }) => name) }),
       );
       const renews = ingredients?.some(renewsSkin) ?? mentions(start.name, RENEWING_STEP);
-      const mayPurge = kind === 'breakout' && renews;
-      return { ...start, daysBefore: daysBetween(since, date), newIngredients, mayPurge };
+      const daysStopped = to ? daysBetween(to, date) : 0;
+      const mayPurge = kind === 'breakout' && renews && daysStopped <= PURGE_OUTLASTS_DAYS;
+      return {
+        ...start,
+        daysBefore: daysBetween(since, date),
+        hadStopped: daysStopped > 0,
+        newIngredients,
+        mayPurge,
+      };
     })
     .sort((a, b) => a.daysBefore - b.daysBefore || compareText(a.name, b.name));
 }

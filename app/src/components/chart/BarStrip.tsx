@@ -16,9 +16,6 @@ interface Props {
 
 const GAP_SHARE = 0.3;
 const FULL = 100;
-const CORNER = 3;
-/** The chart keeps this much room above its tallest bar. */
-const HEADROOM = 10;
 
 /** Stacked bars on pale tracks, without axes, so that several strips line up on one time scale. */
 export function BarStrip({ bars, width, height, marks }: Props) {
@@ -36,31 +33,27 @@ export function BarStrip({ bars, width, height, marks }: Props) {
             x={index * pitch + gap / 2}
             width={pitch - gap}
             height={height}
-            rx={CORNER}
             fill={colours.page}
           />
         ))}
       </Svg>
-      <View style={styles.chart}>
-        <BarChart
-          stackData={stackData}
-          maxValue={FULL}
-          width={width}
-          height={height}
-          barWidth={pitch - gap}
-          spacing={gap}
-          initialSpacing={gap / 2}
-          endSpacing={0}
-          barBorderRadius={CORNER}
-          yAxisLabelWidth={0}
-          yAxisThickness={0}
-          yAxisExtraHeight={0}
-          xAxisThickness={0}
-          hideAxesAndRules
-          disablePress
-          disableScroll
-        />
-      </View>
+      <BarChart
+        stackData={stackData}
+        maxValue={FULL}
+        width={width}
+        height={height}
+        barWidth={pitch - gap}
+        spacing={gap}
+        initialSpacing={gap / 2}
+        endSpacing={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisThickness={0}
+        hideAxesAndRules
+        disablePress
+        disableScroll
+      />
       <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         {marks.map((place) => (
           <Line
@@ -79,5 +72,4 @@ export function BarStrip({ bars, width, height, marks }: Props) {
 
 const styles = StyleSheet.create({
   strip: { overflow: 'hidden', pointerEvents: 'none' },
-  chart: { marginTop: -HEADROOM },
 });

@@ -21,6 +21,17 @@ export function countDays(sightings: readonly Sighting[], use: Use): Counts {
   return counts;
 }
 
+/** How many separate runs of use were followed by trouble. */
+export function countRepeats(sightings: readonly Sighting[], use: Use): number {
+  const runs = new Set<number>();
+  let run = 0;
+  sightings.forEach(({ isLogged }, day) => {
+    if (use[day] === 0) run += 1;
+    if (use[day] === 1 && isLogged) runs.add(run);
+  });
+  return runs.size;
+}
+
 /** The gap between the two shares, in standard errors, as if each day stood alone. */
 export function plainGap({ after, without }: Counts): number {
   const share = (after.logged + without.logged) / (after.days + without.days);

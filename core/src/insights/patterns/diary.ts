@@ -35,11 +35,11 @@ export const UNSEEN: Sighting = { isLogged: false, doubt: 1, isCounted: false };
 /** Each day of the last six months, from the first to the last with a tick or an entry. */
 export function readDiary(context: SkinContext): DiaryDay[] {
   const { journal, today } = context;
-  const { ticksByDay } = routineUseOf(context);
+  const { tickedDays } = routineUseOf(context);
   const before = addDays(today, -PATTERN_DAYS);
   const recent = journal.filter(({ date }) => date > before && date <= today);
   const entriesByDay = groupBy(recent, ({ date }) => dayNumber(date));
-  const isActive = (number: number) => ticksByDay.has(number) || entriesByDay.has(number);
+  const isActive = (number: number) => tickedDays.has(number) || entriesByDay.has(number);
 
   const days: DiaryDay[] = [];
   const first = dayNumber(before) + 1;
@@ -55,7 +55,7 @@ export function readDiary(context: SkinContext): DiaryDay[] {
       });
     }
     const kinds = entriesByDay.get(number)?.map(({ kind }) => kind) ?? [];
-    days.push({ number, hasTicks: ticksByDay.has(number), kinds, isAway: false });
+    days.push({ number, hasTicks: tickedDays.has(number), kinds, isAway: false });
   }
   return days;
 }

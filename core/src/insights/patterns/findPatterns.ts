@@ -2,7 +2,7 @@ import type { SkinContext } from '../../context/index.ts';
 import { TROUBLE_KINDS, type TroubleKind } from '../entries.ts';
 import { sum } from '../lists.ts';
 import { routineUseOf, type Usage } from '../usage.ts';
-import { countDays, plainGap, type Counts } from './counts.ts';
+import { countDays, countRepeats, plainGap, type Counts } from './counts.ts';
 import {
   daysWith,
   delayed,
@@ -52,6 +52,7 @@ interface Finding extends Candidate {
 }
 
 export const LEAST_DAYS = 4;
+const LEAST_REPEATS = 3;
 const DELAYS = [0, 1, 2, 3];
 /** A smaller plain gap is not worth the model's time. */
 const LEAST_GAP = 1.7;
@@ -94,6 +95,7 @@ function testProducts(
   function oddsOf(use: Use): number {
     const counts = countDays(sightings, use);
     if (counts.after.logged < LEAST_DAYS || plainGap(counts) < LEAST_GAP) return 0;
+    if (countRepeats(sightings, use) < LEAST_REPEATS) return 0;
     const likelihood = model.given(presenceOf(use));
     if (likelihood < needed * model.byChance) return 0;
     return likelihood / likelihoodOtherwise(model, days, use);

@@ -21,7 +21,7 @@ import { ProductRow } from '../ProductRow.tsx';
 const VERBS: Record<Change['how'], string> = {
   started: 'Started',
   resumed: 'Resumed',
-  listed: 'In your routine since you set it up,',
+  listed: 'In your first routine,',
   tried: 'First linked',
 };
 const MOST_INGREDIENTS = 6;
@@ -35,6 +35,13 @@ export function WhatChanged({ kind, date }: { kind: TroubleKind; date: Day }) {
       title="What changed?"
       hint={`Products started or resumed in the ${LOOK_BACK_WEEKS[kind]} weeks before. Timing alone does not show a cause.`}
     >
+      {purging.length > 0 && (
+        <Notice
+          icon="hourglass-outline"
+          title={`This may be purging, after ${listOf(purging)}`}
+          detail={PURGING_NOTE}
+        />
+      )}
       {changes.length ? (
         <Panel tight>
           <RowList>
@@ -51,23 +58,20 @@ export function WhatChanged({ kind, date }: { kind: TroubleKind; date: Day }) {
           detail="Add what you use to your routine and tick it on Today, and anything new will show here. Weather, stress, sleep and periods can also affect skin."
         />
       )}
-      {purging.length > 0 && (
-        <Notice
-          icon="hourglass-outline"
-          title={`This may be purging, after ${listOf(purging)}`}
-          detail={PURGING_NOTE}
-        />
-      )}
     </Section>
   );
 }
 
 function ChangeRow({ change }: { change: Change }) {
-  const { name, product, how, daysBefore, newIngredients } = change;
+  const { name, product, how, daysBefore, hadStopped, newIngredients } = change;
   const when = daysBefore ? `${countOf(daysBefore, 'day')} before` : 'the same day';
   return (
     <View>
-      <ProductRow scanId={product?.id} name={name} detail={`${VERBS[how]} ${when}`} />
+      <ProductRow
+        scanId={product?.id}
+        name={name}
+        detail={`${VERBS[how]} ${when}${hadStopped ? ', then stopped' : ''}`}
+      />
       {newIngredients.length > 0 && (
         <View style={styles.ingredients}>
           <Text variant="label" ink="accent">

@@ -64,6 +64,7 @@ export function EntryFormScreen({ route, navigation }: ScreenProps<'EntryForm'>)
         onChangeText={(note) => change({ note })}
       />
       <UrgentAdvice fields={{ ...fields, symptoms: [] }} />
+      <ProductsField form={form} />
       {fields.kind !== 'goodDay' && (
         <>
           <ChipsField
@@ -81,7 +82,6 @@ export function EntryFormScreen({ route, navigation }: ScreenProps<'EntryForm'>)
           />
         </>
       )}
-      <ProductsField form={form} />
       <PhotosField form={form} />
       <ChipsField
         title="Other factors"

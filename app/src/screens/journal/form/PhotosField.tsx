@@ -3,13 +3,14 @@ import { MAX_ENTRY_PHOTOS } from '@dewprint/core/records';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
-import { IconButton } from '#app/components/base/IconButton.tsx';
+import { Icon } from '#app/components/base/Icon.tsx';
 import { FailureNotice, Notice } from '#app/components/base/Notice.tsx';
 import { Section } from '#app/components/base/Section.tsx';
+import { Touchable } from '#app/components/base/Touchable.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { toggled } from '#app/lib/toggled.ts';
 import { useRecords } from '#app/store/records/index.ts';
-import { colours, corners } from '#app/theme/index.ts';
+import { colours, corners, spacing } from '#app/theme/index.ts';
 import { PhotoTile } from '../photos/PhotoTile.tsx';
 import type { EntryForm } from './useEntryForm.ts';
 import { usePhotoPicker } from './usePhotoPicker.ts';
@@ -40,13 +41,15 @@ export function PhotosField({ form }: { form: EntryForm }) {
           {photoIds.map((photoId, index) => (
             <View key={photoId}>
               <PhotoTile entryId={entryId} photoId={photoId} size={88} />
-              <IconButton
-                icon="close"
-                label={`Remove photo ${index + 1}`}
-                ink="onDark"
+              <Touchable
+                aria-label={`Remove photo ${index + 1}`}
                 onPress={() => form.change({ photoIds: toggled(photoIds, photoId) })}
                 style={styles.remove}
-              />
+              >
+                <View style={styles.cross}>
+                  <Icon name="close" size={16} ink="onDark" />
+                </View>
+              </Touchable>
             </View>
           ))}
         </Wrap>
@@ -74,14 +77,7 @@ export function PhotosField({ form }: { form: EntryForm }) {
 }
 
 const styles = StyleSheet.create({
-  remove: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    borderRadius: 0,
-    borderTopRightRadius: corners.tile,
-    borderBottomLeftRadius: corners.tile,
-    backgroundColor: colours.scrim,
-  },
+  remove: { position: 'absolute', right: 0, alignItems: 'flex-end', padding: spacing.xs },
+  cross: { padding: spacing.xs, borderRadius: corners.round, backgroundColor: colours.scrim },
   source: { flexGrow: 1 },
 });

@@ -32,11 +32,11 @@ export function ProductsField({ form: { fields, saved, change } }: { form: Entry
     showSnackbar(`An entry can link up to ${MAX_ENTRY_PRODUCTS} products`);
   }
 
-  const advice = kind === 'reaction' ? 'Link only those that you suspect.' : undefined;
+  if (!choices.length && !saved?.formerProducts.length) return null;
   return (
     <Section
       title="Products"
-      hint={choices.length ? advice : 'Products that you scan can be linked here.'}
+      hint={kind === 'reaction' ? 'Link only those that you suspect.' : undefined}
     >
       <Wrap role="group" aria-label="Products">
         {offered.map(({ scan: { id, productName } }) => (

@@ -1,4 +1,6 @@
+import { daysBetween } from '@dewprint/core/calendar';
 import { compareText, SEVERITY_TITLES, type Entry } from '@dewprint/core/insights';
+import { countOf } from '@dewprint/core/text';
 import { ENTRY_KIND_TITLES, formatDate } from '@dewprint/core/titles';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -47,6 +49,7 @@ export function ComparePhotosScreen({ route, navigation }: ScreenProps<'CompareP
     );
   }
 
+  const daysApart = Math.abs(daysBetween(left.entry.date, right.entry.date));
   const shown = { left: left.photoId, right: right.photoId };
   return (
     <Screen
@@ -63,9 +66,14 @@ export function ComparePhotosScreen({ route, navigation }: ScreenProps<'CompareP
         </>
       }
     >
-      <View style={styles.pair}>
-        <Pane {...left} />
-        <Pane {...right} />
+      <View style={styles.middle}>
+        <Text variant="heading" centred>
+          {daysApart ? `${countOf(daysApart, 'day')} apart` : 'The same day'}
+        </Text>
+        <View style={styles.pair}>
+          <Pane {...left} />
+          <Pane {...right} />
+        </View>
       </View>
     </Screen>
   );
@@ -87,13 +95,8 @@ function Pane({ entry: { id, kind, date, severity }, photoId }: DatedPhoto) {
 }
 
 const styles = StyleSheet.create({
-  pair: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    padding: spacing.sm,
-  },
-  pane: { flex: 1, height: '100%', maxHeight: 400 },
+  middle: { flex: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.sm },
+  pair: { flex: 1, flexDirection: 'row', gap: spacing.xs, maxHeight: 400 },
+  pane: { flex: 1 },
   date: { marginTop: spacing.sm },
 });
