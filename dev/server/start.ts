@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createServer } from '@dewprint/server/createServer.ts';
 import { createServices } from '@dewprint/server/global/services.ts';
 import { readSettings } from '@dewprint/server/global/settings.ts';
+import { testStores } from '@dewprint/test/fake/stores.ts';
 import express from 'express';
 import { MailDev } from 'maildev';
 import { createDatabaseIfMissing, localDatabaseUrl } from './localDatabase.ts';
@@ -26,7 +27,7 @@ async function start() {
   });
   await createDatabaseIfMissing(settings.DATABASE_URL);
 
-  const services = await createServices(settings);
+  const services = await createServices(settings, { stores: testStores });
   const server = createServer(services);
   const mail = new MailDev({
     smtp: ports.smtp,

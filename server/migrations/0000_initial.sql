@@ -88,6 +88,28 @@ CREATE TABLE "scans" (
 	"summary" json
 );
 --> statement-breakpoint
+CREATE TABLE "refunds" (
+	"payment_hash" text PRIMARY KEY NOT NULL,
+	"stated_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" text NOT NULL,
+	"provider_ref" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"replaces_ref" text,
+	"is_test" boolean NOT NULL,
+	"period_start" timestamp (3) with time zone NOT NULL,
+	"period_end" timestamp (3) with time zone NOT NULL,
+	"period_stated_at" timestamp (3) with time zone NOT NULL,
+	"renews" boolean NOT NULL,
+	"grace_until" timestamp (3) with time zone,
+	"renewal_stated_at" timestamp (3) with time zone NOT NULL,
+	"check_at" timestamp (3) with time zone,
+	CONSTRAINT "subscriptions_store_provider_ref_pk" PRIMARY KEY("store","provider_ref")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -105,6 +127,7 @@ ALTER TABLE "records" ADD CONSTRAINT "records_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "revision_marks" ADD CONSTRAINT "revision_marks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_ledger" ADD CONSTRAINT "scan_ledger_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "deletion_markers_expires_at_index" ON "deletion_markers" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
@@ -116,4 +139,7 @@ CREATE UNIQUE INDEX "records_key_kind_index" ON "records" USING btree ("key","ki
 CREATE INDEX "scan_ledger_user_id_counted_at_index" ON "scan_ledger" USING btree ("user_id","counted_at");--> statement-breakpoint
 CREATE INDEX "scans_user_id_revision_index" ON "scans" USING btree ("user_id","revision");--> statement-breakpoint
 CREATE INDEX "scans_heartbeat_at_index" ON "scans" USING btree ("heartbeat_at") WHERE "scans"."heartbeat_at" is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_replaces_ref_index" ON "subscriptions" USING btree ("replaces_ref");--> statement-breakpoint
+CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
 CREATE INDEX "rate_limits_expire_index" ON "rate_limits" USING btree ("expire");

@@ -2,6 +2,8 @@ import { dropExpiredCodes } from './domain/account/codes.ts';
 import { dropExpiredMarkers, eraseAccount, resumeErasures } from './domain/account/deletion.ts';
 import { dropExpiredSessions } from './domain/account/sessions.ts';
 import { readScan, requeueSilentScans } from './domain/scan/readScan.ts';
+import { recheckSubscriptions } from './domain/subscription/recheck.ts';
+import { dropExpiredRefunds } from './domain/subscription/refunds.ts';
 import { eraseStrayImages } from './global/images/lifecycle.ts';
 import { dropAbandonedJobs } from './global/jobs.ts';
 import { dropExpiredCounts } from './global/rateLimits.ts';
@@ -21,7 +23,9 @@ const CHORES = [
   dropExpiredSessions,
   dropExpiredMarkers,
   dropExpiredCounts,
+  dropExpiredRefunds,
   dropAbandonedJobs,
+  recheckSubscriptions,
 ];
 
 /** Picks up interrupted work and drops what has expired. One chore's failure stops no other. */

@@ -6,6 +6,7 @@ export const REFUSALS = {
   invalid_input: [400, 'Some of that input is not valid'],
   invalid_photo: [400, 'That file is not a JPEG, PNG or WebP photo'],
   invalid_receipt: [400, 'The store could not confirm that purchase'],
+  ended_receipt: [400, 'That subscription has ended'],
   wrong_credentials: [401, 'Wrong email or password'],
   wrong_code: [401, 'That code is wrong or has expired'],
   signed_out: [401, 'Sign in again to continue'],
@@ -15,6 +16,10 @@ export const REFUSALS = {
   not_found: [404, 'Not found'],
   account_not_found: [404, 'Account not found'],
   conflict: [409, 'That has changed in the meantime'],
+  receipt_in_use: [
+    409,
+    'That subscription belongs to another Dewprint account — sign in to that one',
+  ],
   too_large: [413, 'That is too large to send'],
   scan_limit: [429, `You have used your ${SCAN_LIMIT} scans for these ${SCAN_LIMIT_DAYS} days`],
   too_many_tries: [429, 'Too many tries — wait a little and try again'],

@@ -6,6 +6,7 @@ import { healthRoutes } from './health/routes.ts';
 import { journalPhotoRoutes } from './journalPhotos/routes.ts';
 import { recordRoutes } from './records/routes.ts';
 import { scanRoutes } from './scans/routes.ts';
+import { subscriptionRoutes } from './subscription/routes.ts';
 
 /** The API, by the headings of its OpenAPI document. */
 export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
@@ -16,6 +17,7 @@ export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   Records: recordRoutes,
   'Journal photos': journalPhotoRoutes,
   Coach: coachRoutes,
+  Subscription: subscriptionRoutes,
 };
 
 export const ROUTES = Object.values(ROUTE_GROUPS).flat();

@@ -1,4 +1,5 @@
 import { createLabelReader, type LabelReader } from '#server/domain/scan/labelReader.ts';
+import { createStoreVerifiers, type StoreVerifiers } from '#server/domain/subscription/stores.ts';
 import { openDatabase, type Database } from './database.ts';
 import { createFolderStore } from './images/folderStore.ts';
 import type { ImageStore } from './images/imageStore.ts';
@@ -14,6 +15,7 @@ export interface Services {
   images: ImageStore;
   mailer: Mailer;
   labelReader: LabelReader;
+  stores: StoreVerifiers;
   now: () => Date;
 }
 
@@ -37,6 +39,7 @@ export async function createServices(
     images: await createImageStore(settings),
     mailer: createMailer(settings),
     labelReader: createLabelReader(),
+    stores: await createStoreVerifiers(settings),
     now: () => new Date(),
     ...handedIn,
   };

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
+const PLAY_API = 'https://androidpublisher.googleapis.com';
 
 const text = z.string('is required');
+const secret = text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`);
 const whole = (min: number, max: number) => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
@@ -24,7 +26,7 @@ const fields = z.object({
   PORT: whole(0, 65_535).default(3000),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/dewprint'),
   DATABASE_POOL_SIZE: whole(2, 200).default(10),
-  SECRET_KEY: text.min(MIN_SECRET_LENGTH, `must have at least ${MIN_SECRET_LENGTH} characters`),
+  SECRET_KEY: secret,
   TLS_CERT_FILE: text.optional(),
   TLS_KEY_FILE: text.optional(),
   TRUSTED_PROXIES: proxies.optional(),
@@ -36,6 +38,12 @@ const fields = z.object({
   S3_REGION: text.default('us-east-1'),
   S3_ACCESS_KEY_ID: text.optional(),
   S3_SECRET_ACCESS_KEY: text.optional(),
+  APPLE_ROOT_CERT_FILE: text.optional(),
+  APPLE_APP_ID: whole(1, Number.MAX_SAFE_INTEGER).optional(),
+  GOOGLE_KEY_FILE: text.optional(),
+  GOOGLE_API_URL: address(/^https?$/, PLAY_API).default(PLAY_API),
+  GOOGLE_NOTIFICATION_KEY: secret.optional(),
+  CONTACT: text.optional(),
   LOG_LEVEL: oneOf(['info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -45,6 +53,7 @@ type Environment = Partial<Record<string, string>>;
 const SET_TOGETHER: (keyof Settings)[][] = [
   ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
   ['S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'],
+  ['APPLE_ROOT_CERT_FILE', 'APPLE_APP_ID'],
 ];
 
 function combinationProblems(given: Environment): string[] {

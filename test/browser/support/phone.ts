@@ -1,6 +1,7 @@
 import { samplePhotos } from '@dewprint/dev/server/preview.ts';
 import type { Page } from '@playwright/test';
 import express from 'express';
+import { testStores } from '../../fake/stores.ts';
 import { startTestServer, type TestServer } from '../../server/support/index.ts';
 import { PREVIEW_FOLDER } from './buildPreview.ts';
 
@@ -13,6 +14,7 @@ export const PASSWORD = 'a long test password';
 export const startPreviewServer = () =>
   startTestServer({
     worker: true,
+    services: { stores: testStores },
     mount: (api) => express().use(express.static(PREVIEW_FOLDER), samplePhotos, api),
   });
 

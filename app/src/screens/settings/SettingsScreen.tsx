@@ -1,25 +1,37 @@
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { useApi } from '#app/api/useApi.ts';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ListRow } from '#app/components/base/ListRow.tsx';
 import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
+import { Disclaimer } from '#app/components/domain/Disclaimer.tsx';
+import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
 import { useSignOut } from '#app/hooks/useSignOut.ts';
 import { RemindersRow } from '#app/reminders/index.ts';
 import { useUser } from '#app/store/session/hooks.ts';
+import { AccountHeader } from './AccountHeader.tsx';
+import { DeleteAccountSheet } from './DeleteAccountSheet.tsx';
+import { ExportRow } from './ExportRow.tsx';
+import { PlanPanel } from './PlanPanel.tsx';
+import { ProfileRow } from './ProfileRow.tsx';
 
 export function SettingsScreen() {
+  const api = useApi();
   const navigation = useAppNavigation();
-  const { email, hasPassword } = useUser();
+  const { hasPassword } = useUser();
   const signOut = useSignOut();
+  const [isDeleting, setDeleting] = useState(false);
+
   return (
     <Screen title="Settings">
+      <SyncNotice />
+      <AccountHeader />
+      <PlanPanel />
       <Panel tight>
         <RowList>
-          <ListRow
-            icon="happy-outline"
-            title="Skin profile"
-            onPress={() => navigation.navigate('Profile')}
-          />
+          <ProfileRow />
           <RemindersRow />
         </RowList>
       </Panel>
@@ -30,9 +42,32 @@ export function SettingsScreen() {
             title={hasPassword ? 'Change password' : 'Set a password'}
             onPress={() => navigation.navigate('Password')}
           />
-          <ListRow icon="log-out-outline" title="Sign out" detail={email} onPress={signOut} />
+          <ExportRow />
+          <ListRow
+            icon="lock-closed-outline"
+            title="Privacy"
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="document-text-outline"
+            title="Terms of use"
+            onPress={() => void Linking.openURL(api.pageAddress('terms'))}
+          />
         </RowList>
       </Panel>
+      <Panel tight>
+        <RowList>
+          <ListRow icon="log-out-outline" title="Sign out" onPress={signOut} />
+          <ListRow
+            icon="trash-outline"
+            tone="poor"
+            title="Delete account"
+            onPress={() => setDeleting(true)}
+          />
+        </RowList>
+      </Panel>
+      <Disclaimer />
+      {isDeleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { isPro, type User } from '@dewprint/core/api';
 import type { UserRow } from '#server/domain/account/tables.ts';
 import { readQuota } from '#server/domain/scan/quota.ts';
+import { describeSubscription } from '#server/domain/subscription/queries.ts';
 import type { Services } from '#server/global/services.ts';
 
 export async function describeUser({ db, now }: Services, user: UserRow): Promise<User> {
@@ -16,6 +17,6 @@ export async function describeUser({ db, now }: Services, user: UserRow): Promis
     hasPassword: user.passwordHash !== null,
     scansLeft: quota.left,
     scansResetAt: quota.resetAt?.toISOString() ?? null,
-    subscription: null,
+    subscription: await describeSubscription(db, user.id, now()),
   };
 }

@@ -1,0 +1,3 @@
+export * from './privacy.ts';
+export * from './terms.ts';
+export type * from './types.ts';
