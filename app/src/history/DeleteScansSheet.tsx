@@ -33,7 +33,7 @@ export function DeleteScansSheet({ scanIds, onClose, onDeleted }: Props) {
 
   function deleteScans() {
     onClose();
-    if (!trySaving(() => scans.forEach(({ id }) => store.remove('scans', id)))) return;
+    if (!trySaving(() => store.remove('scans', ...scanIds))) return;
     showSnackbar(isOne ? 'Scan deleted' : `${several} deleted`);
     onDeleted?.();
   }

@@ -14,12 +14,12 @@ import { useScanIndex } from './useScanIndex.ts';
 export function OtherProductsCard({ scanId, name }: { scanId: string; name: string }) {
   const navigation = useAppNavigation();
   const scans = useRecords('scans');
-  const index = useScanIndex();
+  const { index, isWhole } = useScanIndex();
   const linksOf = useLinks();
   const products = useMemo(() => {
     const others = scans.filter((scan) => scan.id !== scanId && isScored(scan));
-    return inUseFirst(index?.listing(name, others) ?? [], linksOf);
-  }, [index, linksOf, name, scanId, scans]);
+    return isWhole ? inUseFirst(index.listing(name, others), linksOf) : [];
+  }, [index, isWhole, linksOf, name, scanId, scans]);
   if (!products.length) return null;
 
   return (

@@ -85,7 +85,7 @@ function OtherScanNotice({ scanId, rescan }: { scanId: string; rescan: Rescan })
 /** A new scan has no past of its own, so what went wrong with the product is brought over. */
 function PastTrouble({ rescans }: { rescans: Rescan[] }) {
   const linksOf = useLinks();
-  const others = rescans.map(({ other }) => other);
+  const others = rescans.filter(({ sameProduct }) => sameProduct).map(({ other }) => other);
   const badDays = describeBadDays([...new Set(others.flatMap(({ id }) => linksOf(id).entries))]);
   const troubles = [
     others.some(({ shelf }) => shelf === 'unsuited') && 'You marked it “Didn’t suit me”.',

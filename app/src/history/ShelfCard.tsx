@@ -12,7 +12,6 @@ import { Text } from '#app/components/base/Text.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
-import { RefusedNotice } from '#app/components/domain/RefusedNotice.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
 import { trySaving } from '#app/lib/trySaving.ts';
 import { useRecord, useRecordStore } from '#app/store/records/index.ts';
@@ -30,7 +29,6 @@ export function ShelfCard({ scanId }: { scanId: string }) {
 
   return (
     <Section title="On your shelf" trailing={<UnsentMark kind="scans" recordKey={scanId} />}>
-      <RefusedNotice kind="scans" recordKey={scanId} />
       <Panel>
         <Wrap role="group" aria-label="Shelf status">
           {SHELF_STATUSES.map((status) => (

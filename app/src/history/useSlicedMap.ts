@@ -8,7 +8,7 @@ class SlicedMap<Item, Result> {
 
   constructor(
     private readonly items: readonly Item[],
-    private readonly map: (item: Item) => Result,
+    readonly map: (item: Item) => Result,
   ) {}
 
   /** Works for one slice, and says whether it has finished. */
@@ -24,7 +24,7 @@ class SlicedMap<Item, Result> {
 
 /**
  * Maps a list a slice at a time, between frames. Until it has finished, `results` are those of the
- * last list that it did finish. Both arguments must keep their identity between renders.
+ * last list that the same `map` finished. Both arguments must keep their identity between renders.
  */
 export function useSlicedMap<Item, Result>(items: readonly Item[], map: (item: Item) => Result) {
   const job = useMemo(() => new SlicedMap(items, map), [items, map]);
@@ -41,5 +41,6 @@ export function useSlicedMap<Item, Result>(items: readonly Item[], map: (item: I
   }, [items, job]);
 
   const isDone = !items.length || finished === job;
-  return { isDone, results: (isDone ? job : finished)?.results };
+  const earlier = finished?.map === map ? finished.results : undefined;
+  return { isDone, results: isDone ? job.results : earlier };
 }

@@ -18,6 +18,8 @@ export interface Concern {
   title: string;
   /** What a listed item is, as it completes "It is …", or null if it isn't this. */
   match: (listing: Listing) => string | null;
+  /** All that `match` accepts, for an index to look up. */
+  members: () => Members;
   /** Typical members, by which its relatives and hiding places are found. */
   samples: () => Listing[];
 }
@@ -32,6 +34,7 @@ function groupConcern(title: string, one: string, members: Members): Concern {
       if (family) return FAMILIES[family].one;
       return isMember(listing, members) ? one : null;
     },
+    members: () => members,
     samples: () => [
       { ...listingOf(title), identities: [], plants: [], families: new Set(families) },
       ...names.map(listingOf),
@@ -46,6 +49,7 @@ export function plantConcern({ latin, common, group }: Plant): Concern {
     kind: 'plant',
     title: capitalise(common[0] ?? latin),
     match: (listing) => (isMember(listing, { plants: [latin] }) ? `made from ${described}` : null),
+    members: () => ({ plants: [latin] }),
     samples: () => [listingOf(`${latin} ${isFragrant ? 'Flower Oil' : 'Extract'}`)],
   };
 }
@@ -63,6 +67,7 @@ export function ingredientConcern(inci: string): Concern {
       if (isMember(listing, itself)) return inci;
       return isMember(listing, samePlant()) ? `from the same plant as ${inci}` : null;
     },
+    members: () => ({ ...itself, ...samePlant() }),
     samples: () => [listingOf(inci)],
   };
 }

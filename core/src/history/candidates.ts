@@ -44,7 +44,7 @@ export function candidatesOf(
     const { scan } = product;
     const letter = LETTERS.charAt(at);
     const namesakes = products.filter((other) => other.scan.productName === scan.productName);
-    const rescans = findRescans(scan, scans);
+    const rescans = findRescans(scan, scans).filter(({ sameProduct }) => sameProduct);
     const allScans = [scan, ...rescans.map(({ other }) => other)];
     return {
       ...product,

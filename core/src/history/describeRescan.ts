@@ -31,8 +31,9 @@ function changesOf({ finding, added, removed }: Rescan): RescanText['changes'] {
   ];
 }
 
-function titleOf({ finding, sameName, isNewer }: Rescan): string {
+function titleOf({ finding, sameName, sameProduct, isNewer }: Rescan): string {
   if (finding === 'changed') return 'The formula has changed';
+  if (!sameProduct) return 'Much like another of your scans';
   if (sameName) return isNewer ? 'You have scanned this again' : 'You have scanned this before';
   return isNewer ? 'You may have scanned this again' : 'You may have scanned this before';
 }

@@ -1,4 +1,4 @@
-import { ingredientKey } from '../ingredients/index.ts';
+import { identify, ingredientKey } from '../ingredients/index.ts';
 import type { ScanSummary } from '../records/index.ts';
 import type { Candidate } from './candidates.ts';
 import { mayBeMisreadAs } from './listChanges.ts';
@@ -8,7 +8,7 @@ export type Presence = 'listed' | 'absent' | 'unknown';
 
 export interface IngredientLine {
   key: string;
-  /** As one of the products prints it. */
+  /** As printed, or the standard name where the products print it differently. */
   name: string;
   avoided: boolean;
   /** One for each product, in their order. */
@@ -36,7 +36,10 @@ export function ingredientTable(candidates: readonly Pick<Candidate, 'scan' | 'a
   const lines = new Map<string, IngredientLine>();
   for (const { name, avoided } of printed) {
     const key = ingredientKey(name);
-    if (lines.has(key)) continue;
+    const line = lines.get(key);
+    // One product's “Retinol 0.3%” must not stand for another's “Retinol 1%”.
+    if (line && line.name !== name) line.name = identify(name)?.inci ?? line.name;
+    if (line) continue;
     const presence = presences.map((presenceOf) => presenceOf(name));
     lines.set(key, { key, name, avoided, presence });
   }

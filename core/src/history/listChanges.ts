@@ -4,7 +4,10 @@ import { wordsOf } from './words.ts';
 
 /** Retinol and Retinal are both real, but a photo can turn one into the other. */
 const EDITS_BETWEEN_LOOKALIKES = 2;
-const LETTERS_PER_SLIP = 4;
+/** In the same place in the list, blurred print can go further: Silica to Mica. */
+const EDITS_IN_PLACE = 6;
+const SURELY_MISSPELT = 0.25;
+const PERHAPS_MISSPELT = 0.5;
 
 /** A name that one list has and the other lacks. */
 export interface Difference {
@@ -23,10 +26,9 @@ interface Stray {
 const lettersOf = (name: string): string => wordsOf(name).join('');
 const editsBetween = (a: string, b: string): number => distance(lettersOf(a), lettersOf(b));
 
-/** One of the two is no known name, and is the other with a few letters wrong. */
-const isMisspelling = (a: string, b: string): boolean =>
-  !(identify(a) && identify(b)) &&
-  editsBetween(a, b) <= Math.max(a.length, b.length) / LETTERS_PER_SLIP;
+/** One of the two is no known name, and is the other with at most this share of its letters wrong. */
+const isMisspelling = (a: string, b: string, share: number): boolean =>
+  !(identify(a) && identify(b)) && editsBetween(a, b) <= Math.max(a.length, b.length) * share;
 
 /** What a lost word or a lost comma leaves. */
 const isPartOf = (part: string, whole: string): boolean =>
@@ -34,12 +36,17 @@ const isPartOf = (part: string, whole: string): boolean =>
 
 /** Whether an item of another list may be this name, misspelt or run into its neighbour. */
 export const mayBeMisreadAs = (name: string, item: string): boolean =>
-  isMisspelling(name, item) || (!identify(item) && isPartOf(name, item));
+  isMisspelling(name, item, PERHAPS_MISSPELT) || (!identify(item) && isPartOf(name, item));
 
 function couldBeOneName({ name, place }: Stray, other: Stray): boolean {
-  if (editsBetween(name, other.name) <= EDITS_BETWEEN_LOOKALIKES) return true;
-  if (place !== other.place) return false;
-  return !identify(other.name) || isPartOf(name, other.name) || isPartOf(other.name, name);
+  const edits = editsBetween(name, other.name);
+  if (place !== other.place) return edits <= EDITS_BETWEEN_LOOKALIKES;
+  return (
+    edits <= EDITS_IN_PLACE ||
+    !identify(other.name) ||
+    isPartOf(name, other.name) ||
+    isPartOf(other.name, name)
+  );
 }
 
 function straysOf(names: readonly string[], otherNames: readonly string[]): Stray[] {
@@ -55,7 +62,7 @@ function straysOf(names: readonly string[], otherNames: readonly string[]): Stra
 
 const differencesOf = (strays: Stray[], others: Stray[]): Difference[] =>
   strays
-    .filter(({ name }) => !others.some((other) => isMisspelling(name, other.name)))
+    .filter(({ name }) => !others.some((other) => isMisspelling(name, other.name, SURELY_MISSPELT)))
     .map((stray) => ({
       ...stray,
       certain: !!identify(stray.name) && !others.some((other) => couldBeOneName(stray, other)),

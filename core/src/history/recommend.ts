@@ -19,7 +19,9 @@ const NAMES_IN_A_REASON = 2;
 export interface Recommendation {
   /** Null when none can be recommended, or when the best are level. */
   pick: Candidate | null;
-  sentence: string;
+  /** The two halves of one sentence, before and after its colon. */
+  verdict: string;
+  reason: string;
 }
 
 export const subScoreOf = (report: Report, key: SubScoreKey): number | null =>
@@ -67,18 +69,22 @@ function strengthsOf(best: Report, next: Report): string[] {
 }
 
 function chooseByScore(best: Candidate, next: Candidate, suits: string, isCurrent: boolean) {
+  const both = `${best.title} and ${next.title}`;
   const scores = `${best.report.overall} against ${next.report.overall}`;
   if (!isCurrent) {
-    const clause = `${best.title} and ${next.title} scored ${scores}, but your profile has changed since`;
-    return { pick: null, clause };
+    const reason = `they scored ${scores}, but your profile has changed since`;
+    return { pick: null, verdict: `${both} can’t be ranked yet`, reason };
   }
   if (best.report.overall - next.report.overall < SMALLEST_LEAD) {
-    const clause = `${best.title} and ${next.title} suit you about equally, at ${scores}`;
-    return { pick: null, clause };
+    return {
+      pick: null,
+      verdict: `${both} suit you about equally`,
+      reason: `they score ${scores}`,
+    };
   }
   const strengths = strengthsOf(best.report, next.report);
   const why = strengths.length ? `, and does better on ${listOf(strengths)}` : '';
-  return { pick: best, clause: `${best.title} ${suits}: it scores ${scores}${why}` };
+  return { pick: best, verdict: `${best.title} ${suits}`, reason: `it scores ${scores}${why}` };
 }
 
 /** Scores decide only among products with nothing known against them and nothing in doubt. */
@@ -93,15 +99,19 @@ export function recommend(candidates: readonly Candidate[], profile: SkinProfile
 
   if (!best) {
     const none = isPair ? 'Neither' : 'None of these';
-    return { pick: null, sentence: `${none} is a clear fit for you: ${objectionsTo(setAside)}.` };
+    return {
+      pick: null,
+      verdict: `${none} is a clear fit for you`,
+      reason: objectionsTo(setAside),
+    };
   }
   if (!next) {
     const isByDefault = setAside.some((other) => !drawbackOf(other) && doubtOf(other));
     const verdict = isByDefault ? 'is the clearer choice' : suits;
-    return { pick: best, sentence: `${best.title} ${verdict}: ${objectionsTo(setAside)}.` };
+    return { pick: best, verdict: `${best.title} ${verdict}`, reason: objectionsTo(setAside) };
   }
   const isCurrent = contenders.every(({ report }) => !profileChangesSince(report, profile).length);
-  const { pick, clause } = chooseByScore(best, next, suits, isCurrent);
+  const choice = chooseByScore(best, next, suits, isCurrent);
   const rest = setAside.length ? `, while ${objectionsTo(setAside)}` : '';
-  return { pick, sentence: `${clause}${rest}.` };
+  return { ...choice, reason: choice.reason + rest };
 }

@@ -22,6 +22,8 @@ export interface Rescan {
   isNewer: boolean;
   /** Both carry the same real name. Otherwise only their lists are alike. */
   sameName: boolean;
+  /** Likely enough for a reaction to one to count against the other. */
+  sameProduct: boolean;
   /** Only `changed` is a reformulation. `unclear` lists differ, for a cause that we can't tell. */
   finding: 'same' | 'changed' | 'unclear' | 'partial';
   /** From the older of the two to the newer. */
@@ -60,13 +62,16 @@ function overlapWith({ summary: ours }: ScoredScan, keyOf: (name: string) => str
 const couldBeSkipped = (missing: Difference[], from: ScoredScan): boolean =>
   new Set(missing.map(({ place }) => place)).size <= (from.photoCount > 0 ? 1 : 0);
 
-function isReformulation(
+/** Many doubtful differences are the sign of a poor reading, which casts doubt on the rest. */
+function differBeyondDoubt(
   older: ScoredScan,
   newer: ScoredScan,
   changes: Pick<Rescan, 'added' | 'removed'>,
 ): boolean {
   const added = changes.added.filter(({ certain }) => certain);
   const removed = changes.removed.filter(({ certain }) => certain);
+  const all = changes.added.length + changes.removed.length;
+  if (added.length + removed.length <= all / 2) return false;
   if (added.length > 0 && removed.length > 0) return true;
   return !couldBeSkipped(added, older) || !couldBeSkipped(removed, newer);
 }
@@ -76,14 +81,17 @@ function compareScans(scan: ScoredScan, other: ScoredScan, sameName: boolean): R
   const [older, newer] = isNewer ? [scan, other] : [other, scan];
   const pair = { other, isNewer, sameName };
   if (older.summary.read === 'partial' || newer.summary.read === 'partial') {
-    return { ...pair, finding: 'partial', added: [], removed: [] };
+    const isUnnamed = [older, newer].some(({ productName }) => isDefaultProductName(productName));
+    const sameProduct = sameName || isUnnamed;
+    return { ...pair, sameProduct, finding: 'partial', added: [], removed: [] };
   }
   const changes = listChanges(older.summary.ingredients, newer.summary.ingredients);
-  if (!changes.added.length && !changes.removed.length) {
-    return { ...pair, ...changes, finding: 'same' };
+  if (differBeyondDoubt(older, newer, changes)) {
+    const finding = sameName ? 'changed' : 'unclear';
+    return { ...pair, ...changes, sameProduct: sameName, finding };
   }
-  const hasChanged = sameName && isReformulation(older, newer, changes);
-  return { ...pair, ...changes, finding: hasChanged ? 'changed' : 'unclear' };
+  const differ = changes.added.length > 0 || changes.removed.length > 0;
+  return { ...pair, ...changes, sameProduct: true, finding: differ ? 'unclear' : 'same' };
 }
 
 /** The other scans of a product, newest first. */
@@ -108,7 +116,8 @@ export function findRescans(scan: ScoredScan, scans: readonly Scan[]): Rescan[] 
 export function notableRescans(rescans: readonly Rescan[]): Rescan[] {
   const mostTelling = (side: Rescan[]) =>
     side.find(({ sameName, finding }) => sameName && finding !== 'partial') ??
-    side.find(({ finding }) => finding !== 'partial') ??
+    side.find(({ sameProduct, finding }) => sameProduct && finding !== 'partial') ??
+    side.find(({ sameProduct }) => sameProduct) ??
     side.slice(0, 1);
   const newer = rescans.filter(({ isNewer }) => isNewer);
   const older = rescans.filter(({ isNewer }) => !isNewer);

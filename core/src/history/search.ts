@@ -1,13 +1,13 @@
 import { isKnownTag } from '../avoidance/index.ts';
 import { CATEGORIES, type Category, type Scan } from '../records/index.ts';
+import { foldText } from '../text/index.ts';
 import { CATEGORY_TITLES } from '../titles/index.ts';
 import { nonEmpty, type Group, type Hit } from './groups.ts';
-import { tailsOf, wordMatcher } from './nameMatching.ts';
 import type { IndexedScan, IngredientHit, ScanIndex } from './ScanIndex.ts';
 
 /** Below this, only a known abbreviation such as HA is looked for among ingredients. */
 const SHORTEST_INGREDIENT_QUERY = 3;
-/** "MI" is in Niacinamide and "s" starts Serum, but nobody means that. */
+/** "MI" is in Niacinamide, but nobody means that. */
 const SHORTEST_LOOSE_QUERY = 4;
 
 const GROUP_TITLES = {
@@ -28,40 +28,41 @@ export interface SearchResult {
   namesIngredient: boolean;
 }
 
-function categoriesCalled(query: string): Category[] {
-  if (query.length < SHORTEST_LOOSE_QUERY) return [];
-  const { nearly } = wordMatcher(query);
-  return CATEGORIES.filter((category) => {
-    const title = CATEGORY_TITLES[category];
-    return query.length >= title.length - 1 && nearly(tailsOf(title));
-  });
+function categoryCalled(query: string): Category | undefined {
+  const singular = foldText(query).replace(/s$/, '');
+  return CATEGORIES.find((category) =>
+    [category, foldText(CATEGORY_TITLES[category])].includes(singular),
+  );
 }
 
 /** Each group keeps the order of `scans`. */
 export function searchScans(index: ScanIndex, scans: readonly Scan[], typed: string): SearchResult {
   const query = typed.trim();
+  const indexedScans = scans.map((scan) => index.add(scan));
   const namesIngredient = query.length > 1 && isKnownTag(query);
   const readsLists = namesIngredient || query.length >= SHORTEST_INGREDIENT_QUERY;
   const findIngredient = readsLists ? index.ingredientFinder(query) : () => null;
-  const { exactly, nearly } = wordMatcher(query);
-  const categories = categoriesCalled(query);
+  const isInName = index.productNames.finder(query);
+  const isNearName = index.productNames.finder(query, { forgiving: true });
+  const isInNote = index.notes.finder(query);
+  const category = categoryCalled(query);
 
-  function wayOf(scan: Scan, indexed: IndexedScan, ingredient: IngredientHit | null): Way | null {
-    if (exactly(indexed.name)) return 'name';
+  function wayOf({ scan, number }: IndexedScan, ingredient: IngredientHit | null): Way | null {
+    if (isInName(number)) return 'name';
     if (ingredient && !ingredient.lettersOnly) return 'ingredient';
-    if (categories.includes(scan.category)) return 'category';
-    if (exactly(indexed.note)) return 'note';
-    if (nearly(indexed.name)) return 'nearName';
+    if (category && scan.category === category) return 'category';
+    if (isInNote(number)) return 'note';
+    if (isNearName(number)) return 'nearName';
     return ingredient && query.length >= SHORTEST_LOOSE_QUERY ? 'letters' : null;
   }
 
   const groups = new Map<string, Group>(
     Object.entries(GROUP_TITLES).map(([way, title]) => [way, { title, hits: [] }]),
   );
-  for (const scan of scans) {
-    const indexed = index.add(scan);
+  for (const indexed of indexedScans) {
+    const { scan } = indexed;
     const ingredient = findIngredient(indexed);
-    const way = wayOf(scan, indexed, ingredient);
+    const way = wayOf(indexed, ingredient);
     if (way) groups.get(way)?.hits.push({ scan, why: whyOf(scan, way, ingredient) });
   }
   return { groups: nonEmpty([...groups.values()]), namesIngredient };

@@ -1,3 +1,4 @@
+import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
 
@@ -15,10 +16,17 @@ function detailOf({ query, namesIngredient, isFiltered }: Props): string {
 }
 
 export function NoMatches(props: Props) {
+  const navigation = useAppNavigation();
   return (
     <EmptyView icon="search-outline" title="No matches" detail={detailOf(props)}>
-      {props.isFiltered && (
+      {props.isFiltered ? (
         <ActionButton label="Clear filters" kind="secondary" onPress={props.onClearFilters} />
+      ) : (
+        <ActionButton
+          label="Scan a new label"
+          kind="secondary"
+          onPress={() => navigation.navigate('Scan')}
+        />
       )}
     </EmptyView>
   );

@@ -6,7 +6,7 @@ import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { DeleteScansSheet } from '#app/history/DeleteScansSheet.tsx';
-import { spacing } from '#app/theme/index.ts';
+import { colours, spacing } from '#app/theme/index.ts';
 
 function whyNotComparable(scans: readonly Scan[]): string | null {
   if (!scans.every(isScored)) return 'A scan with no report can’t be compared';
@@ -20,7 +20,7 @@ export function SelectionBar({ scans, onDeleted }: { scans: Scan[]; onDeleted: (
   const scanIds = scans.map(({ id }) => id);
   const hint = whyNotComparable(scans);
   return (
-    <>
+    <View style={styles.bar}>
       <Text role="status" variant="caption" ink="secondary" centred>
         <Text variant="label">{scans.length} selected</Text>
         {hint !== null && ` · ${hint}`}
@@ -47,11 +47,18 @@ export function SelectionBar({ scans, onDeleted }: { scans: Scan[]; onDeleted: (
           onDeleted={onDeleted}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colours.divider,
+  },
   buttons: { flexDirection: 'row', gap: spacing.md },
   compare: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { countFilters, NO_FILTERS, type Sort } from '@dewprint/core/history';
+import { countFilters, FEWEST_COMPARED, NO_FILTERS, type Sort } from '@dewprint/core/history';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
@@ -37,6 +37,7 @@ export function Shelf() {
   );
   const selected =
     selection.ids && [...selection.ids].flatMap((id) => store.get('scans', id) ?? []);
+  const canCompare = !selected && store.list('scans').length >= FEWEST_COMPARED;
 
   function listFooter() {
     if (isBusy) return <BusyView label="Checking every label" />;
@@ -65,7 +66,6 @@ export function Shelf() {
           <ShelfActions onSelect={selection.start} />
         )
       }
-      footer={selected && <SelectionBar scans={selected} onDeleted={selection.end} />}
     >
       <SearchBar
         onQuery={setQuery}
@@ -77,9 +77,10 @@ export function Shelf() {
         scrollKey={JSON.stringify([query, filters, sort])}
         selection={selection.ids}
         onSelect={selection.toggle}
-        header={<QuickFilters choices={choices} />}
+        header={<QuickFilters choices={choices} onCompare={canCompare ? selection.start : null} />}
         footer={listFooter()}
       />
+      {selected && <SelectionBar scans={selected} onDeleted={selection.end} />}
       {isFiltering && (
         <FilterSheet
           choices={choices}
@@ -111,7 +112,7 @@ function ShelfActions({ onSelect }: { onSelect: () => void }) {
       />
       <IconButton icon="share-outline" label="Export as CSV" onPress={exportHistory} />
       <IconButton
-        icon="scan-outline"
+        icon="camera-outline"
         label="Scan a label"
         onPress={() => navigation.navigate('Scan')}
       />

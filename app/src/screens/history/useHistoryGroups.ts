@@ -40,12 +40,12 @@ function useFilteredScans(filters: Filters, sort: Sort) {
 export function useHistoryGroups(query: string, filters: Filters, sort: Sort) {
   const filtered = useFilteredScans(filters, sort);
   const { scans } = filtered;
-  const index = useScanIndex();
+  const { index, isWhole } = useScanIndex();
 
-  const found = useMemo(
-    () => (query && index ? searchScans(index, scans, query) : null),
-    [index, query, scans],
-  );
+  const found = useMemo(() => {
+    if (!query) return null;
+    return searchScans(index, isWhole ? scans : scans.filter((scan) => index.has(scan)), query);
+  }, [index, isWhole, query, scans]);
   const namesIngredient = found?.namesIngredient ?? false;
   const screen = useCallback((scan: Scan) => screenScan(scan, [query]), [query]);
   const screening = useSlicedMap(namesIngredient ? scans : NO_SCANS, screen);
@@ -61,6 +61,6 @@ export function useHistoryGroups(query: string, filters: Filters, sort: Sort) {
   return {
     groups: query ? searched : browsed,
     namesIngredient,
-    isBusy: !filtered.isDone || !screening.isDone || (query !== '' && !index),
+    isBusy: !filtered.isDone || !screening.isDone || (query !== '' && !isWhole),
   };
 }

@@ -22,7 +22,7 @@ export function useSelection() {
 
   return {
     ids,
-    start: () => setIds(new Set()),
+    start: useCallback(() => setIds(new Set()), []),
     end: () => setIds(null),
     toggle: useCallback(
       ({ id }: Scan) => setIds((ticked) => new Set(toggled([...(ticked ?? [])], id))),

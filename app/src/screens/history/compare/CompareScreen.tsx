@@ -1,6 +1,6 @@
 import { FEWEST_COMPARED, recommend, type Candidate } from '@dewprint/core/history';
 import { DEFAULT_PROFILE, type SkinProfile } from '@dewprint/core/records';
-import { DISCLAIMER, profileChangesSince } from '@dewprint/core/report';
+import { profileChangesSince } from '@dewprint/core/report';
 import { listOf } from '@dewprint/core/text';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import type { ScreenProps } from '#app/app/routes.ts';
 import { Notice } from '#app/components/base/Notice.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
+import { Disclaimer } from '#app/components/domain/Disclaimer.tsx';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
 import { useProfile } from '#app/store/records/index.ts';
 import { corners, gradients, spacing } from '#app/theme/index.ts';
@@ -36,13 +37,15 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
 }
 
 function Comparison({ candidates, profile }: { candidates: Candidate[]; profile: SkinProfile }) {
-  const { pick, sentence } = recommend(candidates, profile);
+  const { pick, verdict, reason } = recommend(candidates, profile);
   const isLikeForLike = new Set(candidates.map(({ scan }) => scan.category)).size === 1;
   const outdated = candidates.filter(({ report }) => profileChangesSince(report, profile).length);
   return (
     <>
       <LinearGradient {...gradients.soft} style={styles.verdict}>
-        <Text variant="strong">{sentence}</Text>
+        <Text>
+          <Text variant="strong">{verdict}:</Text> {reason}.
+        </Text>
         {!isLikeForLike && (
           <Text variant="caption">These do different jobs, so one may not replace another.</Text>
         )}
@@ -57,9 +60,7 @@ function Comparison({ candidates, profile }: { candidates: Candidate[]; profile:
       <WatchList candidates={candidates} hasAvoidances={profile.avoidances.length > 0} />
       <SubScoreTable candidates={candidates} />
       <IngredientTables candidates={candidates} />
-      <Text variant="caption" ink="secondary" centred>
-        {DISCLAIMER}
-      </Text>
+      <Disclaimer />
     </>
   );
 }

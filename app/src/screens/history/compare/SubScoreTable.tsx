@@ -52,7 +52,7 @@ function Cell({ candidate, subScore }: { candidate: Candidate; subScore: SubScor
             Not assessed
           </Text>
         ) : (
-          <Text variant="label">{score}</Text>
+          <Text variant="strong">{score}</Text>
         )}
       </View>
       <Meter share={(score ?? 0) / 100} tone={isFirm ? bandOf(score ?? 0) : 'neutral'} />
@@ -67,8 +67,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    gap: spacing.sm,
   },
-  missing: { flexShrink: 1, textAlign: 'right' },
+  missing: { flexShrink: 1 },
 });

@@ -10,6 +10,8 @@ import { Text } from '#app/components/base/Text.tsx';
 import { spacing, tones, type Tone } from '#app/theme/index.ts';
 import { LetterBadge } from './LetterBadge.tsx';
 
+const SUSPECTS_NAMED = 3;
+
 type Remark = [tone: Tone, text: string];
 
 function remarksOn(candidate: Candidate, hasAvoidances: boolean): Remark[] {
@@ -25,7 +27,7 @@ function remarksOn(candidate: Candidate, hasAvoidances: boolean): Remark[] {
     ...report.alerts.map((alert): Remark => ['poor', alert]),
     badDays !== '' && ['poor', `Linked to ${badDays} in your journal`],
     unsuited && ['poor', 'You marked it “Didn’t suit me”'],
-    suspects.length > 0 && ['mixed', `Your journal suspects ${listOf(suspects)}`],
+    suspects.length > 0 && ['mixed', `Your journal suspects ${listOf(suspects, SUSPECTS_NAMED)}`],
     superseded && ['mixed', 'A newer scan lists other ingredients'],
   ];
   return remarks.filter((remark) => remark !== false);

@@ -13,6 +13,8 @@ type Item = Group | Hit;
 
 // By default the list holds on to its top row, which would hide a new scan or a better match above.
 const FREE_POSITION = { disabled: true };
+/** About one row. Each keystroke draws every mounted row afresh. */
+const DRAW_DISTANCE = 150;
 
 const keyOf = (item: Item) => ('scan' in item ? item.scan.id : item.title);
 const typeOf = (item: Item) => ('scan' in item ? 'scan' : 'heading');
@@ -34,7 +36,10 @@ export function ScanList(props: Props) {
   const avoidances = useAvoidances();
   const linksOf = useLinks();
   const list = useRef<FlashListRef<Item>>(null);
-  const items = useMemo(() => groups.flatMap((group): Item[] => [group, ...group.hits]), [groups]);
+  const items = useMemo(
+    () => groups.reduce<Item[]>((above, group) => above.concat(group, group.hits), []),
+    [groups],
+  );
 
   useLayoutEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -66,11 +71,13 @@ export function ScanList(props: Props) {
   return (
     <FlashList
       ref={list}
+      testID="scan-list"
       data={items}
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
       maintainVisibleContentPosition={FREE_POSITION}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListFooterComponent={footer}

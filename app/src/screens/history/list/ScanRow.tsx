@@ -15,6 +15,7 @@ import { marksOf } from './marks.ts';
 import { ScoreTile } from './ScoreTile.tsx';
 
 const THUMBNAIL = 56;
+const NO_BREAK_SPACE = '\u00a0';
 const STAGE_LINES = { uploading: 'Uploading…', reading: 'Reading label…', analysing: 'Analysing…' };
 
 interface Props extends Hit {
@@ -29,7 +30,7 @@ interface Props extends Hit {
 function subtitleOf(scan: Scan): string {
   if (isInProgress(scan)) return STAGE_LINES[scan.stage ?? 'uploading'];
   const what = scan.status === 'failed' ? 'Failed' : CATEGORY_TITLES[scan.category];
-  return `${what} · ${formatDate(scan.createdAt)}`;
+  return `${what} · ${formatDate(scan.createdAt).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 export const ScanRow = memo(function ScanRow(props: Props) {

@@ -1,5 +1,4 @@
 import { avoidedIn, describeBadDays, type Links, type ScoredScan } from '@dewprint/core/history';
-import { listOf } from '@dewprint/core/text';
 import { SHELF_TITLES } from '@dewprint/core/titles';
 import type { IconName } from '#app/components/base/Icon.tsx';
 import { SHELF_ICONS } from '#app/history/shelf.ts';
@@ -11,11 +10,13 @@ export interface Mark {
   icon: IconName;
 }
 
+const firstOf = ([first, ...rest]: string[]) => (rest.length ? `${first} +${rest.length}` : first);
+
 function avoidanceMark({ summary }: ScoredScan, avoidances: readonly string[]): Mark | null {
   const { found, unsure } = avoidedIn(summary, avoidances);
-  if (found.length) return { label: `${found.length} you avoid`, tone: 'poor', icon: 'warning' };
+  if (found.length) return { label: `You avoid ${firstOf(found)}`, tone: 'poor', icon: 'warning' };
   if (!unsure.length) return null;
-  const what = unsure.length === 1 ? listOf(unsure) : `${unsure.length} you avoid`;
+  const what = unsure.length > 1 ? 'avoidances' : firstOf(unsure);
   return { label: `Can’t rule out ${what}`, tone: 'mixed', icon: 'help-circle' };
 }
 

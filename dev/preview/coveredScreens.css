@@ -1,0 +1,8 @@
+/*
+ * On a phone, a screen keeps its size under the one that covers it. In a browser the navigator
+ * collapses it, and a list whose rows then measure nothing mounts every one of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
