@@ -50,11 +50,10 @@ export default (): ExpoConfig =>
       allowBackup: false,
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: LAVENDER },
       permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-      // The system's photo picker needs no access to storage.
+      // The photo picker needs no storage access. Writing stays, for the camera app on Android 9.
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
     },
     plugins: [

@@ -26,6 +26,7 @@ export function startPreview(bundlerPort: number) {
     {
       BROWSER: 'none',
       EXPO_UNSTABLE_HEADLESS: '1',
+      EXPO_NO_WEB_SETUP: '0',
     },
   );
   const routes = Router()

@@ -1,4 +1,5 @@
 import { labelTextSchema } from '@dewprint/core/api';
+import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useApi } from '#app/api/useApi.ts';
