@@ -1,6 +1,7 @@
-import { daysUpTo } from '@dewprint/core/calendar';
+import { addDays, daysUpTo } from '@dewprint/core/calendar';
+import { labelTextOf, SAMPLE_LABELS } from '@dewprint/dev/samples/labels.ts';
 import { RECORDS_PER_PAGE } from '@dewprint/server/domain/records/changes.ts';
-import { DAY } from '@dewprint/server/global/time.ts';
+import { DAY, utcDay } from '@dewprint/server/global/time.ts';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer, typedScan } from '../server/support/index.ts';
 import { Crash, CrashingStore } from './support/CrashingStore.ts';
@@ -88,7 +89,7 @@ describe('two devices', () => {
   });
 
   test('a refused write can be tried again', async () => {
-    const date = new Date(server.services.now().getTime() + 3 * DAY).toISOString().slice(0, 10);
+    const date = addDays(utcDay(server.services.now()), 3);
     const entry = await sharedEntry({ date });
     expect(phone.status.refused).toMatchObject([{ refusal: 'That date is in the future' }]);
     server.advanceClock(3 * DAY);
@@ -187,6 +188,29 @@ describe('scans', () => {
     expect(tablet.contents()).toEqual(phone.contents());
     expect(tablet.storage.text).not.toContain(scan.report.verdict);
   });
+});
+
+test('the routine and the journal on the phone feed the next report', async () => {
+  const labelOf = (key: string) => labelTextOf(SAMPLE_LABELS.find((label) => label.key === key));
+  async function scoreOf(product: string, subScore: string) {
+    const { report } = await typedScan(account, labelOf(product));
+    return report.subScores.find(({ key }) => key === subScore).score;
+  }
+  phone.store.save('steps', aStep());
+  await phone.sync();
+  const fit = await scoreOf('retinolSerum', 'routineFit');
+  const gentleness = await scoreOf('retinolSerum', 'irritation');
+
+  const peel = await typedScan(account, labelOf('acidPeel'));
+  phone.store.save('steps', aStep({ slot: 'evening', scanId: peel.id }));
+  await phone.sync();
+  expect(await scoreOf('retinolSerum', 'routineFit')).toBeLessThan(fit);
+
+  for (const date of daysUpTo(utcDay(server.services.now()), 3)) {
+    phone.store.save('journal', anEntry({ kind: 'drySpell', date, note: 'Stinging and peeling' }));
+  }
+  await phone.sync();
+  expect(await scoreOf('retinolSerum', 'irritation')).toBeLessThan(gentleness);
 });
 
 test('a crash between any two key writes of a sync loses nothing', async () => {

@@ -167,6 +167,24 @@ describe('POST /sync', () => {
     expect(syncResponseSchema.parse(body)).toEqual(body);
   });
 
+  test('a page that is full of reports skips no record between them', async () => {
+    for (let count = 0; count < 52; count += 1) {
+      await ann.post('/scans', { id: randomUUID(), labelText: 'Ingredients: Aqua, Glycerin' });
+      if (count >= 48) await put(ann, 'steps', aStep());
+    }
+    const { body: first } = await ann.post('/sync', {});
+    const { body: second } = await ann.post('/sync', { cursor: first.cursor });
+    const shapeOf = ({ changes, more }) => [
+      changes.length,
+      changes.filter(({ report }) => report).length,
+      more,
+    ];
+    expect([first, second].map(shapeOf)).toEqual([
+      [52, 50, true],
+      [4, 2, false],
+    ]);
+  });
+
   test('a batch has a limit', async () => {
     const writes = Array(MAX_SYNC_WRITES + 1).fill(writeOf('steps', aStep()));
     expect((await ann.post('/sync', { writes })).body.message).toContain('at most 250');

@@ -10,7 +10,7 @@ export interface Place {
   beforeStepId?: string | null;
 }
 
-export type StepContent = Pick<Step, 'name' | 'note' | 'scanId'>;
+type StepContent = Pick<Step, 'name' | 'note' | 'scanId'>;
 
 /** Puts a step at a place in its own slot or another. It stays the same step, ticks and all. */
 export function moveStep(steps: readonly Step[], step: Step, place: Place, today: Day): Step[] {

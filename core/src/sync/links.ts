@@ -12,7 +12,7 @@ export function linkedStepIds(record: Written): string[] {
 }
 
 /** The ids of deleted scans, each with its product's name where that is still known. */
-export type DeletedScans = ReadonlyMap<string, string | undefined>;
+type DeletedScans = ReadonlyMap<string, string | undefined>;
 
 /** The record without its links to deleted scans; the same object if it has none. */
 export function withoutScans<Linking extends Written>(

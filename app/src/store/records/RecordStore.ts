@@ -83,7 +83,7 @@ export class RecordStore {
   save<Kind extends RecordKind>(kind: Kind, record: RecordInput<Kind>): void {
     const key = keyOf(kind, record);
     const stamped = { ...record, updatedAt: this.nextStamp(kind, key) };
-    const { updatedAt, ...fields } = WRITABLE_SCHEMAS[kind as RecordKind].parse(stamped);
+    const { updatedAt, ...fields } = WRITABLE_SCHEMAS[kind].parse(stamped);
     this.outbox.add({
       kind,
       key,

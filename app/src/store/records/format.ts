@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '#app/services/storage.ts';
 
 /** Rewrites a store into the next format. A crash can cut it short, so it must bear repeating. */
-export type Migration = (store: KeyValueStore) => void;
+type Migration = (store: KeyValueStore) => void;
 
 /** The first turns format 1 into 2, and so on. */
 export const MIGRATIONS: readonly Migration[] = [];

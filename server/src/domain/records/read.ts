@@ -3,7 +3,7 @@ import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import type { Queries } from '#server/global/database.ts';
 import { records, type PlainKind } from './tables.ts';
 
-export type RecordLists = { [Kind in PlainKind]: RecordsByKind[Kind][] };
+type RecordLists = { [Kind in PlainKind]: RecordsByKind[Kind][] };
 
 /** An account's records that are not deleted and meet a condition, in the order last written. */
 export async function readLists(db: Queries, userId: string, where?: SQL): Promise<RecordLists> {
