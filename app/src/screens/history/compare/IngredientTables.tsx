@@ -13,7 +13,6 @@ import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { ShortList } from '#app/history/ShortList.tsx';
-import { spacing } from '#app/theme/index.ts';
 import { LetterBadge } from './LetterBadge.tsx';
 
 const DIFFERENCES_AT_FIRST = 24;
