@@ -1,6 +1,7 @@
 import { confidenceOf, textOf } from './glyphs.ts';
 import { isOnPhoto, type View } from './image/view.ts';
 import { boxAround, endOf, startOf, type Track, yAt } from './layout/track.ts';
+import { median } from './numbers.ts';
 import type { Draft } from './planReads.ts';
 import type { Glyph, Line, LineEnd } from './types.ts';
 
@@ -33,12 +34,10 @@ export function describeLine(view: View, { track, glyphs, read }: Draft): Line {
   };
 }
 
-const pitchOf = (letters: Glyph[]): number =>
-  Math.abs(letters.at(-1)!.x - letters[0]!.x) / (letters.length - 1);
-
-const isCurled = (inwards: Glyph[]): boolean =>
-  inwards.length >= 3 * END_LETTERS &&
-  pitchOf(inwards.slice(0, END_LETTERS)) < CURLED_WIDTH * pitchOf(inwards);
+function isCurled(inwards: Glyph[]): boolean {
+  const spans = inwards.slice(END_LETTERS - 1).map(({ x }, at) => Math.abs(x - inwards[at]!.x));
+  return inwards.length >= 3 * END_LETTERS && spans[0]! < CURLED_WIDTH * median(spans);
+}
 
 const lacksRoom = (view: View, { points, height }: Track, heightsDown: number): boolean =>
   points.some(({ x, y }) => !isOnPhoto(view, { x, y: y + heightsDown * height }));

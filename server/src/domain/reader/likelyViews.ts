@@ -7,7 +7,9 @@ import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
 import { turnedView, unrolledView, type View, wholePage } from './image/view.ts';
 import { assembleLines } from './layout/assembleLines.ts';
+import { splitColumns } from './layout/columns.ts';
 import type { Track } from './layout/track.ts';
+import { splitAtGaps } from './strip/inkAlong.ts';
 import type { Tasks } from './threads/tasks.ts';
 
 const GLANCE_PIXELS = 280_000;
@@ -62,7 +64,7 @@ async function levelled(view: View, detect: Detect): Promise<Sighting> {
 
 const sightingOf = (view: View, map: CoreMap): Sighting => ({
   view,
-  lines: assembleLines(traceCores(map)),
+  lines: splitColumns(assembleLines(traceCores(map)), (line) => splitAtGaps(view, line)),
 });
 
 export const upsideDown = ({ view, lines }: Sighting): Sighting => ({

@@ -1,5 +1,7 @@
+import type { Point } from '../image/view.ts';
 import { sum } from '../numbers.ts';
 import { buildChains } from './chains.ts';
+import { COLUMN_ALIGNMENT, rowsStartingWith, SURELY_A_COLUMN } from './columns.ts';
 import {
   dropBetween,
   endOf,
@@ -17,7 +19,6 @@ const WIDEST_GAP = 12;
 const DEEPEST_OVERLAP = 1;
 const LARGEST_STEP = 0.45;
 const NEARBY_ROWS = 3.5;
-const COLUMN_ALIGNMENT = 0.4;
 
 const LARGEST_SIZE_RATIO = 1.8;
 const FEWEST_COLUMN_ROWS = 3;
@@ -53,36 +54,29 @@ function gapBetween(from: Track, to: Track): Gap | null {
   return isAlike && isNear ? { from, to, height, width } : null;
 }
 
-/**
- * How far out of line two pieces are. A gap wider than a space must have a nearby line running
- * past it, as in justified text, and is measured against that line's curve.
- */
-function stepOver({ from, to, height, width }: Gap, all: Track[]): number {
-  if (width <= WORD_GAP) return Math.abs(dropBetween(from, to)) / height;
-  const steps = all
+/** The nearby lines that run past a gap, and how far below each of them its two sides lie. */
+function bridgesOver({ from, to, height }: Gap, all: Track[]) {
+  const drop = (bridge: Track, { x, y }: Point) => (y - yAt(bridge, x)) / height;
+  return all
     .filter((other) => overlapOf(other, from) > 0 && overlapOf(other, to) > 0)
-    .flatMap((bridge) => {
-      const [before, after] = [endOf(from), startOf(to)].map(({ x, y }) => y - yAt(bridge, x));
-      return Math.abs(before!) <= NEARBY_ROWS * height ? Math.abs(after! - before!) / height : [];
-    });
-  return Math.min(...steps);
+    .map((bridge) => ({ before: drop(bridge, endOf(from)), after: drop(bridge, startOf(to)) }))
+    .filter(({ before }) => Math.abs(before) <= NEARBY_ROWS);
 }
 
-/** Another column starts here: several rows in a row begin at the same place. */
-function isGutter({ from, to, height, width }: Gap, all: Track[]): boolean {
-  if (width <= COLUMN_ALIGNMENT) return false;
-  const middle = (endOf(from).x + startOf(to).x) / 2;
-  const rowsBeyond = (row: Track, direction: number): number => {
-    const next = all.find((other) => {
-      const drop = (direction * (startOf(other).y - startOf(row).y)) / height;
-      const isAligned = Math.abs(startOf(other).x - startOf(row).x) <= COLUMN_ALIGNMENT * height;
-      return (
-        isAligned && startOf(other).x > middle && drop > LARGEST_STEP && drop <= NEARBY_ROWS / 2
-      );
-    });
-    return next ? 1 + rowsBeyond(next, direction) : 0;
-  };
-  return 1 + rowsBeyond(to, -1) + rowsBeyond(to, 1) >= FEWEST_COLUMN_ROWS;
+/**
+ * How far out of line two pieces are. A gap wider than a space needs a bridge, as justified text
+ * has, and is measured against that line's curve.
+ */
+function stepOver(gap: Gap, all: Track[]): number {
+  if (gap.width <= WORD_GAP) return Math.abs(dropBetween(gap.from, gap.to)) / gap.height;
+  return Math.min(...bridgesOver(gap, all).map(({ before, after }) => Math.abs(after - before)));
+}
+
+function isGutter(gap: Gap, all: Track[]): boolean {
+  if (gap.width <= COLUMN_ALIGNMENT) return false;
+  const drops = bridgesOver(gap, all).map(({ before }) => before);
+  const isEnclosed = drops.some((drop) => drop > 0) && drops.some((drop) => drop < 0);
+  return rowsStartingWith(gap.to, all) >= (isEnclosed ? SURELY_A_COLUMN : FEWEST_COLUMN_ROWS);
 }
 
 function merge(row: Track[]): Track {

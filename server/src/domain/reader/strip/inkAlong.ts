@@ -14,6 +14,8 @@ const FAINTEST_WORD = 0.5;
 const BODY = 0.5;
 const FURTHEST = 2.5;
 const ENDING_GAP = 0.45;
+const WIDE_GAP = 0.65;
+const CORE_INSET = 0.3;
 const MARGIN = 0.35;
 const LEAST_INK = 0.8;
 
@@ -42,6 +44,20 @@ export function trimToInk(view: View, guess: Track, known: Track): Track | null 
   return inked.length < LEAST_INK * COLUMNS_PER_HEIGHT
     ? null
     : between(guess, inked[0]!, inked.at(-1)!);
+}
+
+/** Parts a line wherever its ink leaves a gap wider than a space. Pieces start as cores do. */
+export function splitAtGaps(view: View, track: Track): Track[] {
+  const { ink, pageX } = inkAlong(view, track);
+  const least = FAINTEST_WORD * mean([...ink]);
+  const inked = pageX.filter((_, column) => ink[column]! > least);
+  const isApart = (left = -Infinity, right = Infinity) => right - left >= WIDE_GAP * track.height;
+  const starts = inked.filter((x, at) => isApart(inked[at - 1], x));
+  const ends = inked.filter((x, at) => isApart(x, inked[at + 1]));
+  return starts.flatMap((start, at) => {
+    const left = at ? start + CORE_INSET * track.height : start;
+    return ends[at]! > left ? between(track, left, ends[at]!) : [];
+  });
 }
 
 const usualInk = (view: View, track: Track): number => mean([...inkAlong(view, track).ink]);
