@@ -16,14 +16,16 @@ import { renderLabel } from '@dewprint/dev/samples/renderLabel.ts';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createFakeBackend } from '../fake/api.ts';
+import { testReceipt } from '../fake/billing.ts';
 import { BLURRY } from '../fake/scans.ts';
+import { testStores } from '../fake/stores.ts';
 import { newEmail, startTestServer } from '../server/support/index.ts';
 
 const today = localDay(new Date());
 const typed = { labelText: labelTextOf(SAMPLE_LABELS[0]) };
 
 async function startRealBackend() {
-  const server = await startTestServer({ worker: true });
+  const server = await startTestServer({ worker: true, services: { stores: testStores } });
   const label = await renderLabel(SAMPLE_LABELS[0]);
   const blurry = await sharp(label).resize(300).blur(12).toBuffer();
   const attachPhoto = (form, field, uri) =>
@@ -112,6 +114,26 @@ describe.each([
       api.scans.create(randomUUID(), { photos: ['label'] }, today),
     ).rejects.toMatchObject({ code: 'pro_required' });
     await expect(api.coach(today)).rejects.toMatchObject({ code: 'pro_required' });
+  });
+
+  it('credits a running subscription to one account, until that is deleted', async () => {
+    const { id, token } = await backend.createAccount();
+    const [buyer, other] = [connectWith(token).account, (await signedIn()).account];
+    const send = (account, receipt) =>
+      account.verifyPurchase({ store: 'apple', receipt }).then(
+        async () => (await account.me()).subscription.status,
+        ({ code }) => code,
+      );
+    const receipt = testReceipt(id);
+
+    expect(await send(buyer, 'made up')).toBe('invalid_receipt');
+    expect(await send(buyer, testReceipt(id, new Date('2020-01-01')))).toBe('ended_receipt');
+    expect(await buyer.me()).toMatchObject({ plan: 'free', subscription: null });
+    expect(await send(buyer, receipt)).toBe('active');
+    expect(await send(other, receipt)).toBe('receipt_in_use');
+    await buyer.erase();
+    expect(await send(other, receipt)).toBe('active');
+    expect(userSchema.parse(await other.me()).plan).toBe('pro');
   });
 
   it('turns a photo into a report, counts a repeated upload once, and rebuilds it', async () => {

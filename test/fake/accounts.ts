@@ -1,11 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { isPro, type User, type VerifyRequest } from '@dewprint/core/api';
+import { isPro, type Receipt, type User, type VerifyRequest } from '@dewprint/core/api';
 import dayjs from 'dayjs';
+import { readTestReceipt } from './billing.ts';
 import { createRecords } from './records.ts';
 import { refuse } from './refusal.ts';
 import { createScans } from './scans.ts';
 
-export const inAMonth = () => dayjs().add(1, 'month').toISOString();
+const inAMonth = () => dayjs().add(1, 'month').toISOString();
 
 export const describeUser = ({
   id,
@@ -75,6 +76,16 @@ export function createAccounts() {
     signIn(email: string, password: string) {
       const account = byEmail.get(email);
       return account?.password === password ? startSession(account) : refuse('wrong_credentials');
+    },
+    credit(claimant, { store, receipt }: Receipt) {
+      const { accountId, endsAt } = readTestReceipt(receipt) ?? refuse('invalid_receipt');
+      if (!isPro(endsAt, new Date())) refuse('ended_receipt');
+      const live = [...byEmail.values()].filter(({ deleted }) => !deleted);
+      const owner = live.find((it) => it.id === accountId || it.receipt === receipt) ?? claimant;
+      const proUntil = endsAt.toISOString();
+      const subscription = { store, status: 'active', currentPeriodEnd: proUntil };
+      Object.assign(owner, { receipt, proUntil, subscription });
+      if (owner !== claimant) refuse('receipt_in_use');
     },
     verify({ email, code, password }: VerifyRequest) {
       const sent = mailed.get(email);

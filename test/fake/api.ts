@@ -3,7 +3,7 @@ import { ApiError, failedWith, NO_CONNECTION } from '@dewprint/app/api/ApiError.
 import { isPro } from '@dewprint/core/api';
 import { RECORD_KINDS } from '@dewprint/core/records';
 import { createStore } from 'zustand/vanilla';
-import { createAccounts, describeUser, inAMonth } from './accounts.ts';
+import { createAccounts, describeUser } from './accounts.ts';
 import { cannedSuggestions } from './coach.ts';
 import { refuse } from './refusal.ts';
 
@@ -62,10 +62,7 @@ export function createFakeBackend() {
           Object.fromEntries(RECORD_KINDS.map((kind) => [kind, records.list(kind)])),
         ),
         erase: signedIn((account) => void (account.deleted = true)),
-        verifyPurchase: signedIn((account, { store }) => {
-          account.proUntil = inAMonth();
-          account.subscription = { store, status: 'active', currentPeriodEnd: account.proUntil };
-        }),
+        verifyPurchase: signedIn(accounts.credit),
       },
       scans: {
         create: proOnly(({ scans }, id, source) => scans.create(id, source)),

@@ -2,6 +2,7 @@ import { accountExportSchema } from '@dewprint/server/api/account/exportAccount.
 import { keyedHash } from '@dewprint/server/global/hash.ts';
 import { DAY, MINUTE } from '@dewprint/server/global/time.ts';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { testStores } from '../fake/stores.ts';
 import { createFullAccount, type FullAccount } from './support/fullAccount.ts';
 import {
   blankPhoto,
@@ -18,7 +19,11 @@ let server: TestServer;
 
 beforeAll(async () => {
   const settings = { LOG_LEVEL: 'silent' };
-  server = await startTestServer({ worker: true, services: { labelReader }, settings });
+  server = await startTestServer({
+    worker: true,
+    services: { labelReader, stores: testStores },
+    settings,
+  });
 });
 afterAll(() => server.stop());
 
@@ -102,6 +107,7 @@ describe('deleting an account', () => {
         'public.records',
         'public.mailed_codes',
         'public.rate_limits',
+        'public.subscriptions',
       ]),
     );
 

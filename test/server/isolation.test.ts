@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ROUTES } from '@dewprint/server/api/routes.ts';
 import type { Route } from '@dewprint/server/global/http/route.ts';
 import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
+import { testStores } from '../fake/stores.ts';
 import { createFullAccount, type FullAccount } from './support/fullAccount.ts';
 import {
   blankPhoto,
@@ -28,7 +29,7 @@ async function readOwnersData() {
 beforeAll(async () => {
   server = await startTestServer({
     worker: true,
-    services: { labelReader: createScriptedReader() },
+    services: { labelReader: createScriptedReader(), stores: testStores },
   });
   owner = await createFullAccount(server);
   stranger = await createFullAccount(server);

@@ -6,6 +6,15 @@ export const WHAT_DELETION_DOES =
 export const CANCEL_SEPARATELY =
   'Deleting your account does not cancel a Pro subscription. Cancel it separately in the store where you bought it, or the store will keep charging you.';
 
+export const DELETION = {
+  heading: 'When you delete your account',
+  paragraphs: [
+    WHAT_DELETION_DOES,
+    'Hashes of your address and password stay for under 30 days, only so that signing in can tell you that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
+    CANCEL_SEPARATELY,
+  ],
+};
+
 export const PRIVACY: LegalText = {
   title: 'Privacy',
   summary:
@@ -34,13 +43,6 @@ export const PRIVACY: LegalText = {
         'You can correct or delete a scan, step or journal entry at any time. In Settings you can export your data or delete your account.',
       ],
     },
-    {
-      heading: 'When you delete your account',
-      paragraphs: [
-        WHAT_DELETION_DOES,
-        'Hashes of your address and password stay for under 30 days, only so that signing in can tell you that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
-        CANCEL_SEPARATELY,
-      ],
-    },
+    DELETION,
   ],
 };

@@ -4,6 +4,7 @@ import { authRoutes } from './auth/routes.ts';
 import { coachRoutes } from './coach/routes.ts';
 import { healthRoutes } from './health/routes.ts';
 import { journalPhotoRoutes } from './journalPhotos/routes.ts';
+import { pageRoutes } from './pages/routes.ts';
 import { recordRoutes } from './records/routes.ts';
 import { scanRoutes } from './scans/routes.ts';
 import { subscriptionRoutes } from './subscription/routes.ts';
@@ -18,6 +19,7 @@ export const ROUTE_GROUPS: Record<string, readonly Route[]> = {
   'Journal photos': journalPhotoRoutes,
   Coach: coachRoutes,
   Subscription: subscriptionRoutes,
+  'Web pages': pageRoutes,
 };
 
 export const ROUTES = Object.values(ROUTE_GROUPS).flat();

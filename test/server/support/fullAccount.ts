@@ -1,14 +1,18 @@
 import { randomUUID } from 'node:crypto';
+import { testReceipt } from '../../fake/billing.ts';
 import { photoForm } from './client.ts';
 import { blankPhoto, finishedScan, uploadScan } from './scans.ts';
 import type { TestServer } from './server.ts';
 
 /**
- * A Pro account with a record of every kind and a photo of both kinds. Its `secret` is in each text
- * that it wrote, and `records` holds what it sent, by path. The server needs a scripted reader.
+ * A subscriber with a record of every kind and a photo of both kinds. Its `secret` is in each text
+ * that it wrote, and `records` holds what it sent, by path. The server needs a scripted reader and
+ * the test stores.
  */
 export async function createFullAccount(server: TestServer, password?: string) {
-  const account = await server.createAccount({ pro: true, password });
+  const account = await server.createAccount({ password });
+  const receipt = { store: 'apple', receipt: testReceipt(account.id, server.services.now()) };
+  await account.post('/subscription/verify', receipt);
   const secret = `secret-${randomUUID()}`;
   const { id: scanId } = (await uploadScan(account, [await blankPhoto()])).body;
   await finishedScan(account, scanId);
@@ -48,7 +52,13 @@ export async function createFullAccount(server: TestServer, password?: string) {
   await put(`/journal/${entryId}/photos/${photoId}`, photoForm([await blankPhoto()]));
 
   const ids = { scans: scanId, steps: stepId, journal: entryId, suggestions: suggestionId };
-  return { ...account, secret, records, ids, params: { stepId, photoId, date, slot, index: 0 } };
+  return {
+    ...account,
+    secret,
+    records: { ...records, '/subscription/verify': receipt },
+    ids,
+    params: { stepId, photoId, date, slot, index: 0 },
+  };
 }
 
 export type FullAccount = Awaited<ReturnType<typeof createFullAccount>>;
