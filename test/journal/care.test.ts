@@ -21,6 +21,7 @@ it.each([
   'it hasn’t stopped swelling',
   'the swelling has gone to my neck',
   'swelling has not gone',
+  `no ${'or '.repeat(150)}so much fresh swelling`,
 ])('urges help for the note "%s"', (note) => {
   expect(levelOf({ note, severity: 1 })).toBe('urgent');
 });

@@ -25,7 +25,10 @@ describe('trends', () => {
     expect(trend.bars[10]).toMatchObject({ loggedDays: 0, adherence: null });
     expect(trend.starts).toEqual([{ date: ago(9), place: 20.5 / 30, names: ['Serum'] }]);
     expect(trend.sentence).toBe(
-      'You logged 11 of the last 30 days: 5 good days and 6 with a breakout. Bad days were less common in the second half: 0 of 5 logged days, against 6 of 6 in the first.',
+      'You logged 11 of the last 30 days: 5 good days and 6 with a breakout.',
+    );
+    expect(trend.direction).toBe(
+      'Bad days were less common in the second half: 0 of 5 logged days, against 6 of 6 in the first.',
     );
   });
 
@@ -39,9 +42,7 @@ describe('trends', () => {
   });
 
   it('claim no improvement when the logging simply stopped', () => {
-    expect(trendOf(contextOf({}, journal.slice(0, 6)), 'month').sentence).toBe(
-      'You logged 6 of the last 30 days: 6 with a breakout.',
-    );
+    expect(trendOf(contextOf({}, journal.slice(0, 6)), 'month').direction).toBeNull();
   });
 });
 

@@ -1,6 +1,9 @@
 import { journalEntrySchema } from '@dewprint/core/records';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { useLocalValue } from '#app/hooks/useLocalValue.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
+import { useRecordStore } from '#app/store/records/index.ts';
 
 const NEW_ENTRY = 'new';
 
@@ -35,4 +38,16 @@ export function useAllDrafts(): (Draft & { entryId?: string })[] {
     ...draft,
     entryId: key === NEW_ENTRY ? undefined : key,
   }));
+}
+
+/** At launch, when no form is open, forgets the drafts of entries that another phone deleted. */
+export function useDropOrphanedDrafts(): void {
+  const store = useRecordStore();
+  const [drafts, setDrafts] = useStoredDrafts();
+  const drop = useEffectEvent(() => {
+    const all = Object.entries(drafts ?? {});
+    const live = all.filter(([key]) => key === NEW_ENTRY || store.get('journal', key));
+    if (live.length < all.length) trySaving(() => setDrafts(Object.fromEntries(live)));
+  });
+  useEffect(() => drop(), []);
 }

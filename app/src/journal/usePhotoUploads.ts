@@ -41,7 +41,7 @@ export function usePhotoUploads(): void {
   });
 
   const settle = useEffectEvent((sentId: string) =>
-    trySaving(() => (error ? put(sentId, error.message) : keepOnly((id) => id !== sentId))),
+    trySaving(() => (error ? put([sentId], error.message) : keepOnly((id) => id !== sentId))),
   );
   useEffect(() => {
     if (photoId && !isPending) settle(photoId);

@@ -17,7 +17,8 @@ export function usePhotoQueue() {
   const [queue, setQueue] = useLocalValue('journalUploads', queueSchema);
   return {
     queue,
-    put: (photoId: string, refusal?: string) => setQueue({ ...queue, [photoId]: { refusal } }),
+    put: (photoIds: string[], refusal?: string) =>
+      setQueue({ ...queue, ...Object.fromEntries(photoIds.map((id) => [id, { refusal }])) }),
     keepOnly: (isKept: (photoId: string) => boolean) => {
       const kept = Object.entries(queue ?? {}).filter(([photoId]) => isKept(photoId));
       setQueue(kept.length ? Object.fromEntries(kept) : null);

@@ -38,7 +38,7 @@ const SYMPTOM_PHRASES: Record<Symptom, RegExp> = {
 // Only these words may stand between a denial and what it denies, so that "not sure why my lips
 // are swollen" still counts.
 const DENIAL =
-  /\b(no|not|nor|without|zero|stopped|(do|does|did|is|was|are|were|has|have)nt)( (any|more|much|longer|really|very|too|so|at all|been|have|had|get|feel|feeling|look|signs? of|\w+( \w+)? n?or))* $/;
+  /\b(no|not|nor|without|zero|stopped|(do|does|did|is|was|are|were|has|have)nt)( (any|more|much|longer|really|very|too|so|at all|been|have|had|get|feel|feeling|look|signs? of|\w+( \w+)? n?or)){0,4} $/;
 const OVER = /^ (has |have |is |are |had )?(now |all |finally )?(stopped|gone|cleared)( up| now)?$/;
 const STILL_GOING = /\b(not|never|\w+nt) stopped\b/g;
 const CLAUSE_END = /[.,;:!?()\n]| (?:but|and|-) /i;

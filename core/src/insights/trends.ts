@@ -27,6 +27,8 @@ export interface Trend extends Period {
   /** `place` runs from 0 at the start of the range to 1 at its end. */
   starts: { date: Day; place: number; names: string[] }[];
   sentence: string;
+  /** Sets the second half against the first, where both have enough logged days. */
+  direction: string | null;
 }
 
 export const TREND_RANGES = {
@@ -71,15 +73,15 @@ function describeCounts({ days, loggedDays, daysByKind }: Period): string {
   return `You logged ${loggedDays} of the last ${days} days: ${listOf([...good, ...bad])}.`;
 }
 
-function describeDirection([earlier, later]: Period[]): string {
-  if (!earlier || !later) return '';
-  if (Math.min(earlier.loggedDays, later.loggedDays) < LEAST_DAYS_TO_COMPARE) return '';
+function describeDirection([earlier, later]: Period[]): string | null {
+  if (!earlier || !later) return null;
+  if (Math.min(earlier.loggedDays, later.loggedDays) < LEAST_DAYS_TO_COMPARE) return null;
   const badDays = ({ loggedDays, daysByKind }: Period) => loggedDays - daysByKind.goodDay;
-  if (!badDays(earlier) && !badDays(later)) return '';
+  if (!badDays(earlier) && !badDays(later)) return null;
   const shift = badDays(later) / later.loggedDays - badDays(earlier) / earlier.loggedDays;
   const direction = shift > 0 ? 'more common' : 'less common';
   const verdict = Math.abs(shift) < NOTABLE_SHIFT ? 'about as common' : direction;
-  return ` Bad days were ${verdict} in the second half: ${badDays(later)} of ${later.loggedDays} logged days, against ${badDays(earlier)} of ${earlier.loggedDays} in the first.`;
+  return `Bad days were ${verdict} in the second half: ${badDays(later)} of ${later.loggedDays} logged days, against ${badDays(earlier)} of ${earlier.loggedDays} in the first.`;
 }
 
 export function trendOf(context: SkinContext, range: TrendRange): Trend {
@@ -100,6 +102,7 @@ export function trendOf(context: SkinContext, range: TrendRange): Trend {
       place: (daysBetween(whole.from, date) + 0.5) / days.length,
       names: products.map(({ name }) => name),
     })),
-    sentence: describeCounts(whole) + describeDirection(inParts(2)),
+    sentence: describeCounts(whole),
+    direction: describeDirection(inParts(2)),
   };
 }

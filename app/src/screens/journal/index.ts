@@ -1,7 +1,7 @@
 import type { Day } from '@dewprint/core/calendar';
 import type { EntryKind } from '@dewprint/core/records';
 import type { Area } from '#app/app/routes.ts';
-import { JournalUpkeep } from '#app/journal/JournalUpkeep.tsx';
+import { JournalUpkeep } from '#app/journal/JournalUpkeep.ts';
 import { EntryScreen } from './entry/EntryScreen.tsx';
 import { EntryFormScreen } from './form/EntryFormScreen.tsx';
 import { SummaryScreen } from './SummaryScreen.tsx';

@@ -1,12 +1,10 @@
 import type { SkinContext } from '../../context/index.ts';
 import { TROUBLE_KINDS, type TroubleKind } from '../entries.ts';
-import { sum } from '../lists.ts';
 import { routineUseOf, type Usage } from '../usage.ts';
 import { countDays, countRepeats, plainGap, type Counts } from './counts.ts';
 import {
   daysWith,
   delayed,
-  rateOf,
   readDiary,
   sightingsOf,
   UNSEEN,
@@ -16,6 +14,7 @@ import {
   type Use,
 } from './diary.ts';
 import { modelFlares } from './flareModel.ts';
+import { oddsNeeded } from './oddsNeeded.ts';
 import { keepsToWeekdays, likelihoodOtherwise, presenceOf } from './rivals.ts';
 
 export interface Pattern extends Counts {
@@ -58,18 +57,8 @@ const DELAYS = [0, 1, 2, 3];
 const LEAST_GAP = 1.7;
 const GAP_BEFORE_USE = 2;
 const HABITUAL_USES = 10;
-const USUAL_TROUBLES_A_DAY = 0.55;
-const ODDS_NEEDED = { atLeast: 10, perProduct: 7 };
 /** Of two products used on matching days, one is preferred only if it is this many times likelier. */
 const CLEAR_LEAD = 10;
-
-/** Each product is another chance of a fluke, unless it is seldom skipped. So is a crowded diary. */
-function oddsNeeded(days: readonly DiaryDay[], candidates: readonly Candidate[]): number {
-  const products = sum(candidates.map(({ use }) => Math.min(1, 2 * (1 - rateOf(use)))));
-  const troubles = sum(TROUBLE_KINDS.map((kind) => daysWith(days, kind)));
-  const crowding = Math.max(1, troubles / (days.length * USUAL_TROUBLES_A_DAY));
-  return crowding * (ODDS_NEEDED.atLeast + ODDS_NEEDED.perProduct * products);
-}
 
 const isComparable = ({ use }: Candidate): boolean =>
   [0, 1].every((used) => use.filter((day) => day === used).length >= LEAST_DAYS);
@@ -117,7 +106,7 @@ function patternsOfKind(
   kind: TroubleKind,
 ): Pattern[] {
   const sightings = sightingsOf(days, kind);
-  const needed = oddsNeeded(days, candidates);
+  const needed = oddsNeeded(days, candidates, kind);
   const [leader, ...others] = testProducts(days, sightings, candidates, needed);
   if (!leader) return [];
 

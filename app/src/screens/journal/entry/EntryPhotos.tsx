@@ -41,7 +41,7 @@ export function EntryPhotos({ entry: { id: entryId, photoIds } }: { entry: Entry
             label="Send it again"
             kind="secondary"
             compact
-            onPress={() => trySaving(() => put(refused.photoId))}
+            onPress={() => trySaving(() => put([refused.photoId]))}
           />
         </Notice>
       )}

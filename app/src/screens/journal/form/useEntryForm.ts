@@ -2,6 +2,7 @@ import { MAX_ENTRY_PRODUCTS, type JournalEntry } from '@dewprint/core/records';
 import { useState } from 'react';
 import { useToday } from '#app/hooks/useToday.ts';
 import { entryFieldsSchema, useDraft, type Draft, type EntryFields } from '#app/journal/drafts.ts';
+import { usePhotoQueue } from '#app/journal/waitingPhotos.ts';
 import { trySaving } from '#app/lib/trySaving.ts';
 import { useServices } from '#app/services/index.ts';
 import { useRecord, useRecordStore } from '#app/store/records/index.ts';
@@ -21,6 +22,7 @@ export function useEntryForm({ entryId, kind, date, scanId }: JournalRoutes['Ent
   const store = useRecordStore();
   const { newId, now } = useServices();
   const today = useToday();
+  const photoQueue = usePhotoQueue();
   const saved = useRecord('journal', entryId);
   const [draft, setDraft] = useDraft(entryId);
 
@@ -45,7 +47,8 @@ export function useEntryForm({ entryId, kind, date, scanId }: JournalRoutes['Ent
     change: (changed: Partial<Draft>) => {
       const next = { ...values, ...changed };
       setValues(next);
-      trySaving(() => setDraft(next));
+      const isUntouched = JSON.stringify(next) === JSON.stringify(startFrom(saved));
+      trySaving(() => setDraft(isUntouched ? null : next));
     },
     discard: () => {
       setDraft(null);
@@ -56,6 +59,7 @@ export function useEntryForm({ entryId, kind, date, scanId }: JournalRoutes['Ent
     save: (): string | null => {
       const entry = { ...(saved ?? fresh), ...fields };
       const isSaved = trySaving(() => {
+        if (!saved) photoQueue.put(entry.photoIds);
         store.save('journal', entry);
         setDraft(null);
       });

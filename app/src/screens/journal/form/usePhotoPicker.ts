@@ -21,7 +21,7 @@ export function usePhotoPicker({ fields, pickingId, change }: EntryForm) {
       await folder.keep(photoFileName(photoId), (await photos.prepare(picked)).uri);
       return [photoId];
     },
-    onSuccess: (added) => added.forEach((photoId) => put(photoId)),
+    onSuccess: (added) => put(added),
     onSettled: (added = []) =>
       change({ photoIds: [...fields.photoIds, ...added], pickingId: undefined }),
   });

@@ -44,8 +44,6 @@ export function TimelineView({ filter, onFilter }: FilterProps) {
 
   return (
     <FlashList
-      // A list that is emptied while out of sight can be left believing that rows have no height.
-      key={entries.length ? 'entries' : 'none'}
       data={rows}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -26,6 +26,7 @@ export function TrendsView() {
           <Panel>
             <Text>{trend.sentence}</Text>
             <TrendChart trend={trend} />
+            {trend.direction && <Text>{trend.direction}</Text>}
             {unlogged > 0 && (
               <Text variant="caption" ink="secondary">
                 Nothing was logged on {countOf(unlogged, 'day')}. An unlogged day is not counted as

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { useFinishDeletion } from './deletion.ts';
-import { useAllDrafts } from './drafts.ts';
+import { useAllDrafts, useDropOrphanedDrafts } from './drafts.ts';
 import { useEraseDroppedPhotos } from './photoFiles.ts';
 import { usePhotoUploads } from './usePhotoUploads.ts';
 
@@ -9,6 +9,7 @@ export function JournalUpkeep() {
   usePhotoUploads();
   useEraseDroppedPhotos();
   useFinishDeletion();
+  useDropOrphanedDrafts();
   useReturnToPick();
   return null;
 }
