@@ -5,8 +5,12 @@ import sharp from 'sharp';
 const MAX_MEGAPIXELS = 50;
 const MEGABYTE = 1024 * 1024;
 const FORMATS = ['jpeg', 'png', 'webp'];
-/** Keeps small print sharp, while even pure noise at the largest size stays under the byte limit. */
-const JPEG_QUALITY = 90;
+const FINE_QUALITY = 90;
+/** At this quality even pure speckle of the largest size stays under the byte limit. */
+const COARSE_QUALITY = 75;
+
+// The cache would hold on to the decoded pixels of recent uploads, hundreds of megabytes each.
+sharp.cache(false);
 
 export class PhotoRefused extends Error {
   constructor(
@@ -21,9 +25,10 @@ export class PhotoRefused extends Error {
 export async function normalisePhoto(bytes: Buffer): Promise<Buffer> {
   checkLength(bytes);
   await checkHeader(bytes);
-  return encode(bytes).catch(() => {
+  const jpeg = await encode(bytes, FINE_QUALITY).catch(() => {
     throw new PhotoRefused('invalid_photo', 'That photo is damaged or incomplete');
   });
+  return jpeg.length <= MAX_PHOTO_BYTES ? jpeg : encode(jpeg, COARSE_QUALITY);
 }
 
 function checkLength({ length }: Buffer): void {
@@ -45,9 +50,9 @@ async function checkHeader(bytes: Buffer): Promise<void> {
 }
 
 // Some phones write JPEGs that decode with a warning, so only errors refuse a photo.
-const encode = (bytes: Buffer): Promise<Buffer> =>
+const encode = (bytes: Buffer, quality: number): Promise<Buffer> =>
   sharp(bytes, { failOn: 'error', autoOrient: true })
     .resize(MAX_PHOTO_EDGE, MAX_PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY, optimiseCoding: false })
+    .jpeg({ quality, optimiseCoding: false })
     .toBuffer();

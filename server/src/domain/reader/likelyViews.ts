@@ -2,15 +2,12 @@ import { type CoreMap, mapCores } from './detection/coreMap.ts';
 import { findRing } from './detection/findRing.ts';
 import { outlinesOf } from './detection/outlines.ts';
 import { printDirections } from './detection/printDirections.ts';
-import { traceCores } from './detection/traceCores.ts';
 import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
 import { turnedView, unrolledView, type View, wholePage } from './image/view.ts';
-import { assembleLines } from './layout/assembleLines.ts';
-import { splitColumns } from './layout/columns.ts';
 import type { Track } from './layout/track.ts';
-import { splitAtGaps } from './strip/inkAlong.ts';
 import type { Tasks } from './threads/tasks.ts';
+import { traceLines } from './traceLines.ts';
 
 const GLANCE_PIXELS = 280_000;
 const SEARCH_PIXELS = 1_500_000;
@@ -64,7 +61,7 @@ async function levelled(view: View, detect: Detect): Promise<Sighting> {
 
 const sightingOf = (view: View, map: CoreMap): Sighting => ({
   view,
-  lines: splitColumns(assembleLines(traceCores(map)), (line) => splitAtGaps(view, line)),
+  lines: traceLines(view, map),
 });
 
 export const upsideDown = ({ view, lines }: Sighting): Sighting => ({

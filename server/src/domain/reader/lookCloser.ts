@@ -1,11 +1,11 @@
 import { areaOf, mapCores, widenWithin } from './detection/coreMap.ts';
-import { traceCores } from './detection/traceCores.ts';
 import type { View } from './image/view.ts';
 import { assembleLines } from './layout/assembleLines.ts';
 import { boxAround, type Track, usualHeight } from './layout/track.ts';
 import { FIND_LISTS } from './planReads.ts';
 import type { Reading } from './Reading.ts';
 import type { Tasks } from './threads/tasks.ts';
+import { traceLines } from './traceLines.ts';
 import type { Box } from './types.ts';
 
 /** The detector loses different lines at each size, so each look shows it the print another way. */
@@ -29,8 +29,8 @@ export async function lookCloser(tasks: Tasks, reading: Reading): Promise<void> 
     const height = usualHeight(list);
     const region = widenWithin(boxAround(list), MARGIN_HEIGHTS * height, view);
     const pixels = Math.min(MOST_PIXELS, areaOf(region) * (printHeight / height) ** 2);
-    const cores = traceCores(await mapCores(tasks, view, region, pixels, narrowing));
-    const inside = cores.filter((track) => !isSliced(track, region, view));
+    const lines = traceLines(view, await mapCores(tasks, view, region, pixels, narrowing));
+    const inside = lines.filter((track) => !isSliced(track, region, view));
     reading.setLines(assembleLines(inside, reading.tracks()));
     await reading.follow(...FIND_LISTS);
     if (reading.amountOf('list') - before < TELLING_GAIN) return;

@@ -4,6 +4,7 @@ import { endOf, lengthOf, partsClearOf, startOf, type Track, yAt } from './track
 // In heights of the print.
 const SAME_ROW = 0.5;
 const SAME_END = 0.7;
+const SCRAP_REACH = 1.7;
 const SAME_PATH = 0.25;
 
 /** A closer look's track wins unless the earlier one is this many times as long. */
@@ -15,7 +16,7 @@ const CLOSER_ADVANTAGE = 1.15;
  */
 export function assembleLines(cores: Track[], earlier: Track[] = []): Track[] {
   const fresh = joinFragments(cores).filter(
-    (track) => !earlier.some((line) => covers(line, track)),
+    (track) => !earlier.some((line) => covers(line, track, SAME_END)),
   );
   const claimOf = (track: Track) =>
     lengthOf(track) * (earlier.includes(track) ? 1 : CLOSER_ADVANTAGE);
@@ -23,13 +24,18 @@ export function assembleLines(cores: Track[], earlier: Track[] = []): Track[] {
   for (const track of [...earlier, ...fresh].sort((a, b) => claimOf(b) - claimOf(a))) {
     kept.push(...partsClearOf(track, kept, (line) => SAME_ROW * line.height));
   }
-  return joinFragments(kept);
+  const lines = joinFragments(kept);
+  return lines.filter((track) => !lines.some((line) => isScrapOf(line, track)));
 }
 
-const covers = (line: Track, { points }: Track): boolean =>
+/** A mark at a line's very end is read with that line. */
+const isScrapOf = (line: Track, track: Track): boolean =>
+  lengthOf(track) < Math.min(lengthOf(line), line.height) && covers(line, track, SCRAP_REACH);
+
+const covers = (line: Track, { points }: Track, reach: number): boolean =>
   points.every(
     ({ x, y }) =>
-      x >= startOf(line).x - SAME_END * line.height &&
-      x <= endOf(line).x + SAME_END * line.height &&
+      x >= startOf(line).x - reach * line.height &&
+      x <= endOf(line).x + reach * line.height &&
       Math.abs(yAt(line, x) - y) <= SAME_PATH * line.height,
   );
