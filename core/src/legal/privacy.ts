@@ -1,7 +1,7 @@
 import type { LegalText } from './types.ts';
 
 export const WHAT_DELETION_DOES =
-  'Your account is locked at once on every device. Your profile, scans, photos, routines and journal are erased within minutes, and leave backups within 30 days. This cannot be undone.';
+  'Your account is locked at once on every device. Your profile, scans, photos, routines and journal are erased within minutes, and from backups within 30 days. This cannot be undone.';
 
 export const CANCEL_SEPARATELY =
   'Deleting your account does not cancel a Pro subscription. Cancel it separately in the store where you bought it, or the store will keep charging you.';
@@ -10,8 +10,9 @@ export const DELETION = {
   heading: 'When you delete your account',
   paragraphs: [
     WHAT_DELETION_DOES,
-    'Hashes of your address and password stay for under 30 days, only so that signing in can tell you that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
     CANCEL_SEPARATELY,
+    'Hashes of your address and password stay for under 30 days, only so that signing in can tell you that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
+    'If you use Dewprint on other phones, sign out there first to clear their offline copies.',
   ],
 };
 

@@ -37,11 +37,11 @@ function Checkout() {
 
   return (
     <Screen footer={<SubscribeBar {...checkout} />}>
-      <ProPitch title="Dewprint Pro" line="Know what’s in it before it goes on your skin." />
+      <ProPitch title="Dewprint Pro" line="Know what goes on your skin." />
       <View>
         <Text variant="caption" ink="secondary" centred>
-          Renews automatically each month until you cancel in {checkout.storeName}, at least 24
-          hours before it renews. Routines and the journal stay free.
+          Renews automatically. To stop, cancel in {checkout.storeName} at least 24 hours before the
+          next month. Routines and the journal stay free.
         </Text>
         <Wrap style={styles.links}>
           <ActionButton label="Restore" kind="plain" compact {...checkout.buttonFor('restore')} />

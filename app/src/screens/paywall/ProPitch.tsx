@@ -26,18 +26,18 @@ export function ProPitch({ title, line }: { title: string; line: string }) {
         <RowList>
           <ListRow
             icon="scan-outline"
-            title="A report from any label"
-            detail={`Scored for your skin, with every reason shown. ${SCAN_LIMIT} scans in any ${SCAN_LIMIT_DAYS} days.`}
+            title="Label reports for your skin"
+            detail={`A score with every reason shown. Up to ${SCAN_LIMIT} scans in any ${SCAN_LIMIT_DAYS} days.`}
           />
           <ListRow
             icon="flag-outline"
             title="What you avoid, flagged"
-            detail="Under its other names too, with the pack’s claims checked."
+            detail="Also when the label lists it under another name."
           />
           <ListRow
             icon="bulb-outline"
             title="The routine coach"
-            detail="Suggestions from your own steps, scans and journal."
+            detail="What to add, drop or move, judged from your own scans and journal."
           />
         </RowList>
       </Panel>

@@ -25,7 +25,7 @@ export function SubscribeBar(checkout: Checkout) {
       {offer.data ? (
         <>
           <Text variant="title" centred>
-            {offer.data.price} <Text ink="secondary">a month</Text>
+            {offer.data.price} <Text ink="secondary">a month, until you cancel</Text>
           </Text>
           <ActionButton
             label={checkout.outcome === 'unconfirmed' ? 'Try again' : 'Subscribe'}

@@ -15,9 +15,7 @@ export function AccountHeader() {
         </Text>
       </LinearGradient>
       <View style={styles.texts}>
-        <Text variant="heading" numberOfLines={2}>
-          {email}
-        </Text>
+        <Text variant="strong">{email}</Text>
         <Text variant="caption" ink="secondary">
           Joined {formatDate(createdAt)}
         </Text>

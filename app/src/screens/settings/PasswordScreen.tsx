@@ -3,6 +3,7 @@ import {
   MIN_PASSWORD_LENGTH,
   type ChangePasswordRequest,
 } from '@dewprint/core/api';
+import { failedWith } from '#app/api/ApiError.ts';
 import { useApi } from '#app/api/useApi.ts';
 import type { ScreenProps } from '#app/app/routes.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
@@ -30,6 +31,8 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
       navigation.goBack();
     },
   );
+  const current = form.field('currentPassword');
+  const wrongPassword = failedWith(form.failure, 'wrong_password') ? form.failure : null;
 
   return (
     <Screen
@@ -37,7 +40,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
       ground="white"
       footer={
         <>
-          <FailureNotice error={form.failure} />
+          <FailureNotice error={wrongPassword ? null : form.failure} />
           <ActionButton label="Save password" busy={form.busy} onPress={form.submit} />
         </>
       }
@@ -47,7 +50,8 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
           label="Current password"
           hint="Forgotten it? Sign out, then choose “Forgot your password?”."
           autoComplete="current-password"
-          {...form.field('currentPassword')}
+          {...current}
+          error={current.error ?? wrongPassword?.message}
         />
       )}
       <PasswordField

@@ -1,4 +1,5 @@
 import { and, inArray, lte } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
 import { after, MINUTE } from '#server/global/time.ts';
@@ -10,10 +11,14 @@ import { subscriptions, type SubscriptionRow } from './tables.ts';
 const CHECKS_A_SWEEP = 20;
 const RETRY_AFTER = 5 * MINUTE;
 
+/** Statements take turns anyway, and waiting here holds no database connection. */
+const inTurn = pLimit(1);
+
 async function recheck(services: Services, { store, providerRef }: SubscriptionRow) {
   const { db, log, now } = services;
   try {
-    await recordStatement(services, await verifierOf(services, store).verify(providerRef, now()));
+    const statement = await verifierOf(services, store).verify(providerRef, now());
+    await inTurn(() => recordStatement(services, statement));
   } catch (error) {
     const isForgotten = error instanceof Refusal && error.code === 'ended_receipt';
     if (!isForgotten) return log.warn({ error }, 'A subscription could not be checked');
