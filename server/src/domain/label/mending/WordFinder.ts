@@ -1,5 +1,6 @@
-import { isDigit, type Letter } from './letters.ts';
-import { EXACT, isReadClearly, matchWords, QUICK, THOROUGH, type Match } from './matchWords.ts';
+import { isDigit } from './alphabet.ts';
+import { isReadClearly, type Letter } from './letters.ts';
+import { EXACT, matchWords, QUICK, THOROUGH, type Match } from './matchWords.ts';
 import { isCommon } from './spellingTree.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 
@@ -35,7 +36,10 @@ export class WordFinder {
       (before?.word ?? before?.proseWord) && length >= SHORT_WORD && at >= this.speltTo;
     const isInList = at - this.listedTo <= LONGEST_GARBLED_STRETCH;
     const mayStartWord =
-      at === 0 || this.hasGapBefore(at) || followsWord || (isInList && this.isBesideNumber(at, before));
+      at === 0 ||
+      this.hasGapBefore(at) ||
+      followsWord ||
+      (isInList && this.isBesideNumber(at, before));
 
     const exact = matchWords(this.letters, at, EXACT);
     for (const { spelling, end } of exact) {
@@ -43,8 +47,7 @@ export class WordFinder {
     }
     const plain = mayStartWord && exact.find((match) => this.isPlain(at, match));
     if (plain) this.plainTo = plain.end;
-    const isMendable = this.letters[at]?.cheapestEdit !== Infinity;
-    if (!isMendable || !mayStartWord || plain) return exact;
+    if (!this.letters[at]?.editCosts || !mayStartWord || plain) return exact;
     return matchWords(this.letters, at, isInList ? THOROUGH : QUICK);
   }
 

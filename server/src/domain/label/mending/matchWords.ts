@@ -1,4 +1,5 @@
-import { isDigit, SURE, type Letter } from './letters.ts';
+import { isDigit } from './alphabet.ts';
+import { isReadClearly, type Letter } from './letters.ts';
 import { follow, isCommon, spellingTree, type Spelling } from './spellingTree.ts';
 
 export interface Match {
@@ -65,17 +66,18 @@ class Search {
 
     const same = follow(node, letter.code);
     if (same && joined <= budget) this.walk(same, at + 1, joined, edits);
-    if (cost + letter.cheapestEdit > budget) return;
-    if (edits + 1 > effort.edits + effort.editsPerLetter * length) return;
+    if (edits + 1 > effort.edits + effort.editsPerLetter * length || !letter.editCosts) return;
+    const { replace, insertBefore, drop, cheapestEdit } = letter.editCosts();
+    if (cost + cheapestEdit > budget) return;
 
     for (const child of node.longer) {
-      const replaced = joined + (letter.replace[child.code] ?? Infinity);
+      const replaced = joined + (replace[child.code] ?? Infinity);
       if (replaced <= budget && child !== same) this.walk(child, at + 1, replaced, edits + 1);
-      const inserted = cost + (letter.insertBefore[child.code] ?? Infinity);
+      const inserted = cost + (insertBefore[child.code] ?? Infinity);
       if (inserted <= budget) this.walk(child, at, inserted, edits + 1);
     }
     const crossesComma = at > this.start && letter.withinWord >= COST_OF_CROSSING_A_COMMA;
-    const dropped = cost + letter.drop + (crossesComma ? letter.withinWord : 0);
+    const dropped = cost + drop + (crossesComma ? letter.withinWord : 0);
     if (dropped <= budget) this.walk(node, at + 1, dropped, edits + 1);
   }
 
@@ -88,9 +90,6 @@ class Search {
     else if (cost < same.cost) Object.assign(same, match);
   }
 }
-
-export const isReadClearly = (letters: Letter[], start: number, end: number): boolean =>
-  letters.slice(start, end).every(({ probability }) => probability >= SURE);
 
 /** Every word that the letters from `start` could spell, allowing for misreadings. */
 export function matchWords(letters: Letter[], start: number, effort: Effort): Match[] {

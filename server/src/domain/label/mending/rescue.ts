@@ -2,8 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { grammar } from '../vocabulary/grammar.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { lettersOf } from '../vocabulary/words.ts';
-import { printOf, type Letter } from './letters.ts';
-import { isReadClearly } from './matchWords.ts';
+import { isReadClearly, printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
 /** The share of a word's letters that may be wrong. The rest of a longer name vouches for it. */

@@ -1,7 +1,7 @@
 import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import type { Word } from '../vocabulary/words.ts';
-import { codeOf } from './letters.ts';
+import { codeOf } from './alphabet.ts';
 
 /** A node of the tree of all spellings: the letters from the root down to it. */
 export interface Spelling {

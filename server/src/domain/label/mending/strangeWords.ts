@@ -1,6 +1,6 @@
 import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
-import { ALPHABET, codeOf } from './letters.ts';
+import { ALPHABET, codeOf } from './alphabet.ts';
 
 const SIZE = ALPHABET.length;
 const UNSEEN_COUNT = 0.2;

@@ -37,7 +37,7 @@ const USE_WORDS: Cues = [
 
 /** Directions name other products: "after cleansing", "follow with a moisturiser and SPF 30". */
 const MENTION_OF_ANOTHER =
-  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|wear|apply|with) (?:a|an|your)|(?:use|wear|apply|with)\s(?=sun|spf))[^.]{0,80}/g;
+  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|use of|using|wear|apply|with)\s(?:a|an|your)|minimum|recommend|(?:use|wear|apply|with)\s(?=sun|spf))[^.]{0,80}/g;
 
 const LEADING_INGREDIENTS = 6;
 const HAIR_OR_ORAL_CARE =

@@ -1,6 +1,6 @@
 import type { Glyph, Line } from '#server/domain/reader/types.ts';
 import { distance } from 'fastest-levenshtein';
-import { ALPHABET, codeOf } from '../mending/letters.ts';
+import { ALPHABET, codeOf } from '../mending/alphabet.ts';
 
 /** A glyph, and where it stands. */
 export interface Spot {
@@ -24,7 +24,9 @@ const WEAKEST_OVERLAP = 3;
 const UNRELIABLE_LETTERS = 1;
 
 function spell(line: Line) {
-  const spots = line.glyphs.flatMap((glyph, at) => (codeOf(glyph.char) < 0 ? [] : { line, at, glyph }));
+  const spots = line.glyphs.flatMap((glyph, at) =>
+    codeOf(glyph.char) < 0 ? [] : { line, at, glyph },
+  );
   const letters = spots.map(({ glyph }) => ALPHABET[codeOf(glyph.char)]).join('');
   return { spots, letters: letters.replaceAll('0', 'o').replace(/[1l]/g, 'i') };
 }
@@ -32,7 +34,8 @@ function spell(line: Line) {
 /** How well two texts agree from where both start until the shorter ends. */
 function agreement(a: string, b: string): number {
   const length = Math.min(a.length, b.length);
-  const over = (count: number) => count - COST_OF_DISAGREEING * distance(a.slice(0, count), b.slice(0, count));
+  const over = (count: number) =>
+    count - COST_OF_DISAGREEING * distance(a.slice(0, count), b.slice(0, count));
   return Math.max(over(length), over(Math.max(0, length - UNRELIABLE_LETTERS)));
 }
 
