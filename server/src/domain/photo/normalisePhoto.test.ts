@@ -79,7 +79,7 @@ describe('a stored photo', () => {
       .digest()
       .map((byte) => (byte % 2) * 255);
     const speckle = sharp(random, { raw: { width: 2048, height: 2048, channels: 3 } });
-    const upload = await speckle.png({ compressionLevel: 1 }).toBuffer();
+    const upload = await speckle.png({ compressionLevel: 3 }).toBuffer();
     expect((await normalisePhoto(upload)).length).toBeLessThanOrEqual(MAX_PHOTO_BYTES);
   });
 });
