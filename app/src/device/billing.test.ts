@@ -8,6 +8,8 @@ import { createBilling } from './billing.ts';
 vi.mock('react-native', () => ({ Platform: {} }));
 vi.mock('expo', () => ({ requireNativeModule: vi.fn() }));
 
+type Listener = (event: object) => void;
+
 const SOURCES = {
   ios: 'ios/StoreBillingModule.swift',
   android: 'android/src/main/java/app/dewprint/billing/StoreBillingModule.kt',
@@ -21,8 +23,8 @@ function billingOn(OS: keyof typeof SOURCES) {
   );
   const names = [...source.matchAll(/AsyncFunction\("(\w+)"\)/g)].map(([, name]) => name);
   const native = Object.fromEntries(names.map((name) => [name, vi.fn()]));
-  const listeners = new Set();
-  const addListener = (event, listener) => {
+  const listeners = new Set<Listener>();
+  const addListener = (event: string, listener: Listener) => {
     expect(source).toContain(`= "${event}"`);
     listeners.add(listener);
     return { remove: () => listeners.delete(listener) };
@@ -32,11 +34,11 @@ function billingOn(OS: keyof typeof SOURCES) {
     return { ...native, addListener };
   });
   Object.assign(Platform, { OS });
-  const emit = (event) => listeners.forEach((listener) => listener(event));
+  const emit = (event: object) => listeners.forEach((listener) => listener(event));
   return { billing: createBilling(), native, emit };
 }
 
-test.each(['ios', 'android'])('%s passes on a purchase that arrives by itself', (OS) => {
+test.each(['ios', 'android'] as const)('%s passes on a purchase that arrives by itself', (OS) => {
   const { billing, emit } = billingOn(OS);
   const listener = vi.fn();
   const stop = billing.onPurchase(listener);
