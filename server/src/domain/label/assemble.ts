@@ -30,13 +30,14 @@ function hasStrayName(list: FoundList): boolean {
 /** What the wording alone shows to be missing. */
 function gapsInWording(list: FoundList): string[] {
   const { headings, items, isSeveral } = list;
-  const hasOnly = (heading: string) => headings.every((found) => found === heading);
+  const hasFullList = headings.includes('full') || headings.includes('inactive');
+  const others = items.filter(({ drugActive }) => !drugActive);
   const isWholeProduct = items.some(({ text }) => strengthOf(text) === 100);
   return [
-    hasOnly('key') && GAPS.keyOnly,
-    hasOnly('active') && !isWholeProduct && GAPS.activesOnly,
-    hasOnly('inactive') && GAPS.inactivesOnly,
-    hasOnly('mayContain') && GAPS.start,
+    headings.includes('key') && !hasFullList && GAPS.keyOnly,
+    headings.includes('active') && !hasFullList && others.length < 2 && !isWholeProduct && GAPS.activesOnly,
+    headings[0] === 'inactive' && GAPS.inactivesOnly,
+    headings[0] === 'mayContain' && GAPS.start,
     hasStrayName(list) && GAPS.stray,
     isSeveral && GAPS.several,
     items.length > MAX_LISTED_INGREDIENTS && GAPS.tooLong,

@@ -166,6 +166,7 @@ describe('mending', () => {
 
 describe('a list that is not all there', () => {
   test.each([
+    ['all but the key names', pageOf(['Key Ingredients: Aqua, Urea, Parfum &', 'Colour C.I. 42090.']), GAPS.keyOnly],
     ['its left side', strip(15), GAPS.side],
     ['its right side', strip(0, 45), GAPS.side],
     [

@@ -15,11 +15,12 @@ const countNames = (pieces: Piece[]) => pieces.filter(({ verdict }) => verdict =
 const asProse = (piece: Piece): Piece => ({ ...piece, verdict: 'prose', isAside: true });
 
 /** "Free from:" governs the sentence or the lines after it. */
-function continuesAbsence(sentence: Piece[], piece: Piece): boolean {
-  const [first] = sentence;
-  if (first?.lead !== 'absence' || !AWAITS_ITEMS.test(first.text)) return false;
-  if (sentence.length === 1) return piece.lead === 'stop' || piece.lead === 'line';
-  return piece.lead === 'line' && sentence.at(-1)?.lead !== 'comma';
+function continuesAbsence(sentence: Piece[], { lead }: Piece): boolean {
+  const last = sentence.at(-1);
+  if (sentence[0]?.lead !== 'absence' || !last) return false;
+  if (lead === 'negation') return true;
+  if (last.isBeforeColon || AWAITS_ITEMS.test(last.text)) return lead === 'stop' || lead === 'line';
+  return lead === 'line' && sentence.length > 1 && last.lead !== 'comma';
 }
 
 function sentencesOf(pieces: Piece[]): Piece[][] {

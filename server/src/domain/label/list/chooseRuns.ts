@@ -12,6 +12,7 @@ const NEW_SHARE_OF_A_REPEAT = 0.25;
 const NAMES_MORE = /(?<!not |n't )(?:contains?|occurring|allergens|essential oils)$/i;
 
 const isHeaded = ({ heading }: Run) => heading !== null && heading !== 'key';
+const hasStrength = ({ items }: Run) => items.some(({ text }) => text.includes('%'));
 const isMostlyNames = (run: Run) => namesIn(run).length * 2 >= run.items.length;
 
 function worthOf(run: Run): number {
@@ -27,7 +28,7 @@ function adjoins(run: Run, neighbour: Run, pieces: Piece[]): boolean {
   if (distance > LONGEST_INTERRUPTION || (later.heading && later.heading !== 'mayContain'))
     return false;
   const between = pieces.slice(earlier.to, later.from);
-  if (opensWithWater(later) && !earlier.items.some(({ text }) => text.includes('%'))) return false;
+  if (opensWithWater(later) && !hasStrength(earlier)) return false;
   const isSubheading =
     between.length === 1 &&
     between.some(({ lead, text }) => lead === 'comma' || NAMES_MORE.test(text));
@@ -35,6 +36,10 @@ function adjoins(run: Run, neighbour: Run, pieces: Piece[]): boolean {
   if (!between.length || isSubheading || isRemark) return true;
   return namesIn(run).length > 1 && between.every(({ verdict }) => verdict !== 'prose');
 }
+
+/** "Other ingredients" are all but the key or active ones named before them. */
+const isPartOfList = (run: Run, main: Run) =>
+  main.heading === 'inactive' && run.to <= main.from && (run.heading === 'key' || (run.to === main.from && hasStrength(run)));
 
 /** The list, with its actives, its may-contain colours and any stretch that noise has cut off. */
 export function chooseRuns(runs: Run[], pieces: Piece[]): Run[] {
@@ -45,9 +50,9 @@ export function chooseRuns(runs: Run[], pieces: Piece[]): Run[] {
   for (const outwards of [runs.slice(at + 1), runs.slice(0, at).reverse()]) {
     let neighbour = main;
     for (const run of outwards) {
-      if (run.heading === 'key') continue;
+      if (run.heading === 'key' && !isPartOfList(run, main)) continue;
       const isLong = namesIn(run).length >= NAMES_THAT_MAKE_A_LIST;
-      if (isHeaded(run) || (isMostlyNames(run) && (isLong || adjoins(run, neighbour, pieces)))) {
+      if (isHeaded(run) || isPartOfList(run, main) || (isMostlyNames(run) && (isLong || adjoins(run, neighbour, pieces)))) {
         chosen.add(run);
         neighbour = run;
       }

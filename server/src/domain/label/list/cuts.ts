@@ -24,11 +24,14 @@ export interface Cut extends Span {
 }
 
 const NEARBY = 20;
+const LONGEST_LEAD_IN = 80;
 const LONGEST_BRACKET = 160;
 const LONGEST_ACTIVES_PANEL = 600;
 
 const SEPARATOR = /[,;|•·●▪■◦∙⋅‧・、\t]|(?<=\n|^)[-–—](?= ?\p{L}| )|\( ?(?:and|et|&) ?\)/giu;
 const DASH = / [-–—](?=\s)/g;
+/** "Formulated without the following ingredients:" heads no list. */
+const NAMES_WHAT_IS_ABSENT = /(?:without|free (?:of|from)|not contain) (?:any of )?(?:the following|these)[^.:\n]*$/i;
 const STOP = /\.{2,}|[.!?]|(?<!\d):|:(?!\d)|\n\n/g;
 const ABBREVIATION =
   /(?<![\p{L}\d-])(?:\p{L}|no|ext|st|spp?|ssp|var|subsp|vit|alc|sod|ci|dr|incl)$/iu;
@@ -45,8 +48,8 @@ const after = (text: string, at: number) => text.slice(at, at + NEARBY);
 /** Positions in a molecule rise, and name a diol or the like: 1,2-Hexanediol, but not Red 4,2-Bromo. */
 function isBetweenLocants(left: string, right: string): boolean {
   const first = /(?<!\d)(\d) ?$/.exec(left)?.[1];
-  const second = /^\s?(\d)(?:,\d)?[\s-]{0,3}\p{L}*(?:di|tri|ene|ole)/iu.exec(right)?.[1];
-  return first !== undefined && second !== undefined && first < second;
+  const second = /^\s?(\d\d?)(?:,\d)?[\s-]{0,3}\p{L}*(?:di|tri|ene|ole)/iu.exec(right)?.[1];
+  return Number(first) < Number(second);
 }
 
 /** The commas of 1,2-Hexanediol, N,N-Dimethyl, 0,5% and 10,000 ppm. */
@@ -104,6 +107,8 @@ function readBrackets(text: string) {
 function isHeading(text: string, { start, end }: Span): boolean {
   const opensLine = /(?:^|[\n.:)#*•] ?)$/.test(before(text, start));
   const isFootnote = /(?<!\*)\* ?$/.test(before(text, start));
+  const sentence = text.slice(Math.max(0, start - LONGEST_LEAD_IN), start);
+  if (NAMES_WHAT_IS_ABSENT.test(sentence)) return false;
   if (text[end - 1] === ':') return true;
   return (
     opensLine &&

@@ -60,7 +60,7 @@ export function findList(text: string): FoundList {
         index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
       )
       .filter(
-        ({ isAside, verdict, end }) => !isAside && !(verdict === 'prose' && text[end] === ':'),
+        ({ isAside, verdict, isBeforeColon }) => !isAside && !(verdict === 'prose' && isBeforeColon),
       ),
     unlistedNames: everyRun.filter((run) => !runs.includes(run)).flatMap(namesIn),
     isSeveral:

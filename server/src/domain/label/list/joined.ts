@@ -5,7 +5,7 @@ import { isKnownName, judge, mayRunOn } from './judge.ts';
 import type { Part } from './pieces.ts';
 import { unwrap } from './wraps.ts';
 
-const CONJUNCTION = / (?:and|&|\+|[-–—]) |(?<=%\)?) (?=\p{L})/giu;
+const CONJUNCTION = / (?:and|et|und|y|e|en|&|\+|[-–—]) |(?<=%\)?) (?=\p{L})/giu;
 const SLASHES = [/ [/\\] /g, /[/\\]/g];
 const NAMES_THAT_PROVE_A_LIST = 3;
 

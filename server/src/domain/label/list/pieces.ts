@@ -10,6 +10,7 @@ export interface Piece extends Span {
   verdict: Verdict;
   /** Surely no ingredient, as part of a claim, a footnote or another section of the label. */
   isAside: boolean;
+  isBeforeColon: boolean;
 }
 
 export type Part = Pick<Piece, 'start' | 'end' | 'lead'>;
@@ -57,6 +58,6 @@ export function splitIntoPieces(text: string): Piece[] {
     .flatMap((part) => splitJoined(text, part))
     .map((part) => {
       const content = unwrap(text.slice(part.start, part.end)).trim();
-      return { ...part, text: content, isAside: false, verdict: judge(content.replace(/^(?:and|&) /i, '')) };
+      return { ...part, text: content, isAside: false, isBeforeColon: /^ ?:/.test(text.slice(part.end, part.end + 2)), verdict: judge(content.replace(/^(?:and|&) /i, '')) };
     });
 }

@@ -1,4 +1,4 @@
-const ENTITIES: Record<string, string> = { amp: '&', nbsp: ' ', quot: '"', apos: "'", '#39': "'" };
+const ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', nbsp: ' ', quot: '"', apos: "'", '#39': "'" };
 
 /** Text as pasted from a shop's page, a mail or a spreadsheet, with one form of each mark. */
 export const tidyText = (text: string): string =>
@@ -7,7 +7,7 @@ export const tidyText = (text: string): string =>
     .normalize('NFKC')
     .replace(/\r\n?|[\u2028\u2029\v\f\u0085]|<(?:br ?\/?|\/(?:p|li|div))>/gi, '\n')
     .replace(/<\/?(?:b|i|p|em|strong|span|div|ul|li)>/gi, '')
-    .replace(/&(amp|nbsp|quot|apos|#39);/g, (_, entity: string) => ENTITIES[entity] ?? '')
+    .replace(/&(amp|lt|gt|nbsp|quot|apos|#39);/g, (_, entity: string) => ENTITIES[entity] ?? '')
     .replace(/\u00ad\n?/g, '')
     .replace(/[‐‑‒−]|(?<=[\p{L}\d])–(?=[\p{L}\d])/gu, '-')
     .replace(/[‘’]/g, "'")

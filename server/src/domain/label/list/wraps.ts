@@ -19,7 +19,7 @@ export function unwrap(text: string): string {
         return isBroken && !/\d/.test(left + right) ? left : `${left}-`;
       },
     )
-    .replace(/(?<=\S[/\\])\n/g, '')
+    .replace(/(?<=\S[/\\]|\d,)\n/g, '')
     .replace(/\s+/g, ' ');
 }
 

@@ -1,5 +1,5 @@
 import { FUNCTION_WORDS } from '../vocabulary/data/prose.ts';
-import { grammar, type Context } from '../vocabulary/grammar.ts';
+import { grammar } from '../vocabulary/grammar.ts';
 import { wordsOf, type Word } from '../vocabulary/words.ts';
 import { isDigit } from './alphabet.ts';
 import { Chart, cheapest, type Opening, type Path } from './Chart.ts';
@@ -33,6 +33,9 @@ const LONGEST_FIGURE = 10;
 const LONGEST_GLOSS = 50;
 const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 400 };
 const FUNCTION = new Set(wordsOf(FUNCTION_WORDS));
+
+const isShortColourIndex = (previous: Word | null, word: Word) =>
+  previous?.text === 'ci' && word.class === 'number' && !/^\d{5}$/.test(word.text);
 
 const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
 
@@ -133,10 +136,11 @@ class Decoder {
     const leavingList =
       COST.switchBetweenNamesAndProse +
       (letter.gap.includes(',') ? COST.proseAfterComma : letter.betweenNames);
+    const isListDue = isHeadingWord(prose?.token) && letter.gap.includes(':');
     const toNextWord = letter.gap || at === 0 ? 0 : letter.betweenWords / 2;
     return cheapest([
       closed && dearer(closed, leavingList),
-      prose ? dearer(prose, toNextWord) : null,
+      prose ? dearer(prose, isListDue ? 2 * COST.switchBetweenNamesAndProse : toNextWord) : null,
     ]);
   }
 
@@ -145,6 +149,7 @@ class Decoder {
     for (const word of match.spelling.nameWords ?? []) {
       if (word.class === 'number' && !this.fitsNumber(word, start, end)) continue;
       for (const { path, cost, context, opensName } of openings) {
+        if (isShortColourIndex(context.last, word)) continue;
         const isConjunction = opensName && word.text === 'and';
         const next = isConjunction ? context : this.grammar.advance(context, word);
         const total =

@@ -23,6 +23,8 @@ export interface Letter extends GapCosts {
 export const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
 const ZEROS_READ_AS_LETTERS = /(?<=\d\.?)o+(?![a-z\d])/gi;
 
+const I_OF_COLOUR_INDEX = /(?<=C)1(?= ?[1-7]\d{4}(?!\d))/g;
+
 const letterOf = (char: string, gap: string, place: number, costs: GapCosts): Letter => ({
   char,
   code: codeOf(char),
@@ -35,9 +37,9 @@ const letterOf = (char: string, gap: string, place: number, costs: GapCosts): Le
   betweenNames: costs.betweenNames,
 });
 
-const withZeros = (line: Line): Line => ({
+const withDigitsMended = (line: Line): Line => ({
   ...line,
-  text: line.text.replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length)),
+  text: line.text.replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length)).replace(I_OF_COLOUR_INDEX, 'I'),
 });
 
 export function lettersOfLines(lines: Line[]): Letter[] {
@@ -57,7 +59,7 @@ export function lettersOfLines(lines: Line[]): Letter[] {
     [gap, faint, isOutOfSight] = ['', [], false];
   }
 
-  lines.map(withZeros).forEach((line, place) => {
+  lines.map(withDigitsMended).forEach((line, place) => {
     isOutOfSight ||= line.start !== 'clear';
     line.glyphs.forEach(({ char, missedBefore, alternatives }, at) => {
       faint.push(...missedBefore);

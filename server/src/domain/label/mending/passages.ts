@@ -62,6 +62,8 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
     const gap = gaps[index] ?? '';
     if (gap.includes('+')) return false;
     if (isBracketed(gaps, index, passage.tokens.length) && !gap.includes('(')) return true;
+    const ahead = gaps.slice(index + 1, index + 1 + MOST_TOKENS_IN_BRACKETS).join('');
+    if (!gap.trim() && /^[^(,.•·\n]*\)/.test(ahead)) return true;
     const isAfterOpeningBracket = gap.includes(')') && letters[passage.from]?.gap.includes('(');
     return !DIVIDES_NAMES.test(gap) && (LINKS_SYNONYMS.test(gap) || Boolean(isAfterOpeningBracket));
   }

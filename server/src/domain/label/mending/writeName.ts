@@ -40,7 +40,8 @@ function jointBefore(token: Token, previous: Token, { gap, withinWord }: Letter)
   if (closing) return `${closing} `;
   if (gap.includes('-')) return '-';
   if (token.kind === 'strange' || previous.kind === 'strange') return withinWord ? ' ' : '';
-  return usualJoints().get(pairKey(previous.word, token.word)) ?? ' ';
+  const usual = usualJoints().get(pairKey(previous.word, token.word)) ?? ' ';
+  return usual === '/' && gap === ' ' ? gap : usual;
 }
 
 /** Restores a lost bracket where the grammar puts it: Butyrospermum Parkii (Shea) Butter. */
@@ -88,7 +89,7 @@ export function writeName({ tokens, from, to }: Passage, letters: Letter[]): str
   const ending = (letters[to]?.gap ?? '').replaceAll(']', ')').replace(/[^%)]/g, '');
   const words = tokens.map(
     ({ word, start, end }) =>
-      word?.spelling ?? printOf(letters, start, end).replace(/-?\n|[;:()]|[,.](?!\d)/g, ''),
+      word?.spelling ?? printOf(letters, start, end).replace(/-?\n|[;:()[\]|]|[,.](?!\d)/g, ''),
   );
   const name = pairBrackets([...joints, ending], tokens)
     .map((joint, index) => joint + (words[index] ?? ''))

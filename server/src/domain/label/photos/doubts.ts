@@ -29,6 +29,7 @@ export function certaintyOf(item: Item, { listed, letters }: Reading): Certainty
     if (isGuesswork) return 'illegible';
     return unplaced.every(isClear) && mending <= HEAVY_MENDING ? 'sure' : 'check';
   }
-  const isReadClearly = unplaced.every(isClear) && mending <= HEAVY_MENDING / 2;
+  const isOfPlant = tokens.at(-1)?.word?.text === 'extract';
+  const isReadClearly = (isOfPlant || unplaced.every(isClear)) && mending <= HEAVY_MENDING / 2;
   return item.verdict === 'name' && isReadClearly ? 'check' : 'illegible';
 }

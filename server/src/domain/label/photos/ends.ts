@@ -1,11 +1,12 @@
 import { identify, type Family } from '@dewprint/core/ingredients';
 import { isKnownName } from '../list/judge.ts';
 import { printOf } from '../mending/letters.ts';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
+import { guide } from '../vocabulary/guide.ts';
 import type { WordClass } from '../vocabulary/words.ts';
 import { rowsOf, type Reading } from './reading.ts';
 
 const LETTERS_BESIDE_LIST = 20;
+const MUCH_LIKE_A_LIST = 0.7;
 const WATER = /^(?:\w+ed )?(?:aqua|water)/i;
 /** Nearly every formula starts with one of these. */
 const USUAL_FIRST = /aqua|water|^alcohol|petrolatum|paraffin|mineral oil|butane|talc|aloe|siloxane|cyclomethicone|palmate|tallowate/i;
@@ -23,14 +24,14 @@ function looksLikeMore({ passages, letters }: Reading, from: number, to: number)
     .filter(({ kind, start, end }) => kind === 'noise' && start < to && end > from)
     .map(({ start, end }) => printOf(letters, Math.max(start, from), Math.min(end, to)))
     .join('');
-  return unplaced.length >= LETTERS_BESIDE_LIST / 2 && guide.listLikeness(unplaced) >= LIKELY;
+  return unplaced.length >= LETTERS_BESIDE_LIST / 2 && guide.listLikeness(unplaced) >= MUCH_LIKE_A_LIST;
 }
 
 export function lacksStart(reading: Reading): boolean {
   const { list, listed, letters } = reading;
   const from = listed[0]?.from ?? 0;
   const marks = letters[from]?.gap ?? '';
-  if (from > 0 && /, ?$/.test(marks)) return true;
+  if (from > 0 && /^[^:]*, ?$/.test(marks)) return true;
   if (list.headings[0] || marks.includes(':')) return false;
   const usualFirst = rowsOf(reading)[0]?.edgeAbove ? WATER : USUAL_FIRST;
   return !usualFirst.test(list.items[0]?.text ?? '') || looksLikeMore(reading, from - LETTERS_BESIDE_LIST, from);
@@ -55,5 +56,5 @@ export function lacksEnd(reading: Reading): boolean {
   const hasFullStop = marks.includes('.');
   if (isCutBelow(reading, hasFullStop)) return true;
   const stopsMidName = UNFINISHED.includes(tokens.at(-1)?.word?.class ?? 'substance') && !isKnownName(reading.list.items.at(-1)?.text ?? '');
-  return !hasFullStop && (stopsMidName || marks.includes(',') || looksLikeMore(reading, to, to + LETTERS_BESIDE_LIST));
+  return !hasFullStop && (stopsMidName || /[,&]/.test(marks) || looksLikeMore(reading, to, to + LETTERS_BESIDE_LIST));
 }

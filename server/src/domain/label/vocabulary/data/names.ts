@@ -26,6 +26,7 @@ Polyglyceryl-2 Caprate; Polyglyceryl-2 Stearate; Polyglyceryl-2 Sesquioleate; Po
 Polyglyceryl-6 Dioleate; Polyglyceryl-10 Dioleate; Polyglyceryl-10 Distearate; Polyglyceryl-4 Laurate/Sebacate; Polyglyceryl-6 Caprylate/Caprate
 Glycereth-2 Cocoate; Glycereth-7 Triacetate; Glycereth-18 Ethylhexanoate; Oleth-3 Phosphate; Trideceth-6 Phosphate; Laureth-7 Citrate
 C14-22 Alcohols; C12-20 Alkyl Glucoside; C12-16 Alcohols; C9-11 Alketh-6; C12-14 Alketh-12; C20-40 Pareth-10; C18-36 Acid Triglyceride; C30-45 Alkyl Methicone
+C.I. 77891; Colour CI 42090; Color C.I. 19140; 1,10-Decanediol; 2,3-Butanediol; 1,3-Propanediol; Glycine Max Peptide
 Acrylates Crosspolymer-4; Sodium Acrylates Crosspolymer-2; Polyacrylate-1 Crosspolymer; Polyacrylate Crosspolymer-11; Dimethicone Crosspolymer-3
 Acrylic Acid/VP Crosspolymer; Ethylene/Methacrylate Copolymer; Dilinoleic Acid/Butanediol Copolymer; Hydrolyzed Wheat Protein/PVP Crosspolymer
 Polyacrylate-33; Polyester-5; Polyurethane-35; Polyamide-3; Polysilicone-2; Palmitoyl Dipeptide-10; Acetyl Tetrapeptide-9; sh-Polypeptide-11
