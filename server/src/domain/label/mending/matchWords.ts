@@ -12,7 +12,7 @@ export interface Match {
 }
 
 /** How much mending a search may suppose. It grows along the word, to stay narrow near the root. */
-export interface Effort {
+interface Effort {
   budget: number;
   budgetPerLetter: number;
   edits: number;

@@ -8,7 +8,7 @@ import { overlaps, type Reading } from './reading.ts';
  * `sure`: read as it stands, or nearly. `check`: probably right, and worth a glance.
  * `illegible`: it could be something else altogether.
  */
-export type Certainty = 'sure' | 'check' | 'illegible';
+type Certainty = 'sure' | 'check' | 'illegible';
 
 /** Mending costs: about two blind guesses, and about one in every three letters. */
 const HEAVY_MENDING = 10;

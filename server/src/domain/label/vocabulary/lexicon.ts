@@ -14,7 +14,7 @@ export interface Name {
   weight: number;
 }
 
-export interface Lexicon {
+interface Lexicon {
   /** Whole names, by their words run together. */
   names: Map<string, Name>;
   /** The names, and a typical one for each plant: what the grammar is learnt from. */
@@ -30,7 +30,11 @@ const SYNONYM_SHARE = 0.03;
 const LISTED_WORD_WEIGHT = 0.5;
 const DERIVED_WORD_WEIGHT = 0.03;
 
-const entriesOf = (list: string) => list.split(/[;\n]/).map((entry) => entry.trim()).filter(Boolean);
+const entriesOf = (list: string) =>
+  list
+    .split(/[;\n]/)
+    .map((entry) => entry.trim())
+    .filter(Boolean);
 const spellingsOf = (text: string) => text.match(WORD) ?? [];
 
 const binomials = () =>
@@ -62,7 +66,13 @@ function listedClasses(): Map<string, WordClass> {
   const lists: [WordClass, string[]][] = [
     ['species', [...wordsOf(SPECIES), ...latin.flatMap((words) => words.slice(1))]],
     ['plant', wordsOf([PLANT_WORDS, ...plants().flatMap(({ common }) => common)].join(' '))],
-    ['genus', [...wordsOf([GENERA, ...plantGenera()].join(' ')), ...latin.flatMap((words) => words.slice(0, 1))]],
+    [
+      'genus',
+      [
+        ...wordsOf([GENERA, ...plantGenera()].join(' ')),
+        ...latin.flatMap((words) => words.slice(0, 1)),
+      ],
+    ],
     ['modifier', wordsOf(MODIFIERS)],
     ['part', wordsOf(PARTS)],
     ['form', wordsOf(FORMS)],
@@ -89,17 +99,33 @@ function buildLexicon(): Lexicon {
 
   function addName({ name, commonness }: { name: string; commonness: number }): Name {
     const weight = Math.max(1, commonness * NOTIONAL_PRODUCTS);
-    return { spelling: name, weight, words: spellingsOf(name).map((word) => addWord(word, weight)) };
+    return {
+      spelling: name,
+      weight,
+      words: spellingsOf(name).map((word) => addWord(word, weight)),
+    };
   }
 
   const names = [
-    ...catalogue().flatMap(({ inci, synonyms, commonness }) => [{ name: inci, commonness }, ...synonyms.map((name) => ({ name, commonness: commonness * SYNONYM_SHARE }))]),
+    ...catalogue().flatMap(({ inci, synonyms, commonness }) => [
+      { name: inci, commonness },
+      ...synonyms.map((name) => ({ name, commonness: commonness * SYNONYM_SHARE })),
+    ]),
     ...NAMES_BY_COMMONNESS.flatMap(([commonness, list]) =>
       entriesOf(list).map((name) => ({ name, commonness })),
     ),
   ].map(addName);
   const examples = [...names, ...plantExamples().map(addName)];
-  const listed = [NAME_WORDS, FORMS, PARTS, MODIFIERS, GENERA, SPECIES, PLANT_WORDS, ...plantGenera()];
+  const listed = [
+    NAME_WORDS,
+    FORMS,
+    PARTS,
+    MODIFIERS,
+    GENERA,
+    SPECIES,
+    PLANT_WORDS,
+    ...plantGenera(),
+  ];
   spellingsOf(listed.join(' ')).forEach((word) => addWord(word, LISTED_WORD_WEIGHT));
   derivedWords().forEach((word) => addWord(word, DERIVED_WORD_WEIGHT));
 

@@ -1,152 +1,157 @@
 /** Words that names are built from. The grammar lets them combine into names that no list holds. */
 
 export const PARTS = `
-aerial aril bark bean berry blossom bran branch bud bulb callus calyx cap cell cells cob cone conditioned
-cork corm culture embryo endosperm flower flowers fruit fruiting gall germ grain heartwood herb hull husk kernel
-leaf leaves meristem mycelium needle nut peel pericarp petal petals phytoplacenta pith plant pod pollen pulp
-rhizome rind root roots sclerotium seed seedcake seedcoat seeds shell shoot skin spore sporocarp sprout stalk stem stigma
-strobile thallus tuber twig vine whole wood
+aerial aril bark bean berry blossom bran branch bud bulb callus calyx cap cell cells cob cone
+conditioned cork corm culture embryo endosperm flower flowers fruit fruiting gall germ grain
+heartwood herb hull husk kernel leaf leaves meristem mycelium needle nut peel pericarp petal petals
+phytoplacenta pith plant pod pollen pulp rhizome rind root roots sclerotium seed seedcake seedcoat
+seeds shell shoot skin spore sporocarp sprout stalk stem stigma strobile thallus tuber twig vine
+whole wood
 `;
 
 export const FORMS = `
 absolute acid acids alcohol alcohols butter cera concentrate concrete distillate ester esters ether
-extract extracts ferment fiber fibre filtrate flour glycerides gum hydrolat hydrolysate hydrosol infusion
-juice lipids lysate meal media nectar oil oils oleoresin oleosomes powder protein proteins resin sap starch sterols
-tincture unsaponifiables vesicles vinegar water wax
+extract extracts ferment fiber fibre filtrate flour glycerides gum hydrolat hydrolysate hydrosol
+infusion juice lipids lysate meal media nectar oil oils oleoresin oleosomes powder protein proteins
+resin sap starch sterols tincture unsaponifiables vesicles vinegar water wax
 `;
 
 export const MODIFIERS = `
 acetylated activated anhydrous bitter bleached certified cold colloidal cultured defatted dehydrated
-deionised deionized demineralised demineralized denatured dried distilled encapsulated epoxidized ethoxylated
-expressed extra fermented filtered fractionated fresh golden grade ground hydrated hydrogenated hydrolysed hydrolyzed
-hydroxylated liposomal maleated micronised micronized modified natural organic oxidized ozonized powdered precipitated
-pressed pure purified raw refined saponified soluble sulfated sulfonated sweet synthetic unrefined virgin wild
+deionised deionized demineralised demineralized denatured dried distilled encapsulated epoxidized
+ethoxylated expressed extra fermented filtered fractionated fresh golden grade ground hydrated
+hydrogenated hydrolysed hydrolyzed hydroxylated liposomal maleated micronised micronized modified
+natural organic oxidized ozonized powdered precipitated pressed pure purified raw refined saponified
+soluble sulfated sulfonated sweet synthetic unrefined virgin wild
 `;
 
 const CHEMICAL_GROUPS = `
-Acetamide Acetamidoethoxyethanol Acetylmethionate Acetylneuraminic Acryloyl Acryloyldimethyl Adamantanylcarboxamido
-Alaninate Alanyl Aleuritic Alkenyl Alkylamido Allyl Amido Amidopropyl Aminobenzoate Aminobutyric Aminobutyroyl
-Aminobutyroylvalylaminobutyric Aminocaproic Aminoethanesulfinic Aminoethyl Aminoethylaminopropyl Aminoethylphosphinic
-Aminoguanidine Aminopropanediol Aminopropionate Anisyl Anthranilate Arachidonate Arachidonic Argininate Arginyl Asparagine
-Aspartyl Azelamide Azelamidopropyl Azelate Azeloyl Benzene Benzenesulfonate Benzimidazole Benzotriazole Benzoxazolyl Benzylidene
-Benzylsulfonyl Betainate Bicarbonate Biguanide Bisulfate Bisulfite Bitartrate Borate Boric Bornyl Brassicyl Brassylate Bromate
-Butoxy Butoxydiglycol Butoxyethanol Butylcarbamate Butylcyclohexanol Butylcyclohexyl Butyloctanol Butyrate Butyric Butyroyl
-Caffeate Caffeic Caffeoyl Camphorsulfonic Caproate Caproic Caprolactam Caprolactone Caprooyl Caproyl Carbamate Carbamide
-Carboxamide Carboxydecyl Carboxyethyl Carboxylate Carboxymethyl Carboxymethylcellulose Carnosic Caseinate Cetearamidoethyldiethonium
-Chlorogenic Chlorohydrex Cholesteryl Cinnamate Cinnamic Cinnamoyl Citraconate Citronellyl Cocaminopropionic Cocodimonium
-Cocoglycerides Cocomonoglyceride Coumaric Crotonic Cyclic Cyclohexane Cyclohexanol Cyclohexyl Cyclopentane Cyclopeptide Cyclotetrapeptide
-Cysteinate Cysteinyl Decadiene Decarboxy Decenoate Decyltetradecanol Decyltetradecyl Dehydrocholesterol Deoxycholate Deoxyphytantriyl
-Diacetyl Dialkyl Diallyl Diamide Diamine Diaminobutyroyl Diaminohydroxybutyrate Diaminopropionoyl Diammonium Dibenzylidene Dicaprylyl Dicapryl
-Dicarboxylate Dicarboxymethyl Dichloride Dicocoyl Diethanolamine Diethylamine Diethylamino Diethylaminoethyl Diethylene Diethylhexanoate
-Diglucoside Digluconate Diglyceryl Diglycinate Diglycol Dihydro Dihydrochloride Dihydrocholeth Dihydrogen Dihydrogenated Dihydrojasmonate
-Dihydroxy Dihydroxybenzoate Dihydroxyethyl Dihydroxypropyl Diisethionate Dilactate Dilinoleic Dilinoleyl Dimethoxy Dimethoxybenzyl Dimethylacrylamide
-Dimethylamine Dimethylamino Dimethylaminoethyl Dimethylaminopropyl Dimethylaminopropylamido Dimethylmethoxy Dimethylsilanol Dimethylsiloxy
-Dimethyltaurate Dimonium Dipalmitoyl Dipentaerythrityl Diphosphate Dipropionate Disiloxane Distarch Disuccinate Disuccinoyl Disulfate Disulfide
-Disulfonate Ditrimethylolpropane Divinyl Divinyldimethicone Docosahexaenoic Dodecenylsuccinate Dodecylbenzene Dodecylhexadecyl
-Edetic Eicosadioate Eicosanedioate Eicosapentaenoic Ellagic Erythorbate Erythorbic Ethanesulfonic Ethosulfate Ethoxy Ethoxyethyl Ethylamide
-Ethylcellulose Ethyldimonium Ethylenediamine Ethylhexyloxyglycerin Ethylhexyloxyphenol Ethyltrimonium Farnesyl Farnesylcysteine Ferulate Feruloyl
-Fluoro Folate Fulvic Fumarate Fumaric Furfuryl Galactoside Galacturonic Gallate Gallic Galloyl Gallyl Gentisate Geranyl Geranylgeranyl
-Glucamide Glucamine Glucoheptonate Glucosides Glucosyl Glucuronate Glucuronic Glutamide Glutaminyl Glutamyl Glutamylamidoethyl Glutarate Glutaric
-Glycerophosphate Glycerylamidoethyl Glycinamide Glycolate Glycosyl Glycyl Glycyrrhetinate Glycyrrhetinyl Glycyrrhizic Glycyrrhizinate Glyoxylic
-Heptylundecyl Hexacarboxymethyl Hexadecenoic Hexahydrate Hexahydroxystearate Hexanetriol Hexanicotinate Hexarosinate Hexenyl Hexyldecanol Hexyldecyl
-Histidyl Homopolymer Humate Humic Hydrate Hydrochloric Hydrochloride Hydrolyzate Hydrosulfite Hydroxy Hydroxyalkyl Hydroxyanisole Hydroxybenzoate
-Hydroxybenzoic Hydroxybutyrate Hydroxycapric Hydroxycaprylic Hydroxycinnamate Hydroxycinnamic Hydroxydecanoic Hydroxydecenoic Hydroxydimethoxybenzyl
-Hydroxyesters Hydroxyethoxypropyl Hydroxyethylacrylate Hydroxyethylpiperazine Hydroxylamine Hydroxymethoxyphenyl Hydroxymethylglycinate
-Hydroxypalmitoyl Hydroxyphenoxy Hydroxyproline Hydroxypropylcellulose Hydroxypropylsulfonate Hydroxytoluene Hypochlorite Hypochlorous
-Imidazole Imidazoline Iminodiacetate Iminodipropionate Iminodisuccinate Iodate Iodide Isoalkane Isoalkyl Isobornyl Isobutylene Isobutyrate Isoceteth
-Isodeceth Isoeicosane Isolaureth Isoleucinate Isopropanolamine Isopropoxy Isopropylacrylamide Isopropylidene Isoprene Isovalerate Itaconate
-Ketoglutarate Kojyl Lactamide Lactobionate Lactoyl Lactylate Lanolate Lauriminodipropionate Laurylglucosides Laurylpyridinium Leucyl Levulinic
-Lignoceryl Linalyl Linolenate Lipoate Lysinate Lysyl Maleate Malonate Malonic Maltobionic Maltooligosyl Maltoside Mandelate Mannuronate Menthane
-Menthoxypropanediol Menthyl Mercaptopropionic Metaphosphate Methacrylamide Methacrylates Methacrylic Methacryloyl Methacryloyloxyethyl Methionyl
-Methoxy Methoxycrylene Methoxyphenyl Methylalanine Methylaminopropionate Methylbenzyl Methylbutanol Methylcellulose Methylchromone Methyldihydrojasmonate
-Methylglucamide Methylglucose Methylheptyl Methylpentanediol Methylpyrrolidone Methylserine Methylsilanol Methylstyrene Methyltaurate Molybdate
-Monoethanolamine Monoglyceride Monohydrate Monomethyl Monosodium Morpholinium Naphthalate Neopentanoate Neryl Nicotinate Nicotinic Nicotinoyl Nitrite
-Nonoxynol Nordihydroguaiaretic Octadecenedioic Octenyl Octenylsuccinate Octoxynol Octyldecyl Oleanolic Orotate Orotic Oxalate Oxalic Oxothiazolidinecarboxylic
-Palmitoleate Palmitoleic Pantothenic Pelargonate Pelargonic Pentaerythritol Pentahydrate Pentetic Perfluorononyl Perfluorononylethyl Persulfate Phenoxy Phenoxyethyl
-Phenoxyisopropanol Phenylalanyl Phenylethyl Phenylisopropyl Phenylpropyl Phenylpropyldimethylsiloxysilicate Phosphatidic Phosphatidyl Phosphonate Phosphonic
-Phosphoryl Phosphorylcholine Phthalic Phytosteryl Phytyl Picolinate Pidolate Piperonyl Prolinate Prolinamidoethyl Prolyl Propionamide Propionate Propionic
-Propoxy Propoxytetramethyl Piperidinyl Propylamidobenzoic Propylheptyl Propyltrimonium Pyridine Pyrrolidinyl Pyrrolidone Pyruvate Pyruvic Retinoic Retinoyl
-Ribonucleic Ricinoleic Rosmarinate Rosmarinic Rosmarinyl Saccharate Salicylamide Salicyloyl Sebacic Selenite Seryl Shikimic Sialic Silane Silanetriol Silicic
-Siliconate Siloxane Siloxanetriol Silsesquioxane Sorbeth Sorbityl Stearoxy Stearoxymethicone Stearoxytrimethylsilane Stearyldimonium Succinoglycan Succinoyl
-Succinyl Sulfinate Sulfolaurate Sulfone Sulfonic Sulfoxide Sulfuric Sulphate Sulphide Sulphite Sulphonate Sulphonic Sulphosuccinate Sultaine Syringylidenemalonate
-Tallate Tannic Tartrate Tauride Terpinyl Tetraacetate Tetraborate Tetrabutyl Tetracarboxymethyl Tetradecanedioate Tetrafluoropropene Tetrahydro Tetrahydrofurfuryl
-Tetrahydroxyethyl Tetrahydroxypropyl Tetramethyl Thioctic Thioctoyl Thiocyanate Thiodipropionate Thiodipropionic Thiosulfate Threonyl Tocophereth Tocopherols
-Tranexamate Tricalcium Trichloroacetic Tricontanyl Triacontanyl Triethoxysilylethyl Triethylamine Triethylene Trifluoroacetate Trifluoroacetyl Trifluoromethyl
-Trifluoromethylphenyl Trifluoropropyl Triglycerides Trihydrate Trihydroxy Trihydroxypalmitamidohydroxypropyl Trimethoxy Trimethoxycaprylylsilane Trimethoxysilane
-Trimethylbenzoyl Trimethylol Trimethylolpropane Trimethylpentanediol Trimethylsiloxy Trimethylsiloxyamodimethicone Trimethylsilyl Trimonium Tripolyphosphate
-Tripotassium Tris Tyrosinate Tyrosyl Undecylenic Uronic Ursolate Ursolic Usnate Usnic Valerate Valyl Valylglycine Vanillate Vanillyl Vinyldimethyl Vinylpyrrolidone
-Ximenynate Ximenynic Xylityl Xyloside
+Acetylmethionate Acetylneuraminic Acryloyl Adamantanylcarboxamido Aleuritic Alkenyl Alkylamido Allyl
+Amido Amidopropyl Aminobenzoate Aminobutyroyl Aminocaproic Aminoethanesulfinic Aminoethyl
+Aminoethylaminopropyl Aminoethylphosphinic Aminoguanidine Aminopropanediol Aminopropionate
+Arachidonate Argininate Arginyl Aspartyl Azelamide Azelamidopropyl Azelate Benzene Benzenesulfonate
+Benzimidazole Benzotriazole Benzoxazolyl Benzylsulfonyl Betainate Bisulfate Bitartrate Bornyl
+Brassicyl Bromate Butoxy Butoxyethanol Butylcyclohexyl Butyloctanol Butyrate Butyric Butyroyl
+Caffeate Caffeoyl Camphorsulfonic Caproate Caproic Caprolactam Caproyl Carboxydecyl Carnosic
+Caseinate Cetearamidoethyldiethonium Chlorohydrex Cholesteryl Cinnamoyl Citraconate Citronellyl
+Cocaminopropionic Cocomonoglyceride Coumaric Crotonic Cyclic Cyclohexanol Cyclohexyl Cyclopentane
+Cyclopeptide Cyclotetrapeptide Cysteinate Cysteinyl Decadiene Decenoate Decyltetradecanol
+Decyltetradecyl Deoxycholate Deoxyphytantriyl Diacetyl Dialkyl Diallyl Diamide
+Diaminohydroxybutyrate Diaminopropionoyl Diammonium Dibenzylidene Dicapryl Dichloride Dicocoyl
+Diethanolamine Diethylamine Diethylaminoethyl Diglucoside Dihydro Dihydrocholeth Dihydrogen
+Dihydrogenated Dihydrojasmonate Dihydroxy Dihydroxybenzoate Dihydroxyethyl Dihydroxypropyl Dilactate
+Dimethoxy Dimethoxybenzyl Dimethylacrylamide Dimethylamino Dimethylaminoethyl Dimethylaminopropyl
+Dimethylaminopropylamido Dimethylsiloxy Dimethyltaurate Diphosphate Disuccinoyl Disulfide
+Ditrimethylolpropane Divinyl Divinyldimethicone Dodecylbenzene Dodecylhexadecyl Eicosadioate
+Eicosanedioate Erythorbate Erythorbic Ethanesulfonic Ethosulfate Ethoxy Ethoxyethyl Ethylamide
+Ethyldimonium Ethylhexyloxyglycerin Ethyltrimonium Farnesyl Farnesylcysteine Feruloyl Fluoro Folate
+Fulvic Furfuryl Galactoside Galacturonic Galloyl Gentisate Geranylgeranyl Glucamide Glucamine
+Glucoheptonate Glucosides Glucuronate Glutaminyl Glutamyl Glutarate Glutaric Glycerylamidoethyl
+Glycinamide Glycyrrhetinyl Glycyrrhizic Glyoxylic Heptylundecyl Hexacarboxymethyl Hexadecenoic
+Hexahydrate Hexahydroxystearate Hexanetriol Hexanicotinate Hexarosinate Histidyl Homopolymer Humate
+Humic Hydrate Hydrochloride Hydrolyzate Hydrosulfite Hydroxy Hydroxyalkyl Hydroxybenzoic
+Hydroxybutyrate Hydroxycapric Hydroxycaprylic Hydroxycinnamate Hydroxycinnamic Hydroxydecenoic
+Hydroxydimethoxybenzyl Hydroxyesters Hydroxyethoxypropyl Hydroxyethylacrylate Hydroxylamine
+Hydroxyphenoxy Hydroxypropylsulfonate Hypochlorite Imidazoline Iminodiacetate Iminodipropionate
+Iminodisuccinate Iodate Iodide Isoalkane Isoalkyl Isobutylene Isodeceth Isoeicosane Isolaureth
+Isoleucinate Isopropanolamine Isopropoxy Isopropylacrylamide Isopropylidene Isoprene Isovalerate
+Itaconate Ketoglutarate Kojyl Lactobionate Lactoyl Lanolate Lauriminodipropionate Laurylglucosides
+Laurylpyridinium Leucyl Lignoceryl Lipoate Lysyl Malonate Malonic Maltoside Mandelate
+Mercaptopropionic Methacrylamide Methacrylates Methacrylic Methacryloyl Methacryloyloxyethyl
+Methionyl Methylalanine Methylaminopropionate Methylbenzyl Methylbutanol Methylchromone
+Methylglucamide Methylheptyl Methylpentanediol Methylpyrrolidone Methylserine Methylstyrene
+Methyltaurate Molybdate Monoethanolamine Monoglyceride Monohydrate Monomethyl Morpholinium Neryl
+Nicotinoyl Nitrite Nonoxynol Octadecenedioic Octenyl Octyldecyl Orotate Orotic Oxalate Oxalic
+Oxothiazolidinecarboxylic Palmitoleate Palmitoleic Pelargonate Pelargonic Pentaerythritol
+Pentahydrate Pentetic Perfluorononyl Perfluorononylethyl Phenoxy Phenoxyethyl Phenylalanyl
+Phenylisopropyl Phenylpropyl Phenylpropyldimethylsiloxysilicate Phosphatidic Phosphatidyl Phosphonic
+Phosphoryl Phosphorylcholine Phthalic Phytyl Picolinate Pidolate Piperonyl Prolyl Propionic Propoxy
+Propoxytetramethyl Piperidinyl Propylamidobenzoic Propylheptyl Propyltrimonium Pyridine Pyrrolidinyl
+Pyrrolidone Pyruvate Retinoyl Ribonucleic Ricinoleic Rosmarinate Rosmarinyl Saccharate Salicylamide
+Selenite Seryl Shikimic Sialic Silicic Siloxane Siloxanetriol Sorbityl Stearoxymethicone
+Stearyldimonium Succinoyl Succinyl Sulfinate Sulfolaurate Sulfoxide Sulfuric Sulphide Sulphite
+Sulphonate Sulphonic Sulphosuccinate Sultaine Tallate Tartrate Tauride Terpinyl Tetraacetate
+Tetraborate Tetrabutyl Tetracarboxymethyl Tetradecanedioate Tetrafluoropropene Tetrahydro
+Tetrahydrofurfuryl Tetrahydroxyethyl Thioctoyl Thiocyanate Thiodipropionate Thiodipropionic Threonyl
+Tocophereth Tranexamate Tricalcium Tricontanyl Triethoxysilylethyl Triethylamine Trifluoromethyl
+Trifluoromethylphenyl Trifluoropropyl Trihydrate Trihydroxy Trihydroxypalmitamidohydroxypropyl
+Trimethoxy Trimethoxycaprylylsilane Trimethoxysilane Trimethylbenzoyl Trimethylolpropane
+Trimethylpentanediol Trimethylsiloxy Trimethylsiloxyamodimethicone Trimethylsilyl Trimonium
+Tripolyphosphate Tripotassium Tyrosinate Tyrosyl Uronic Ursolate Usnate Usnic Valyl Valylglycine
+Vanillate Vinyldimethyl Vinylpyrrolidone Ximenynate Ximenynic Xylityl Xyloside
 `;
 
 const ACIDS = `
-Abietic Aconitic Alginic Anisic Arachidic Asiatic Behenic Betulinic Boswellic Carminic Cholic Chrysophanic Cocoic Decenedioic Dehydroascorbic Dioic
-Dodecanedioic Erucic Ethylhexanoic Fusidic Gentisic Glucoheptonic Gluconic Glyceric Hydroxycitric Isophthalic Isostearic Itaconic Lignoceric Madecassic
-Mevalonic Mucic Neodecanoic Nervonic Nitric Oleanic Palmitoyl Perfluoro Phenylacetic Pidolic Punicic Quinic Rosmarinic Sinapic Suberic Sulfamic Syringic
-Terephthalic Threonic Undecanedioic Uric Valeric Vanillic Veratric
+Abietic Aconitic Alginic Betulinic Boswellic Carminic Cholic Chrysophanic Cocoic Decenedioic
+Dehydroascorbic Dioic Dodecanedioic Erucic Ethylhexanoic Fusidic Gentisic Glucoheptonic Glyceric
+Hydroxycitric Isophthalic Itaconic Lignoceric Mevalonic Mucic Neodecanoic Nervonic Nitric Oleanic
+Perfluoro Phenylacetic Pidolic Punicic Quinic Sinapic Suberic Sulfamic Syringic Terephthalic
+Threonic Undecanedioic Uric Valeric Vanillic Veratric
 `;
 
 const SMALL_PARTS = `
-Aldehyde Alketh Amide Amine Anhydro Carbaldehyde Carboxy Chloro Cresyl Crotonate Cyclo Dehydro Deoxy Dibenzoyl Dichloro Dilauroyl Dimyristoyl Diol Dioleoyl
-Dione Distearoyl Epoxy Estolides Formate Glycoside Glycosides Guaiacyl Hydro Isomerized Keto Lactone Mercapto Nitrile Nitro Octyldecanol Oleosin Oxo Oxy
-Perhydro Propenyl Saccharide Saccharides Sitosteryl Stigmasteryl Sulfo Sulfonyl Thio Thiol Trimethylhexanoate Triol
+Amide Amine Anhydro Carbaldehyde Carboxy Cresyl Crotonate Cyclo Dehydro Deoxy Dibenzoyl Dichloro
+Dilauroyl Dimyristoyl Dioleoyl Dione Distearoyl Estolides Glycoside Glycosides Guaiacyl Hydro
+Isomerized Keto Lactone Mercapto Nitrile Octyldecanol Oleosin Oxo Oxy Perhydro Propenyl Saccharides
+Sitosteryl Stigmasteryl Sulfo Sulfonyl Thio Thiol Trimethylhexanoate Triol
 `;
 
 const SUBSTANCES = `
-Acetone Acetylcysteine Adenine Aesculin Agarose Albumen Albumin Aldioxa Alcloxa Aloesin Aloin Amber Amethyst Ammonia Amylase Amylodextrin Amylopectin Amylose
-Andrographolide Anthocyanins Apigenin Arabinogalactan Arabinose Artemisinin Aspartame Atelocollagen Attapulgite Avenanthramides Azulene Baicalein Baicalin
-Berberine Betaglucan Betanin Betulin Bioflavonoids Biosaccharide Bisdemethoxycurcumin Boldine Borax Borneol Calcite Calcitriol Camphene Canthaxanthin Capsaicin
-Capsanthin Carbocysteine Carbon Carbopol Carotene Carotenoids Carvacrol Casein Catalase Catechin Cephalins Cerebrosides Chalk Chitin Chitosan Chlorobutanol
-Chlorocresol Chlorophyll Chlorophyllin Cholecalciferol Choline Chondroitin Chromanol Chrysin Cineole Citrulline Cobalamin Coenzyme Collodion Colostrum Copal
-Coral Corundum Creatine Creatinine Cresol Crocin Cyclodextrin Cyclomethicone Cysteamine Cysteine Cystine Cytochrome Cytosine Daidzein Darutoside Demethoxycurcumin
-Dextran Dextrose Diacetin Diamond Diatomaceous Diglycerin Dihydrocholesterol Dihydromyricetin Dihydroquercetin Dihydroxyindole Dimethylaminoethanol Dinucleotide
-Diosgenin Diosmin Dolomite Ectoine Elastin Emerald Enoxolone Epicatechin Epigallocatechin Equol Ergocalciferol Ergosterol Escin Esculin Ethane Eucalyptol Fibroin
-Fibronectin Fisetin Flavonoids Fructan Fructooligosaccharides Fucoidan Fucose Fucoxanthin Fullerenes Galactoarabinan Galactomannan Galactose Gelatin Genistein
-Geranylgeranylisopropanol Ginsenosides Glabridin Glaucine Glucomannan Glucosylrutin Glucuronolactone Glutamine Glutaral Glycerine Glycerol Glycerophosphocholine
-Glycerophosphoinositol Glycogen Glycolipids Glycoproteins Glycosaminoglycans Glycosphingolipids Glycyrrhizin Glyoxal Graphite Guaiazulene Guanidine Guanine Guanosine
-Halloysite Hematin Hematite Heparin Hesperetin Hesperidin Hexamidine Hexetidine Hinokitiol Honokiol Hyaluronan Hydrocarbons Hydrocolloid Hydrogen Hydroxyacetone
-Hydroxytyrosol Hypotaurine Hypromellose Ichthammol Idebenone Illite Inositol Iodine Isoflavones Isomalt Isomaltulose Isopentyldiol Isopropanol Isoquercitrin
-Isosorbide Jade Kaempferol Kaolinite Kefiran Keratin Kinetin Kombucha Lactalbumin Lactitol Lactoferrin Lactoglobulin Lactoperoxidase Lactose Lactulose Laminarin
-Lanosterol Latex Lava Levan Levomenol Lignin Lignite Linolein Lipase Liposomes Liquiritin Lutein Luteolin Lycopene Lysolecithin Lysophosphatidic Lysozyme Macrogol
-Magnetite Magnolol Malachite Maltitol Maltol Maltose Mangiferin Mannan Mannose Meglumine Melanin Melatonin Melibiose Menadione Menaquinone Menthone Methanol
-Methenamine Methylsulfonylmethane Minerals Moonstone Mucin Mucopolysaccharides Mud Myricetin Nacre Naringenin Naringin Neohesperidin Dihydrochalcone Niacin Nicotinamide
-Nisin Norvaline Nucleotides Octacosanol Oleuropein Oligosaccharides Olivine Opal Ornithine Oryzanol Oxidase Oxygen Oxyresveratrol Paeonol Paeoniflorin Pancreatin
-Pantetheine Pantethine Pantolactone Peat Pepsin Peptides Perfluorodecalin Perfluorodimethylcyclohexane Perfluorohexane Perfluoromethylcyclopentane
-Perfluoroperhydrophenanthrene Perlite Phenol Phloretin Phloridzin Phloroglucinol Phosphatidylcholine Phosphatidylglycerol Phosphatidylserine Phycocyanin Phytantriol
-Phytoene Phytofluene Phytol Phytonadione Piperine Placenta Plankton Platinum Policosanol Polidocanol Polyacrylic Polyamide Polyaminopropyl Polybutadiene
-Polycaprolactone Polydatin Polydeoxyribonucleotide Polydextrose Polydiethylsiloxane Polydimethylsiloxane Polyester Polyether Polyglucuronic Polyglutamate Polyglycerin
-Polyimide Polyisobutylene Polyisoprene Polylactic Polylysine Polyol Polyoxyethylene Polyoxyl Polyoxymethylene Polyperfluoromethylisopropyl Polyphenols Polypropylene
-Polysaccharide Polysaccharides Polystyrene Polyurethane Polyvinyl Polyvinylpyrrolidone Povidone Proanthocyanidin Procollagen Protease Proteoglycan Pterostilbene Puerarin
-Pumice Pyridoxal Quartz Quercetin Quinine Raffinose Retinaldehyde Rhamnolipids Rhamnose Rhodochrosite Riboflavin Ribose Rosin Ruby Ruscogenin Rutin Saccharin
-Salicin Salts Sand Saponins Sapphire Sarcosine Sclareolide Selenium Sericin Serum Sesamin Shale Shellac Silanediol Silicon Silt Silver Silybin Silymarin Simethicone
-Sitosterol Smectite Smithsonite Sophorolipids Spermidine Sphinganine Sphingolipids Sphingomyelin Sphingosine Stearin Stevioside Stigmasterol Subtilisin Sucralfate
-Sulphur Sutilains Tagatose Tallow Tannin Taurine Taxifolin Teprenone Terpenes Tetrahydrocurcumin Tetrahydrodiferuloylmethane Tetrahydrodemethoxydiferuloylmethane
-Tetrahydrobisdemethoxydiferuloylmethane Tetrahydropiperine Theanine Theobromine Theophylline Thiamine Thioredoxin Thiotaurine Thymine Thymol Tocophersolan Tocoquinone
-Tocotrienols Toluene Topaz Tourmaline Triacetin Tricaprin Tricaprylin Triheptanoin Triisononanoin Triisopropanolamine Triisostearin Trilaurin Trilinolein Trimethylglycine
-Trimyristin Trioctanoin Triolein Tripalmitin Tristearin Trolamine Tropolone Troxerutin Trypsin Tryptophan Turpentine Ubiquinol Uracil Uridine Vaseline Verbascoside
-Whey Xanthophylls Xylene Xylose Yogurt Zeatin Zeaxanthin Zein Zeolite Zingerone
+Acetylcysteine Adenine Aesculin Agarose Albumin Aldioxa Alcloxa Aloesin Aloin Amylase Amylodextrin
+Amylose Andrographolide Anthocyanins Apigenin Arabinogalactan Arabinose Artemisinin Aspartame
+Attapulgite Avenanthramides Azulene Berberine Betaglucan Betanin Betulin Bisdemethoxycurcumin
+Boldine Borneol Calcite Calcitriol Camphene Canthaxanthin Capsanthin Carbocysteine Carotenoids
+Carvacrol Catalase Catechin Cephalins Cerebrosides Chalk Chitin Chlorobutanol Choline Cobalamin
+Collodion Copal Coral Corundum Creatinine Crocin Cytochrome Cytosine Daidzein Demethoxycurcumin
+Diacetin Dihydrocholesterol Dihydromyricetin Dihydroquercetin Dihydroxyindole Dinucleotide Diosgenin
+Diosmin Dolomite Ectoine Emerald Epicatechin Equol Ergosterol Esculin Fibroin Fibronectin Fisetin
+Flavonoids Fucoidan Fucose Fucoxanthin Galactomannan Geranylgeranylisopropanol Ginsenosides
+Glabridin Glaucine Glucuronolactone Glycerophosphocholine Glycerophosphoinositol Glycyrrhizin
+Graphite Guanidine Guanosine Halloysite Hematin Heparin Hesperetin Hexetidine Hinokitiol Hyaluronan
+Hydrocarbons Hydrocolloid Hydroxyacetone Hypotaurine Ichthammol Iodine Isomaltulose Isoquercitrin
+Jade Kaolinite Kefiran Kinetin Lactalbumin Lactoglobulin Lactulose Laminarin Latex Lignin Lignite
+Linolein Liposomes Liquiritin Luteolin Lysophosphatidic Lysozyme Magnetite Mangiferin Meglumine
+Melibiose Menadione Menaquinone Minerals Moonstone Mucopolysaccharides Myricetin Nacre Naringin
+Neohesperidin Dihydrochalcone Nisin Norvaline Nucleotides Octacosanol Oleuropein Oligosaccharides
+Opal Oxyresveratrol Paeonol Paeoniflorin Pancreatin Pepsin Peptides Perfluoromethylcyclopentane
+Phloridzin Phloroglucinol Phosphatidylserine Phycocyanin Phytoene Phytofluene Phytol Piperine
+Placenta Policosanol Polidocanol Polybutadiene Polycaprolactone Polydatin Polydeoxyribonucleotide
+Polydiethylsiloxane Polyether Polyimide Polyisobutylene Polyisoprene Polyol Polyoxyethylene Polyoxyl
+Polyoxymethylene Polyperfluoromethylisopropyl Polyphenols Polysaccharide Polystyrene
+Proanthocyanidin Procollagen Proteoglycan Pterostilbene Puerarin Pyridoxal Quinine Rhamnolipids
+Ruscogenin Salicin Serum Sesamin Shale Silybin Silymarin Smectite Sophorolipids Spermidine
+Sphingomyelin Stearin Stigmasterol Sucralfate Sulphur Sutilains Tagatose Tannin Taxifolin Terpenes
+Theobromine Theophylline Thioredoxin Thymine Tocoquinone Topaz Tricaprin Triisononanoin
+Triisopropanolamine Trilinolein Trimyristin Trioctanoin Tripalmitin Tristearin Trypsin Ubiquinol
+Uracil Uridine Verbascoside Xylene Zeatin Zeaxanthin
 `;
 
 const SCENTS = `
-Acetophenone Acetylcedrene Acetyloctahydronaphthalenes Ambrettolide Ambroxide Anethole Anisaldehyde Benzaldehyde Carene Carvone Caryophyllene Cedrene Cedrol
-Cinnamaldehyde Citronellal Cyclamen Cymene Damascenone Damascone Dihydrocitronellol Dihydrocoumarin Dihydromyrcenol Dipentene Ethyllinalool Ethylvanillin Fenchone
-Geranial Guaiacol Heliotropine Hexadecanolactone Hexamethylindanopyran Hexenol Indole Ionones Irone Isobornyl Isomenthone Isopulegol Jasmone Ketone Ketones Longifolene
-Methoxybenzaldehyde Methylcoumarin Methyleugenol Methylionone Methylundecanal Muscone Musk Myrcene Neral Nerol Nerolidol Nootkatone Ocimene Oxacyclohexadecenone
-Phellandrene Phenylacetaldehyde Phenylethanol Phenylpropanol Pinene Piperonal Pulegone Sabinene Santalol Sclareol Terpinene Terpineol Terpinolene Tetrahydrogeraniol
-Tetrahydrolinalool Trimethylbenzenepropanol Trimethylcyclopentenyl Methylisopentenol Vanillin Verbenone
+Acetophenone Acetylcedrene Ambrettolide Ambroxide Anisaldehyde Carene Cyclamen Cymene Damascenone
+Dihydrocitronellol Dihydrocoumarin Dihydromyrcenol Ethyllinalool Ethylvanillin Fenchone Guaiacol
+Indole Ionones Irone Isomenthone Jasmone Methoxybenzaldehyde Methyleugenol Methylionone
+Methylundecanal Muscone Myrcene Nootkatone Ocimene Oxacyclohexadecenone Phellandrene
+Phenylacetaldehyde Phenylethanol Pulegone Sabinene Tetrahydrogeraniol Tetrahydrolinalool Verbenone
 `;
 
 const MICROBES = `
-Acetobacter Alteromonas Aspergillus Aureobasidium Bacillus Bifida Bifidobacterium Candida Enterococcus Galactomyces Gluconacetobacter Kluyveromyces Lactobacillus
-Lactococcus Leuconostoc Micrococcus Monascus Pediococcus Pichia Pseudoalteromonas Pseudomonas Pseudozyma Rhizobian Rhizopus Saccharomyces Schizosaccharomyces
-Sphingomonas Streptococcus Thermophilus Thermus Vitreoscilla Xylinum Yarrowia Zymomonas
+Acetobacter Aspergillus Aureobasidium Bifidobacterium Candida Enterococcus Gluconacetobacter
+Kluyveromyces Monascus Pediococcus Pichia Pseudomonas Pseudozyma Rhizopus Schizosaccharomyces
+Sphingomonas Streptococcus Vitreoscilla Yarrowia Zymomonas
 `;
 
 const SHORT_FORMS_AND_QUALIFIERS = `
-AHA AMP AMPD ATP BP CoQ DEA DL DMAE DNA EDDS EGCG EGF EOP EOS GMO HCl HDI HEMA IP IPDI IU MA MEA MEK MIPA MSM NF NG NMF NP NS PABA PCA PDRN PG PTFE PVM PVP
-RNA SD SE SH RH SMDI TBHQ TEA TIPA USP VA VP mg ppb ppm
-Alpha Beta Gamma Delta Omega Cis Trans Tert Sec Bis Di Tri Tetra Iso Mono Poly Nano Co
-And Of Blend Base Complex Derived Essential Flavor Flavour Colour Color Colorant Pigment Preservative Emulsifier Vegetable Mineral Marine Liquid Soft Light Fatty
-Amino Salt Sugar Milk Gel Jelly Clay Earth Lake Provitamin Pro Vit Vitamin Medical Secretion Concentrated Enzymes Polymer Dimer
+AHA AMPD ATP BP EDDS GMO IP IPDI IU MEK NF NMF RH USP mg ppb ppm Omega Cis Trans Tri Mono Nano Co
+And Derived Flavour Colorant Pigment Preservative Emulsifier Fatty Vit Medical Concentrated Enzymes
+Polymer
 `;
 
-export const NAME_WORDS = [CHEMICAL_GROUPS, ACIDS, SMALL_PARTS, SUBSTANCES, SCENTS, MICROBES, SHORT_FORMS_AND_QUALIFIERS].join('');
+export const NAME_WORDS = [
+  CHEMICAL_GROUPS,
+  ACIDS,
+  SMALL_PARTS,
+  SUBSTANCES,
+  SCENTS,
+  MICROBES,
+  SHORT_FORMS_AND_QUALIFIERS,
+].join('');
