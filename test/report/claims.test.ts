@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { BASE, leading, reportOn, trailing } from './support.ts';
 
 const claimsIn = (prose) =>
-  reportOn(`Ingredients: ${BASE}`, {}, { prose }).claims.map(({ text }) => text);
+  reportOn(`Ingredients: ${BASE}`, {}, { prose }).claims.map(({ text }) => text.split(' (')[0]);
 
 describe('finding claims', () => {
   it.each([
@@ -15,7 +15,10 @@ describe('finding claims', () => {
     ['FREEFROMPARABENSANDSILICONES', ['Paraben-free', 'Silicone-free']],
     ['NOPARABENSNOSULFATES', ['Paraben-free', 'Sulfate-free']],
     ['Formulated without:\nParabens\nMineral oil', ['Paraben-free', 'Mineral oil-free']],
-    ['Made without talc, BHT, parabens, triclosan or dyes', ['Paraben-free', 'Dye-free']],
+    [
+      'Made without talc, BHT, parabens, triclosan or dyes',
+      ['Talc-free', 'BHT-free', 'Paraben-free', 'Triclosan-free', 'Dye-free'],
+    ],
     ['Does not contain alcohol or added perfume', ['Alcohol-free', 'Fragrance-free']],
     ['Oil- and fragrance-free', ['Oil-free', 'Fragrance-free']],
     ['Paraben, soap & phthalate free', ['Paraben-free', 'Soap-free', 'Phthalate-free']],
@@ -53,6 +56,15 @@ describe('finding claims', () => {
     'Do not use with retinol. Pairs well with vitamin C. Does not contain niacinamide.',
   ])('finds no claim in %j', (prose) => {
     expect(claimsIn(prose)).toEqual([]);
+  });
+
+  it.each([
+    ['FREE FROM PARABENS', 'Paraben-free'],
+    ['Sans parfum', 'Fragrance-free (“sans parfum”)'],
+    ['Won’t clog pores', 'Non-comedogenic (“won’t clog pores”)'],
+    ['Fades dark spots', 'Brightening (“dark spots”)'],
+  ])('shows %j as %s', (prose, text) => {
+    expect(reportOn(`Ingredients: ${BASE}`, {}, { prose }).claims).toMatchObject([{ text }]);
   });
 
   it('gives each claim once, whatever the text', () => {
@@ -143,6 +155,16 @@ describe('judging claims', () => {
     expect(judge('Alcohol-free', trailing('Tocopherol')).reason).toContain('Cetearyl Alcohol');
   });
 
+  it('credits only the ingredients that do the work', () => {
+    expect(judge('Hydrating', leading('Isopropyl Myristate')).reason).not.toContain('Isopropyl');
+    expect(judge('Hydrating', 'Ingredients: Aqua, Isopropyl Myristate, Carbomer').verdict).toBe(
+      'unclear',
+    );
+    expect(judge('Brightening', leading('Niacinamide, Ascorbyl Palmitate')).reason).toBe(
+      'Niacinamide can even out skin tone.',
+    );
+  });
+
   it('doubts a promise that rests on a trace', () => {
     expect(judge('With niacinamide', trailing('Niacinamide')).verdict).toBe('unclear');
     expect(judge('Brightening', trailing('Ascorbic Acid')).verdict).toBe('unclear');
@@ -158,7 +180,11 @@ describe('judging claims', () => {
 
   it('does not confirm an absence past a name that could be the thing', () => {
     const withName = (name, doubtful = false) => ({
-      ingredients: ['Aqua', name].map((each) => ({ name: each, doubtful, strength: null })),
+      ingredients: [...BASE.split(', '), name].map((each) => ({
+        name: each,
+        doubtful,
+        strength: null,
+      })),
     });
     const verdictWith = (...args) =>
       judge('Paraben-free', trailing('Urea'), withName(...args)).verdict;

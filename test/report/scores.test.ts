@@ -2,13 +2,20 @@ import { GOALS, SENSITIVITIES, SKIN_TYPES } from '@dewprint/core/records';
 import { CONTAINERS, overallScore, reportSchema } from '@dewprint/core/report';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { BASE, leading, PRODUCTS, reportOn, sample, trailing } from './support.ts';
+import {
+  BASE,
+  leading,
+  PRODUCTS,
+  reportOn,
+  sample,
+  score,
+  SENSITIVE,
+  subScore,
+  trailing,
+} from './support.ts';
 
-const SENSITIVE = { skinType: 'sensitive', sensitivity: 'high' };
 const PLAIN = `Ingredients: ${BASE}`;
 
-const subScore = (key, ...args) => reportOn(...args).subScores.find((each) => each.key === key);
-const score = (...args) => subScore(...args).score;
 const factorsIn = (...args) => JSON.stringify(subScore(...args).factors);
 
 describe('any report', () => {
@@ -115,9 +122,52 @@ describe('safety', () => {
     },
   );
 
-  it('raises no alert over what the rules allow', () => {
+  it.each([
+    'Lyral',
+    'Parfum (Linalool, Butylphenyl Methylpropional)',
+    'Sodium Isobutylparaben',
+    'Mercuric Iodide',
+    'Lead Acetate',
+    'Sodium Perborate',
+    'Hexachlorophene',
+    'Theophylline',
+    'CI 45170',
+    'Colloidal Gold (nano)',
+    'Tretinoin',
+    'Dexamethasone',
+    'Progesterone',
+    'Hydrocortisone',
+    'Lidocaine HCl',
+  ])('raises an alert over %s', (name) => {
+    expect(reportOn(trailing(name)).alerts).toEqual([expect.stringMatching(/^The EU/)]);
+    expect(score('safety', trailing(name))).toBeLessThanOrEqual(50);
+  });
+
+  it.each([
+    'Petrolatum',
+    'Paraffinum Liquidum',
+    'Citrus Limon Peel Oil',
+    'Cyclomethicone',
+    'Colloidal Gold',
+    'Zinc Oxide (nano)',
+    'Boron Nitride',
+    'Calcium Sodium Borosilicate',
+    'Benzophenone-4',
+    'Styrene/Acrylates Copolymer',
+    'Ethylhexyl Dimethyl PABA',
+    'Triethanolamine',
+    't-Butyl Hydroquinone',
+    'CI 14700',
+  ])('raises no alert over %s', (name) => {
+    expect(reportOn(leading(name)).alerts).toEqual([]);
+  });
+
+  it('raises no alert over a rinse-off preservative in a wash', () => {
     expect(reportOn(sample('foamingWash')).alerts).toEqual([]);
-    expect(reportOn(leading('Petrolatum')).alerts).toEqual([]);
+  });
+
+  it('does not vouch for names that it does not know', () => {
+    expect(subScore('safety', trailing('Dimorpholinopyridazinone')).reason).toContain('recognised');
   });
 });
 

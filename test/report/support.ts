@@ -6,6 +6,7 @@ import { buildReport } from '@dewprint/server/domain/report/index.ts';
 
 export const TODAY = '2027-03-15';
 export const BASE = 'Aqua, Glycerin, Squalane, Cetearyl Alcohol, Xanthan Gum, Phenoxyethanol';
+export const SENSITIVE = { skinType: 'sensitive', sensitivity: 'high' };
 
 export const sample = (key) => labelTextOf(SAMPLE_LABELS.find((each) => each.key === key));
 
@@ -47,3 +48,7 @@ export function contextOf({ profile = {}, journal = [], shelf = [], ...slots } =
 
 export const reportOn = (text, user = {}, labelChanges = {}) =>
   buildReport('scan', { ...parseLabelText(text).label, ...labelChanges }, contextOf(user));
+
+export const subScore = (key, ...args) =>
+  reportOn(...args).subScores.find((each) => each.key === key);
+export const score = (...args) => subScore(...args).score;

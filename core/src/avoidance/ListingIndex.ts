@@ -6,7 +6,7 @@ import { foldText } from '../text/index.ts';
 import { Postings } from '../text/Postings.ts';
 import type { Listing } from './listing.ts';
 import type { Members } from './members.ts';
-import { readTag } from './readTag.ts';
+import { concernsOf, readTag } from './readTag.ts';
 
 const sizeOf = (lists: number[][]): number => lists.reduce((sum, list) => sum + list.length, 0);
 
@@ -31,11 +31,9 @@ export class ListingIndex {
 
   /** Lists that hold the number of every listing that the tag flags, and of some others. */
   candidatesFor(tag: string): number[][] {
-    const terms = readTag(tag);
-    const concerns = terms.flatMap((term) => [...term.concerns, ...(term.guess?.concerns ?? [])]);
-    const texts = new Set([foldText(tag), ...terms.map(({ text }) => text)]);
+    const texts = new Set([foldText(tag), ...readTag(tag).map(({ text }) => text)]);
     return [
-      ...concerns.flatMap((concern) => this.among(concern.members())),
+      ...concernsOf(tag).flatMap((concern) => this.among(concern.members())),
       ...[...texts].flatMap((text) => this.holdingRarestWordOf(text)),
     ];
   }

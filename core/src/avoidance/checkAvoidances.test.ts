@@ -107,6 +107,21 @@ describe('the verdict', () => {
 
   it.each(
     rows(`
+      fragrance | Magnesium Carboxymethyl Beta-Glucan
+      fragrance | Methoxy PEG-114/Polyepsilon Caprolactone
+      fragrance | Octyldodecyl Erucate
+      linalool | Cyclohexylethyl Butyrate
+      essential oils | Kaempferia Galanga Seed Oil
+      vegan | Tambourissa Trichophylla Leaf Extract
+      vegan | Tributyl Citrate
+      parabens | Connective Tissue Extract
+    `),
+  )('rules out “%s” beside %s, which cannot be it', (tag, name) => {
+    expect(check(name, tag).state).toBe('none');
+  });
+
+  it.each(
+    rows(`
       linalool | Parfum | hidden
       limonene | Citrus Grandis Peel Oil | hidden
       geraniol | Rosa Damascena Flower Water | hidden
@@ -121,13 +136,29 @@ describe('the verdict', () => {
       Balsam of Peru | Propolis Extract | related
       decyl glucoside | Coco-Glucoside | related
       PPD | Benzocaine | related
-      retinol | Retinyl Palmitate | related
+      retinol | Retinal | related
+      fragrance | Jasminum Sambac Flower Wax | hidden
+      linalool | Lactobacillus/Lavandula Angustifolia Flower Ferment | hidden
+      vegan | Chitosan Glycolate | hidden
       nuts | Butyrospermum Parkii Butter | related
       AHA | Citric Acid | related
       parabens | Methylpar | unrecognised
       MI | Methyl1sothlazollnone | unrecognised
       nuts | Prunus Amigdalis Oil | unrecognised
       nuts | Zorblax Kernel Oil | unrecognised
+      fragrance | Cyclohexylethyl Butyrate | unrecognised
+      perfume | 2,6-Dimethyl-7-Octen-2-ol | unrecognised
+      fragrance | Indole | unrecognised
+      fragrance | Ethyl Pelargonate | unrecognised
+      essential oils | Kaempferia Galanga Oil | unrecognised
+      vegan | Connective Tissue Extract | unrecognised
+      vegan | Sr-Hydrozoan Polypeptide-1 | unrecognised
+      fish | Brevoortia Oil | unrecognised
+      seaweed | Papenfussiella Kuromo Extract | unrecognised
+      oils | Dicrateria Rotunda Oil | unrecognised
+      preservatives | Hydroxyethoxyphenyl Butanone | unrecognised
+      lanolin | ланолин | unrecognised
+      parabens | メチルパラベン | unrecognised
       lanolin | Cream base | unrecognised
       fragrence | Glycerin | unknownTag
       xyzzy | Glycerin | unknownTag

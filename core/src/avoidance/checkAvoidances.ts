@@ -56,6 +56,10 @@ function doubtsAbout(tag: string, names: readonly string[], read: ReadState): Av
   return doubts;
 }
 
+/** Whether any of the tags flags a name, which is quicker to tell than the whole verdict. */
+export const isAvoided = (name: string, tags: readonly string[]): boolean =>
+  tags.some((tag) => testsFor(tag).find(name));
+
 /** Checks a list against a user's tags. `none` means that nothing leaves any tag in doubt. */
 export function checkAvoidances(
   names: readonly string[],

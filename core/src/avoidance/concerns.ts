@@ -2,18 +2,19 @@ import { lazy } from '../ingredients/caching.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { FAMILIES, type Family } from '../ingredients/families.ts';
 import { searchable, type Searchable } from '../ingredients/names.ts';
-import { plants } from '../ingredients/plants.ts';
+import { isFragrant, plants } from '../ingredients/plants.ts';
 import { namesIn, rowsOf } from '../ingredients/tables.ts';
 import type { Plant } from '../ingredients/types.ts';
 import { capitalise } from '../text/index.ts';
 import { ABBREVIATIONS } from './data/abbreviations.ts';
 import { EVERYDAY_GROUPS } from './data/everydayGroups.ts';
+import { COULD_BELONG } from './data/openEnded.ts';
 import { PATCH_TEST_GROUPS } from './data/patchTestGroups.ts';
 import { listingOf, type Listing } from './listing.ts';
-import { isMember, isPreparation, type Members } from './members.ts';
+import { isMember, isPreparation, type Group, type Members } from './members.ts';
 
 /** One thing that a tag can mean: a family, a plant or a single ingredient. */
-export interface Concern {
+export interface Concern extends Pick<Group, 'couldHold'> {
   kind: 'group' | 'plant' | 'ingredient';
   title: string;
   /** What a listed item is, as it completes "It is …", or null if it isn't this. */
@@ -24,7 +25,10 @@ export interface Concern {
   samples: () => Listing[];
 }
 
-function groupConcern(title: string, one: string, members: Members): Concern {
+function groupConcern(
+  title: string,
+  { one, couldHold, ...members }: Omit<Group, 'called'>,
+): Concern {
   const { families = [], names = [] } = members;
   return {
     kind: 'group',
@@ -34,6 +38,8 @@ function groupConcern(title: string, one: string, members: Members): Concern {
       if (family) return FAMILIES[family].one;
       return isMember(listing, members) ? one : null;
     },
+    couldHold:
+      couldHold ?? ((listing) => families.some((family) => COULD_BELONG[family]?.(listing))),
     members: () => members,
     samples: () => [
       { ...listingOf(title), identities: [], plants: [], families: new Set(families) },
@@ -42,15 +48,15 @@ function groupConcern(title: string, one: string, members: Members): Concern {
   };
 }
 
-export function plantConcern({ latin, common, group }: Plant): Concern {
+export function plantConcern(plant: Plant): Concern {
+  const { latin, common } = plant;
   const described = common[0] ? `${common[0]} (${capitalise(latin.toLowerCase())})` : latin;
-  const isFragrant = group === 'aromatic' || group === 'spice';
   return {
     kind: 'plant',
     title: capitalise(common[0] ?? latin),
     match: (listing) => (isMember(listing, { plants: [latin] }) ? `made from ${described}` : null),
     members: () => ({ plants: [latin] }),
-    samples: () => [listingOf(`${latin} ${isFragrant ? 'Flower Oil' : 'Extract'}`)],
+    samples: () => [listingOf(`${latin} ${isFragrant(plant) ? 'Flower Oil' : 'Extract'}`)],
   };
 }
 
@@ -81,15 +87,13 @@ const namesOf = (concern: Concern, names: readonly string[]): ConcernName[] =>
 
 /** Every name by which something can be avoided: groups first, then by commonness. */
 export const concernNames = lazy((): readonly ConcernName[] => {
-  const groups = [...EVERYDAY_GROUPS, ...PATCH_TEST_GROUPS].flatMap(
-    ({ called, one, ...members }) => {
-      const names = namesIn(called);
-      return namesOf(groupConcern(names[0] ?? called, one, members), names);
-    },
-  );
+  const groups = [...EVERYDAY_GROUPS, ...PATCH_TEST_GROUPS].flatMap(({ called, ...group }) => {
+    const names = namesIn(called);
+    return namesOf(groupConcern(names[0] ?? called, group), names);
+  });
   const families = (Object.keys(FAMILIES) as Family[]).flatMap((family) => {
     const { title, one, aliases } = FAMILIES[family];
-    return namesOf(groupConcern(title, one, { families: [family] }), [title, ...aliases]);
+    return namesOf(groupConcern(title, { one, families: [family] }), [title, ...aliases]);
   });
   const latinNames: ConcernName[] = [];
   const plantNames = plants().map((plant) => {

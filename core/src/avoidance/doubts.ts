@@ -4,7 +4,7 @@ import { listingOf, type Listing } from './listing.ts';
 import { lookalikesOf } from './lookalikes.ts';
 import { findTag } from './matchTag.ts';
 import { isPreparation } from './members.ts';
-import { readTag } from './readTag.ts';
+import { concernsOf } from './readTag.ts';
 
 export interface Suspicion {
   cause: 'hidden' | 'related' | 'unrecognised';
@@ -13,32 +13,31 @@ export interface Suspicion {
 
 const UNNAMED_MIXTURE =
   /\b(blend|complex|proprietary|base|excipients?|formula|preservatives?|colou?rs?|herbs|botanicals)\b/;
-const PLANT_PREPARATION = /\b(oils?|extracts?|butter)\b/;
-const PLANT_FAMILIES = ['essentialOil', 'treeNut', 'compositae'] as const;
+/** Greek letters are left out, since chemical names use them. */
+const OTHER_SCRIPT = /[\u0400-\u1dff\u3040-\ud7ff]{2}/;
 
 const generaOf = ({ plants }: Listing) => plants.map(genusOf);
 
 /** The test for whether a listed item, which a tag doesn't flag, still leaves it in doubt. */
 export function suspectTag(tag: string): (listing: Listing) => Suspicion | null {
   const find = findTag(tag);
-  const samples = readTag(tag)
-    .flatMap(({ concerns, guess }) => [...concerns, ...(guess?.concerns ?? [])])
-    .flatMap((concern) => concern.samples());
+  const concerns = concernsOf(tag);
+  const samples = concerns.flatMap((concern) => concern.samples());
   const relations = RELATIONS.filter(({ avoided }) => samples.some(avoided));
   const genera = samples.filter(isPreparation).flatMap(generaOf);
-  const coversManyPlants = samples.some(
-    ({ plants, families }) => !plants.length && PLANT_FAMILIES.some((one) => families.has(one)),
-  );
 
-  function whyUnsure({ printed, folded, identity }: Listing): string | null {
+  function whyUnsure(listing: Listing): string | null {
+    const { printed, folded, identity } = listing;
     const lookalike = lookalikesOf(printed).find(
       (known) => find(listingOf(known))?.lettersOnly === false,
     );
     if (lookalike) return `“${printed}” could be a misreading of ${lookalike}.`;
+    if (concerns.some(({ couldHold }) => couldHold?.(listing))) {
+      return `Dewprint does not know “${printed}”, and a name like it could belong to this group.`;
+    }
     if (identity) return null;
-    if (UNNAMED_MIXTURE.test(folded)) return `“${printed}” does not say what it is made of.`;
-    const isUnknownPlant = coversManyPlants && PLANT_PREPARATION.test(folded);
-    return isUnknownPlant ? `“${printed}” comes from a source that was not recognised.` : null;
+    if (OTHER_SCRIPT.test(folded)) return `“${printed}” is in a script that Dewprint cannot check.`;
+    return UNNAMED_MIXTURE.test(folded) ? `“${printed}” does not say what it is made of.` : null;
   }
 
   return (listing) => {

@@ -1,5 +1,6 @@
 export {
   checkAvoidances,
+  isAvoided,
   type AvoidanceDoubt,
   type AvoidanceMatch,
   type AvoidanceVerdict,
@@ -11,7 +12,6 @@ export {
   type TagDescription,
   type TagSuggestion,
 } from './describeTag.ts';
-export { suspectTag, type Suspicion } from './doubts.ts';
 export { addTags, splitTags } from './editTags.ts';
 export { listingOf, type Listing } from './listing.ts';
 export { findTag, matchTag, type Finding } from './matchTag.ts';

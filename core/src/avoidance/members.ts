@@ -21,6 +21,8 @@ export interface Group extends Members {
   called: string;
   /** Completes "It is …". */
   one: string;
+  /** Whether a name that fits none of the above could still be a member. */
+  couldHold?: (listing: Listing) => boolean;
 }
 
 export const isMember = (

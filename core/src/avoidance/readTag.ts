@@ -125,3 +125,7 @@ export const readTag = memoised((tag): readonly Term[] => {
   const terms = parts.filter(keyOf).map((part) => listedTerm(part) ?? unlistedTerm(part));
   return terms.length ? terms : [{ text: tag, isKnown: false, concerns: [], guess: null }];
 });
+
+/** All that a tag names or nearly spells. */
+export const concernsOf = (tag: string): Concern[] =>
+  readTag(tag).flatMap(({ concerns, guess }) => [...concerns, ...(guess?.concerns ?? [])]);

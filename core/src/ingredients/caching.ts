@@ -6,6 +6,20 @@ export function lazy<Value>(build: () => Value): () => Value {
   return () => (value ??= build());
 }
 
+/** Remembers a result for each object, for as long as the object lives. */
+export function onceFor<Key extends object, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const results = new WeakMap<Key, Value>();
+  return (key) => {
+    const known = results.get(key);
+    if (known !== undefined) return known;
+    const result = compute(key);
+    results.set(key, result);
+    return result;
+  };
+}
+
 /** Remembers results by text, and starts afresh when full. */
 export function memoised<Value>(
   compute: (text: string) => Value,

@@ -118,7 +118,11 @@ const SCENT = {
     'a fragrance allergen that EU labels must name',
     'EU allergens, EU fragrance allergens, perfume allergens',
   ),
-  essentialOil: named('Essential oils', 'an essential oil', 'EOs, volatile oils, aromatic oils'),
+  essentialOil: named(
+    'Essential oils',
+    'an essential oil',
+    'EOs, volatile oils, aromatic oils, huiles essentielles, ätherische Öle, aceites esenciales',
+  ),
   fragrantPlant: named('Fragrant plant extracts', 'an extract or water of a fragrant plant'),
   cooling: named('Cooling agents', 'a cooling or warming agent'),
 };
@@ -136,6 +140,8 @@ const ORIGIN = {
     'wool, wool wax, wool fat, wool grease, wool alcohols, wool wax alcohols, lanolin alcohol, Amerchol, Amerchol L-101',
   ),
   beeProduct: named('Bee products', 'a bee product', 'bees'),
+  algae: named('Algae', 'made from algae', 'seaweed'),
+  mushroom: named('Mushrooms', 'made from a mushroom', 'fungi'),
   treeNut: named('Tree nuts', 'from a tree nut'),
   peanut: named('Peanut', 'from the peanut', 'groundnut, arachis'),
   gluten: named('Gluten', 'from a cereal that contains gluten', 'coeliac, celiac'),
@@ -154,6 +160,7 @@ const CAUTIONS = {
   /** Only limits set for a health concern: nearly every preservative and filter has some ceiling. */
   restricted: named('Restricted in the EU', 'tightly limited in the EU', 'restricted'),
   rinseOffOnly: named('Rinse-off only in the EU', 'not allowed in EU leave-on skincare'),
+  medicine: named('Medicines', 'allowed in the EU only as a medicine'),
   prescription: named('Prescription medicines', 'a prescription medicine in most countries'),
   pregnancyCaution: named(
     'Pregnancy cautions',
@@ -200,4 +207,8 @@ export const IMPLIED_FAMILIES: Partial<Record<Family, readonly Family[]>> = {
   mildSurfactant: ['surfactant'],
   lanolin: ['animalDerived'],
   beeProduct: ['animalDerived'],
+  syntheticDye: ['colourant'],
+  paraben: ['preservative'],
+  isothiazolinone: ['preservative'],
+  prescription: ['medicine'],
 };

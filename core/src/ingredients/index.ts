@@ -1,4 +1,4 @@
-export { lazy, memoised } from './caching.ts';
+export { lazy, memoised, onceFor } from './caching.ts';
 export { catalogue } from './catalogue.ts';
 export { FAMILIES, type Family } from './families.ts';
 export { familiesOf, identify, ingredientKey } from './identify.ts';

@@ -73,8 +73,8 @@ export const KINDS = {
   plantExtract: kind('Plant extract', 'botanical'),
   plantWater: kind('Plant water', 'botanical'),
   plantPowder: kind('Plant powder', 'botanical'),
-  algaExtract: kind('Algae extract', 'botanical'),
-  fungusExtract: kind('Mushroom extract', 'botanical'),
+  algaExtract: kind('Algae extract', 'botanical', 'algae'),
+  fungusExtract: kind('Mushroom extract', 'botanical', 'mushroom'),
   ferment: kind('Ferment', 'ferment'),
   animalExtract: kind('Animal-derived conditioner', 'animalDerived'),
 

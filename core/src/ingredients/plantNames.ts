@@ -1,7 +1,15 @@
 import { entriesByKey } from './catalogue.ts';
 import type { Family } from './families.ts';
 import type { Kind } from './kinds.ts';
-import { genusOf, isOrIsWithin, looksLatin, plantAt, plants, type PlantMention } from './plants.ts';
+import {
+  genusOf,
+  isFragrant,
+  isListedPlant,
+  isOrIsWithin,
+  looksLatin,
+  plantAt,
+  type PlantMention,
+} from './plants.ts';
 import { isPlantWord, plantDescriptions, plantForms, plantParts } from './plantWords.ts';
 import { keyOfName, titleOf, wordsOf } from './spelling.ts';
 import { UNCOMMON } from './tables.ts';
@@ -86,11 +94,13 @@ function familiesOf(plant: Plant, kind: Kind, text: string): Family[] {
       (family) => family === 'cooling' || (family === 'phototoxic' && !isDistilledCitrus),
     );
   }
+  // A flower's wax is what is left over from making its absolute, and keeps some of the scent.
+  if (kind === 'wax' && isFragrant(plant)) return ['fragrantPlant'];
   if (!/Extract|Water|Powder/.test(kind)) return [];
   const families = plant.families.filter((family) => !['phototoxic', 'cooling'].includes(family));
-  const isFragrant =
+  const isScented =
     plant.group === 'spice' || (plant.group === 'aromatic' && !UNSCENTED_PARTS.test(text));
-  return isFragrant ? [...families, 'fragrantPlant'] : families;
+  return isScented ? [...families, 'fragrantPlant'] : families;
 }
 
 /** The Latin name where the label settles the species, and otherwise the name as printed. */
@@ -119,7 +129,7 @@ export function recognisePlantName(text: string): Recognised | null {
   const plant = named.find(({ group }) => group === 'aromatic') ?? named[0];
   if (!name || !plant) return null;
   // Without a preparation, "Iris Smith" would pass for a species.
-  const isSureName = (plants().includes(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);
+  const isSureName = (isListedPlant(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);
   if (!name.preparation.length && (name.mentions.length > 1 || !isSureName)) return null;
 
   const inci = standardName(name, text.replace(' essential ', ' '));

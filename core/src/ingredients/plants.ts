@@ -1,7 +1,7 @@
 import { lazy, memoised } from './caching.ts';
 import { entriesByKey } from './catalogue.ts';
 import { AROMATIC_PLANTS, SPICES } from './data/aromaticPlants.ts';
-import { AROMATIC_GENERA, COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
+import { ALGA_GENERA, AROMATIC_GENERA, COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
 import { ALGAE, FUNGI, PLAIN_PLANTS } from './data/plainPlants.ts';
 import type { Family } from './families.ts';
 import { isPlantWord } from './plantWords.ts';
@@ -16,6 +16,8 @@ export const ORIGIN_FAMILIES: readonly Family[] = [
   'soy',
   'gluten',
   'compositae',
+  'algae',
+  'mushroom',
 ];
 
 const LONGEST_NAME = 5;
@@ -29,7 +31,7 @@ const DERIVATIVES: readonly [RegExp, string][] = [
   [/(^|[^a-z]|di|tri|poly)coc(o(?!a\b|a ?butter|s\b|on)|am|eth|ate)/, 'coconut'],
   [/oliv(ate|oyl|am|oam)/, 'olive'],
   [/\bshea ?(butter)?(ate|am)/, 'shea'],
-  [/macad[ae]mia[a-z]/, 'macadamia'],
+  [/macadamia[a-z]|macademia/, 'macadamia'],
   [/hazel(nut|seed)[a-z]/, 'hazelnut'],
   [/almond(ate|am|oyl|eth)/, 'almond'],
   [/\bargan(ate|am|oyl)/, 'argan'],
@@ -52,7 +54,9 @@ export const isOrIsWithin = (plant: Plant, latin: string): boolean =>
 
 export const genusOf = ({ latin }: Pick<Plant, 'latin'>): string => latin.split(' ')[0] ?? latin;
 
-const plantsOf = (table: string, group: PlantGroup): Plant[] =>
+export const isFragrant = ({ group }: Plant): boolean => group === 'aromatic' || group === 'spice';
+
+const plantsOf = (table: string, group: PlantGroup, ...shared: Family[]): Plant[] =>
   rowsOf(table).map(([latinNames, tier, common, families]) => {
     const [latin = '', ...otherLatin] = namesIn(latinNames);
     return {
@@ -60,7 +64,7 @@ const plantsOf = (table: string, group: PlantGroup): Plant[] =>
       otherLatin,
       common: namesIn(common),
       commonness: shareOf(tier),
-      families: traitsIn(families).families,
+      families: [...traitsIn(families).families, ...shared],
       group,
     };
   });
@@ -69,9 +73,12 @@ export const plants = lazy((): readonly Plant[] => [
   ...plantsOf(PLAIN_PLANTS, 'plain'),
   ...plantsOf(AROMATIC_PLANTS, 'aromatic'),
   ...plantsOf(SPICES, 'spice'),
-  ...plantsOf(ALGAE, 'alga'),
-  ...plantsOf(FUNGI, 'fungus'),
+  ...plantsOf(ALGAE, 'alga', 'algae'),
+  ...plantsOf(FUNGI, 'fungus', 'mushroom'),
 ]);
+
+/** It has a row of its own, and is not just a species of a known genus. */
+export const isListedPlant = (plant: Plant): boolean => plants().includes(plant);
 
 const unlisted = (latin: string, group: PlantGroup, families: readonly Family[]): Plant => ({
   latin,
@@ -95,6 +102,7 @@ const genera = lazy(() => {
   for (const { latin, plant } of named) if (!latin.includes(' ')) add(latin, plant);
   for (const name of tokensIn(OTHER_GENERA)) add(name, unlisted(name, 'plain', []));
   for (const name of tokensIn(AROMATIC_GENERA)) add(name, unlisted(name, 'aromatic', []));
+  for (const name of tokensIn(ALGA_GENERA)) add(name, unlisted(name, 'alga', ['algae']));
   for (const name of tokensIn(COMPOSITAE_GENERA)) {
     add(name, unlisted(name, 'plain', ['compositae']));
   }

@@ -24,6 +24,23 @@ export const ABBREVIATIONS = `
   Ethylhexylglycerin | EHG
   Sodium Metabisulfite | SMB; SMBS
   Propylene Glycol | PG
+  Butylene Glycol | BG
+  Isopropyl Myristate | IPM
+  Isopropyl Palmitate | IPP
+  Isopropyl Alcohol | IPA
+  Caprylic/Capric Triglyceride | CCT; MCT
+  Ascorbic Acid | LAA
+  Magnesium Ascorbyl Phosphate | MAP
+  Sodium Ascorbyl Phosphate | SAP
+  Tetrahexyldecyl Ascorbate | THD; THDA
+  Salicylic Acid | SA
+  Ammonium Laureth Sulfate | ALES
+  Sodium Lauryl Sulfoacetate | SLSA
+  Diethyl Phthalate | DEP
+  Dibutyl Phthalate | DBP
+  Diethylamino Hydroxybenzoyl Hexyl Benzoate | DHHB
+  Methylene Bis-Benzotriazolyl Tetramethylbutylphenol | MBBT
+  Bis-Ethylhexyloxyphenol Methoxyphenyl Triazine | BEMT
   Sorbitan Sesquioleate | SSO
   Sorbitan Oleate | SMO
   Cocamidopropyl Betaine | CAPB

@@ -1,10 +1,11 @@
-import { DAIRY } from '../../ingredients/data/familyPatterns.ts';
+import { DAIRY, EGG, FISH, SHELLFISH } from '../../ingredients/data/familyPatterns.ts';
 import type { Group } from '../members.ts';
+import { isOfUnknownSpecies } from './openEnded.ts';
 
 export const EVERYDAY_GROUPS: readonly Group[] = [
   {
     called:
-      'Fragrance; parfum; perfume; scent; scented; fragranced; perfumed; added fragrance; synthetic fragrance; artificial fragrance',
+      'Fragrance; parfum; perfume; scent; scented; fragranced; perfumed; added fragrance; synthetic fragrance; artificial fragrance; natural fragrance; Duftstoffe; fragancia; profumo',
     one: 'a fragrance ingredient',
     families: ['fragrance', 'essentialOil', 'fragranceAllergen'],
   },
@@ -20,15 +21,16 @@ export const EVERYDAY_GROUPS: readonly Group[] = [
     pattern: DAIRY,
   },
   {
-    called: 'Algae; seaweed',
-    one: 'made from algae',
-    pattern: /\balgin|carrageenan|\bagar\b/,
-    trait: ({ kind }) => kind === 'algaExtract',
+    called: 'Retinol',
+    one: 'retinol, or an ester that skin turns into it',
+    names: ['Retinol'],
+    pattern: /\bretinyl/,
   },
   {
-    called: 'Mushrooms; fungi',
-    one: 'made from a mushroom',
-    trait: ({ kind }) => kind === 'fungusExtract',
+    called: 'Tocopherol',
+    one: 'tocopherol, or an ester that skin turns into it',
+    names: ['Tocopherol'],
+    pattern: /tocopheryl/,
   },
   {
     called: 'Yeast',
@@ -51,16 +53,18 @@ export const EVERYDAY_GROUPS: readonly Group[] = [
     one: 'a sulfonamide',
     pattern: /sulf(onamide|acetamide|adiazine)|tosylamide/,
   },
-  { called: 'Egg', one: 'made from egg', pattern: /\b(egg|eggshell|ovum|albumen|lysozyme)\b/ },
+  { called: 'Egg', one: 'made from egg', pattern: EGG },
   {
     called: 'Fish; seafood',
     one: 'made from fish',
-    pattern: /\b(fish|piscum|cod|gadi|salmo|salmon|caviar|roe|shark|squali)\b/,
+    pattern: FISH,
+    couldHold: isOfUnknownSpecies,
   },
   {
     called: 'Shellfish; seafood; crustaceans; molluscs',
     one: 'usually made from shellfish or other molluscs',
-    pattern: /chit(in|osan)|conchiolin|\b(oyster|ostrea|shrimp|krill|artemia|pearl|snail)\b/,
+    pattern: new RegExp(`chit(in|osan)|${SHELLFISH.source}`),
+    couldHold: isOfUnknownSpecies,
   },
   { called: 'Honey; mel', one: 'honey or made from it', pattern: /\b(honey|mel)\b/ },
   {

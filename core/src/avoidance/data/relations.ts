@@ -1,4 +1,5 @@
 import { FAMILIES, type Family } from '../../ingredients/families.ts';
+import { isFragrant } from '../../ingredients/plants.ts';
 import type { Listing } from '../listing.ts';
 import { isMember, type Members } from '../members.ts';
 import {
@@ -43,6 +44,8 @@ const except =
     test(listing) && !exception(listing);
 
 const isOnePlant: Test = ({ plants }) => plants.length > 0;
+const carriesPlantScent: Test = ({ families, plants }) =>
+  families.has('fragrantPlant') || (families.has('ferment') && plants.some(isFragrant));
 const isSyntheticScent = spelt(
   /(amyl|hexyl) ?cinnam|hydroxycitronellal|carboxaldehyde|methylpropional|isomethyl ionone|octynoate|naphthalenes|indanopyran|trimethyl|acetyl cedrene|musk/,
 );
@@ -82,17 +85,17 @@ export const RELATIONS: readonly Relation[] = [
   ),
   hiddenIn(inFamily('essentialOil'), isNaturalScent, 'is an essential oil, which may contain it'),
   hiddenIn(
-    inFamily('fragrantPlant'),
+    carriesPlantScent,
     isNaturalScent,
     'comes from a fragrant plant, and may carry some of its scent compounds',
   ),
   hiddenIn(
-    inFamily('fragrantPlant'),
+    carriesPlantScent,
     except(inFamily('essentialOil'), isOnePlant),
     'comes from a fragrant plant, and may carry some of its essential oil',
   ),
   hiddenIn(inFamily('beeProduct'), spelt(/propolis/), 'comes from the hive, and may hold propolis'),
-  hiddenIn(spelt(/lecithin|phospholipids|phosphatidyl/), inFamily('soy'), 'is often made from soy'),
+  hiddenIn(spelt(/lecithin|phospholipids|phosphatid/), inFamily('soy'), 'is often made from soy'),
   hiddenIn(
     spelt(/vegetable (protein|oil)|olus oil/),
     inFamily('soy', 'peanut'),

@@ -10,7 +10,7 @@ export const ACTIVES: Tables = {
     Retinal | 2 | sunSensitising acneActive brightening irritant:high | Retinaldehyde
     Retinyl Linoleate | 1
     Retinyl Retinoate | 1 | sunSensitising irritant:moderate
-    Tretinoin | 1 | prescription sunSensitising acneActive brightening irritant:high | Retinoic Acid
+    Tretinoin | 1 | banned prescription sunSensitising acneActive brightening irritant:high | Retinoic Acid
     Isotretinoin | 1 | prescription sunSensitising acneActive irritant:high
     Adapalene | 1 | prescription sunSensitising acneActive irritant:high
     Tazarotene | 1 | prescription sunSensitising acneActive irritant:high
@@ -69,10 +69,10 @@ export const ACTIVES: Tables = {
     Acetyl Glucosamine | 4 | humectant maybeAnimal | N-Acetyl Glucosamine
     Hexylresorcinol | 2 | irritant:low
     Tranexamic Acid | 2
-    Arbutin | 2 | pregnancyCaution | Beta-Arbutin
+    Arbutin | 2 | restricted pregnancyCaution | Beta-Arbutin
     Potassium Methoxysalicylate | 2
     Dimethoxytolyl Propylresorcinol | 2
-    Alpha-Arbutin | 1 | pregnancyCaution
+    Alpha-Arbutin | 1 | restricted pregnancyCaution
     Diglucosyl Gallic Acid | 1
     Kojic Acid | 1 | restricted airSensitive lightSensitive allergen:moderate irritant:low
     Kojic Dipalmitate | 1 | | Kojic Acid Dipalmitate
@@ -267,14 +267,14 @@ export const ACTIVES: Tables = {
     Ivermectin | 1 | prescription pregnancyCaution
     Tacrolimus | 1 | prescription sunSensitising irritant:moderate
     Pimecrolimus | 1 | prescription sunSensitising irritant:low
-    Ketoconazole | 1
+    Ketoconazole | 1 | medicine
     Zinc Pyrithione | 1 | banned | Pyrithione Zinc
     Coal Tar | 1 | banned sunSensitising pregnancyCaution irritant:moderate
-    Neomycin Sulfate | 1 | allergen:high | Neomycin
-    Bacitracin | 1 | allergen:high | Bacitracin Zinc
+    Neomycin Sulfate | 1 | medicine allergen:high | Neomycin
+    Bacitracin | 1 | medicine allergen:high | Bacitracin Zinc
     Benzocaine | 1 | allergen:high
     Lidocaine | 1 | allergen:low | Lidocaine HCl; Lignocaine
-    Pramoxine HCl | 1 | allergen:low | Pramoxine; Pramocaine
+    Pramoxine HCl | 1 | medicine allergen:low | Pramoxine; Pramocaine
   `,
   selfTan: `
     Dihydroxyacetone | 3

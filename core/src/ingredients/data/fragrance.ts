@@ -67,7 +67,7 @@ export const FRAGRANCE: Tables = {
     Cinnamic Acid | 2
     Raspberry Ketone | 2
     Ethyl Vanillin | 1
-    Hexyl Salicylate | 1
+    Hexyl Salicylate | 1 | restricted
     Benzyl Acetate | 1
     Citronellal | 1
     Eucalyptol | 1 | cooling | Cineole
@@ -84,7 +84,7 @@ export const FRAGRANCE: Tables = {
     4-Terpineol | 1 | | Terpinen-4-ol
     Musk Ketone | 1 | restricted
     Musk Ambrette | 1 | banned allergen:high
-    Methyl Eugenol | 1
+    Methyl Eugenol | 1 | restricted
     Dimethylhydroxy Furanone | 1
     Longifolene | 1
     Cedrol | 1
@@ -145,6 +145,8 @@ export const FRAGRANCE: Tables = {
     Cinnamomum Cassia Leaf Oil | 1 | allergen:high irritant:high
     Cinnamomum Zeylanicum Bark Oil | 1 | allergen:high irritant:high
     Laurus Nobilis Leaf Oil | 1
+    Prunus Amygdalus Amara Kernel Oil | 1 | allergen:low treeNut | Bitter Almond Oil
+    Hibiscus Abelmoschus Seed Oil | 1 | allergen:low | Ambrette Seed Oil
     Myroxylon Pereirae Resin | 1 | allergen:high restricted | Balsam of Peru; Peru Balsam; Balsam Peru
     Myroxylon Pereirae Oil | 1 | allergen:high restricted
     Lippia Citriodora Absolute | 1 | restricted | Verbena Absolute

@@ -25,7 +25,7 @@ export const HAIR_AND_NAILS: Tables = {
     Hydroxypropyl Methacrylate | 1 | allergen:high
     Methyl Methacrylate | 1 | allergen:high
     Ethyl Methacrylate | 1 | allergen:high
-    Ethyl Acrylate | 1 | allergen:high
+    Ethyl Acrylate | 1 | allergen:high banned
     Isobornyl Acrylate | 1 | allergen:high
     Ethyl Cyanoacrylate | 1 | allergen:high irritant:moderate
   `,

@@ -24,7 +24,11 @@ const NOT_AN_OIL = `(?!${METAL}|.*${anyOf('acryl phthal sulf amin ium phosph cyc
 
 const COLOURS: Rule[] = [
   ['pigment', /^ci 7[57]\d{3}$/],
-  ['dye', /^ci [1-7]\d{4}$/, /^(ext |acid )?(red|yellow|blue|green|orange|violet) \d{1,3}$/],
+  [
+    'dye',
+    /^ci [1-7]\d{4}$/,
+    /^((ext|acid|basic|direct|disperse|hc|solvent) )?(red|yellow|blue|green|orange|violet|brown) \d{1,3}$/,
+  ],
 ];
 
 const BIOLOGICALS: Rule[] = [

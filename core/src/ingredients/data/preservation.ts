@@ -62,7 +62,7 @@ export const PRESERVATION: Tables = {
     Ethyl Lauroyl Arginate HCl | 1
     Undecylenic Acid | 1
     Potassium Benzoate | 1
-    Phenoxyisopropanol | 1
+    Phenoxyisopropanol | 1 | rinseOffOnly
     Glyoxal | 1
     Formic Acid | 1
   `,

@@ -1,28 +1,39 @@
-import { checkAvoidances } from '@dewprint/core/avoidance';
+import { checkAvoidances, isAvoided } from '@dewprint/core/avoidance';
 import type { Product } from '@dewprint/core/context';
-import { ingredientKey } from '@dewprint/core/ingredients';
+import { ingredientKey, onceFor } from '@dewprint/core/ingredients';
 import { bandOf } from '@dewprint/core/report';
 import { foldText } from '@dewprint/core/text';
+import { isSameFormula, keysOf } from '../report/formula/sameFormula.ts';
 import { usageOfName, usageOfProduct, type Usage } from '../report/routine/routine.ts';
 import { scoreAcneFit } from '../report/scores/acneFit.ts';
 import { scoreIrritation } from '../report/scores/irritation.ts';
-import { isSameFormula } from '../report/scores/pastReactions.ts';
 import { scoreSafety } from '../report/scores/safety.ts';
 import type { Candidate, Situation } from './advice.ts';
 
 /** A kind of product to buy, with the ingredients that make it that kind. */
 export type ProductKind = [name: string, ...ingredients: string[]];
 
-function isRuledOut(product: Product, { context, unsuited, routine }: Situation): boolean {
-  const { id, productName, ingredients, read } = product;
-  const isTheSame = (other: Product) =>
-    foldText(other.productName) === foldText(productName) ||
-    isSameFormula(other.ingredients, ingredients);
+/** The ids and names of products that are in the routine already, or have caused trouble. */
+const takenOrBlamed = onceFor(({ context, unsuited, routine }: Situation) => {
+  const troubles = context.journal.filter(({ kind }) => kind !== 'goodDay');
+  const names = [...routine.map(({ name }) => name), ...unsuited.map((it) => it.productName)];
+  return {
+    ids: new Set([...routine.map((it) => it.scanId), ...troubles.flatMap((it) => it.scanIds)]),
+    names: new Set(names.map(foldText)),
+  };
+});
+
+function isRuledOut(
+  { id, productName, ingredients, read }: Product,
+  situation: Situation,
+): boolean {
+  const { context, unsuited } = situation;
+  const { ids, names } = takenOrBlamed(situation);
   return (
     read === 'partial' ||
-    routine.some((step) => step.scanId === id || foldText(step.name) === foldText(productName)) ||
-    context.journal.some(({ kind, scanIds }) => kind !== 'goodDay' && scanIds.includes(id)) ||
-    unsuited.some(isTheSame) ||
+    ids.has(id) ||
+    names.has(foldText(productName)) ||
+    unsuited.some((other) => isSameFormula(other.ingredients, ingredients)) ||
     checkAvoidances(ingredients, context.profile.avoidances, read).state !== 'none'
   );
 }
@@ -40,19 +51,19 @@ function fromScans(situation: Situation, fits: (candidate: Candidate) => boolean
     .flatMap((product) => {
       const { productName: name, id: scanId } = product;
       const candidate = { ...usageOfProduct(product), name, scanId };
-      if (!fits(candidate) || isRuledOut(product, situation)) return [];
-      return { ...candidate, tolerance: toleranceOf(candidate, situation) };
+      return fits(candidate)
+        ? { ...candidate, product, tolerance: toleranceOf(candidate, situation) }
+        : [];
     })
     .filter(({ tolerance }) => bandOf(tolerance) === 'good')
-    .sort((a, b) => b.tolerance - a.tolerance)[0];
+    .sort((a, b) => b.tolerance - a.tolerance)
+    .find(({ product }) => !isRuledOut(product, situation));
 }
 
 function suitsInGeneral([, ...ingredients]: ProductKind, { context, unsuited }: Situation) {
-  const blamed = new Set(unsuited.flatMap((product) => product.ingredients.map(ingredientKey)));
-  return (
-    !checkAvoidances(ingredients, context.profile.avoidances, 'complete').matches.length &&
-    !ingredients.some((name) => blamed.has(ingredientKey(name)))
-  );
+  const isBlamed = (name: string) =>
+    unsuited.some((product) => keysOf(product.ingredients).has(ingredientKey(name)));
+  return !ingredients.some((name) => isAvoided(name, context.profile.avoidances) || isBlamed(name));
 }
 
 /** One of the user's own scans if any fits, or else the first kind that they can use. */

@@ -11,7 +11,8 @@ const LAYERS: Record<Category, number | null> = {
   other: null,
 };
 
-const layerOf = ({ formula }: Usage) => LAYERS[formula.sunscreen ? 'sunscreen' : formula.category];
+const layerOf = ({ formula: { wholeFace, sunscreen, category } }: Usage) =>
+  wholeFace ? LAYERS[sunscreen ? 'sunscreen' : category] : null;
 
 /** Treatments are often put over a moisturiser on purpose, to soften them. */
 const isBuffered = (first: Usage, second: Usage): boolean =>

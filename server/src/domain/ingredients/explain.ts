@@ -1,4 +1,4 @@
-import type { Identity } from '@dewprint/core/ingredients';
+import { onceFor, type Identity } from '@dewprint/core/ingredients';
 import type { ReportIngredient } from '@dewprint/core/report';
 import { notesByName } from './notes.ts';
 import { FAMILY_CAUTIONS } from './texts/families.ts';
@@ -19,9 +19,7 @@ const UNRECOGNISED: Explanation = {
   general: false,
 };
 
-/** What there is to say of an ingredient, to anyone. */
-export function explain(identity: Identity | null): Explanation {
-  if (!identity) return UNRECOGNISED;
+const explainKnown = onceFor((identity: Identity): Explanation => {
   const note = notesByName().get(identity.inci);
   const [why, caution] = KIND_TEXTS[identity.kind];
   const usualCautions = FAMILY_CAUTIONS.filter(([family]) =>
@@ -34,4 +32,8 @@ export function explain(identity: Identity | null): Explanation {
     evidence: note?.evidence ?? null,
     general: !note,
   };
-}
+});
+
+/** What there is to say of an ingredient, to anyone. */
+export const explain = (identity: Identity | null): Explanation =>
+  identity ? explainKnown(identity) : UNRECOGNISED;

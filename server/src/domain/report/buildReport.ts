@@ -1,11 +1,13 @@
-import { checkAvoidances } from '@dewprint/core/avoidance';
+import { isAvoided } from '@dewprint/core/avoidance';
 import type { Product, SkinContext } from '@dewprint/core/context';
 import { overallScore, type Report, type ReportIngredient } from '@dewprint/core/report';
 import { foldText } from '@dewprint/core/text';
 import { explain } from '#server/domain/ingredients/index.ts';
 import type { Label } from '#server/domain/label/types.ts';
 import { judgeClaims } from './claims/judgeClaims.ts';
-import { readFormula, type Formula } from './formula/formula.ts';
+import type { Formula } from './formula/formula.ts';
+import { readFormula } from './formula/readFormula.ts';
+import { isSameFormula } from './formula/sameFormula.ts';
 import { adviserFor } from './forYou.ts';
 import { keyIngredientsOf } from './keyIngredients.ts';
 import { readPerson, type Person } from './person/person.ts';
@@ -15,7 +17,6 @@ import { scoreAcneFit } from './scores/acneFit.ts';
 import { scoreIrritation } from './scores/irritation.ts';
 import { scoreMarketing } from './scores/marketing.ts';
 import { scorePackaging } from './scores/packaging.ts';
-import { isSameFormula } from './scores/pastReactions.ts';
 import { scoreQuality } from './scores/quality.ts';
 import { scoreRoutineFit } from './scores/routineFit.ts';
 import { scoreSafety } from './scores/safety.ts';
@@ -25,18 +26,15 @@ import { writeVerdict } from './verdict.ts';
 const MODEL_VERSION = 'dewprint-rules-1';
 
 function describeIngredients(formula: Formula, person: Person): ReportIngredient[] {
-  const names = formula.components.map(({ name }) => name);
-  const { matches } = checkAvoidances(names, person.profile.avoidances, formula.read);
-  const avoided = new Set(matches.map(({ index }) => index));
   const keyIngredients = keyIngredientsOf(formula);
   const adviceOn = adviserFor(formula, person);
-  return formula.components.map((component, index) => {
+  return formula.components.map((component) => {
     const { name, identity, doubtful, mayContain, strength } = component;
     return {
       name,
       inci: identity?.inci ?? null,
       ...explain(identity),
-      avoidMatch: avoided.has(index),
+      avoidMatch: isAvoided(name, person.profile.avoidances),
       forYou: adviceOn(component),
       key: keyIngredients.has(component),
       doubtful,

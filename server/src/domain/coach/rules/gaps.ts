@@ -42,7 +42,7 @@ function addBasic(situation: Situation, basic: Basic, reason: string): Advice[] 
 export function missingSunscreen(situation: Situation): Advice[] {
   const { routine, person } = situation;
   // One that is in the wrong slot is moved instead.
-  if (routine.some(({ formula }) => formula.sunscreen)) return [];
+  if (routine.some((step) => serves(step, 'sunscreen'))) return [];
   const sensitiser = routine.find(({ formula }) => sunSensitisersOf(formula).length);
   const needsIt = person.profile.goals.some((it) => it === 'brightening' || it === 'anti-aging');
   const usually = needsIt
@@ -88,6 +88,7 @@ export function unservedGoals(situation: Situation): Advice[] {
     if (!fact || worksOn(treatments, goal) || routine.some((step) => step.prescribed)) return [];
     const fits = (it: Candidate) =>
       helpsWith(it, goal) &&
+      it.formula.wholeFace &&
       !it.formula.sunscreen &&
       !it.formula.rinseOff &&
       !it.actives.includes('retinoid') &&

@@ -1,9 +1,9 @@
-import { lacks } from '../../report/routine/basics.ts';
+import { lacks, serves } from '../../report/routine/basics.ts';
 import { afterDark } from '../../report/routine/bestSlot.ts';
 import { removing, swapping, type Advice, type Situation } from '../advice.ts';
 
 export function sunscreenAfterDark({ routine }: Situation): Advice[] {
-  const late = routine.filter(({ formula, slot }) => formula.sunscreen && slot !== 'morning');
+  const late = routine.filter((step) => serves(step, 'sunscreen') && step.slot !== 'morning');
   return late.map((step, index) => {
     const reason = `It is in your ${step.slot} routine, where sunscreen has nothing to do`;
     return index === 0 && lacks(routine, 'sunscreen')

@@ -4,6 +4,7 @@ import type { Family } from '@dewprint/core/ingredients';
 export const FAMILY_CAUTIONS: readonly (readonly [Family, string])[] = [
   ['banned', 'It is not allowed in skincare sold in the EU.'],
   ['rinseOffOnly', 'The EU allows it only in products that are rinsed off.'],
+  ['medicine', 'The EU treats it as a medicine.'],
   ['prescription', 'It needs a prescription in many countries.'],
   ['formaldehydeReleaser', 'Avoid it if you are allergic to formaldehyde.'],
   ['fragranceAllergen', 'It is among the fragrance allergens that EU labels must name.'],

@@ -55,6 +55,8 @@ const SCENT_COMPOUNDS = `
   Santalol | | The main scent compound of sandalwood. | An occasional allergen.
   Sclareol | | An amber-scented compound from clary sage. | An uncommon allergen.
   Trimethylbenzenepropanol | | Majantol, a synthetic lily-of-the-valley scent. | An occasional allergen.
+  Hexyl Salicylate | | A soft, green floral scent. | A weak allergen. The body turns it into salicylic acid, so the EU limits it.
+  Methyl Eugenol | | A natural part of rose, basil and bay oils. | It caused tumours in animals at high doses, so the EU allows only traces.
   Musk Ketone | | An older synthetic musk. | It builds up in the body and the environment, so the EU limits it.
   Musk Ambrette | | An older synthetic musk, once common in aftershave. | It caused lasting allergy to sunlight.
   Menthol | moderate | Triggers the skin’s cold receptors, which feels fresh and eases itching for a while. | It can sting sensitive skin and set off rosacea. Allergy is uncommon.

@@ -1,6 +1,13 @@
-import { checkAvoidances } from '@dewprint/core/avoidance';
+import { checkAvoidances, listingOf } from '@dewprint/core/avoidance';
 import { FAMILIES, type Family } from '@dewprint/core/ingredients';
-import { inWords, membersOf, type Component, type Formula } from '../formula/formula.ts';
+import {
+  holdersOf,
+  inWords,
+  isMostlyIdentified,
+  unidentifiedIn,
+  type Component,
+  type Formula,
+} from '../formula/formula.ts';
 import {
   consistent,
   inconsistent,
@@ -27,16 +34,21 @@ interface Absence {
   lookAlikes?: [names: RegExp, why: string];
 }
 
-/** Names that were not recognised or not read surely, and could be members of the families. */
+/** Names outside the catalogue that could be members of the families, or were not read surely. */
 function couldBeAmong({ components }: Formula, families: readonly Family[]): Component[] {
-  const unknown = components.filter(({ identity }) => !identity);
+  const unknown = components.filter(({ identity }) => !identity || identity.general);
   const { matches, doubts } = checkAvoidances(
     unknown.map(({ name }) => name),
     families.map((family) => FAMILIES[family].title),
     'complete',
   );
-  const flagged = new Set([...matches, ...doubts].map(({ index }) => index));
-  return unknown.filter(({ doubtful }, index) => doubtful || flagged.has(index));
+  const indexesOf = (flags: readonly { index: number | null }[]) =>
+    new Set(flags.map(({ index }) => index));
+  const flagged = indexesOf([...matches, ...doubts]);
+  const misplaced = indexesOf(doubts.filter(({ cause }) => cause === 'unrecognised'));
+  return unknown.filter(({ identity, doubtful }, index) =>
+    identity ? misplaced.has(index) : doubtful || flagged.has(index),
+  );
 }
 
 /** Confirms that something is absent only when the whole list was read and understood. */
@@ -46,7 +58,9 @@ export function confirmAbsence(
   reason: string,
 ): Judgement {
   if (formula.read === 'partial') return PARTLY_READ;
-  const suspects = couldBeAmong(formula, families);
+  const suspects = isMostlyIdentified(formula)
+    ? couldBeAmong(formula, families)
+    : unidentifiedIn(formula);
   return suspects.length
     ? unclear(`This cannot be confirmed, because ${inWords(suspects)} could not be identified.`)
     : consistent(reason);
@@ -57,16 +71,37 @@ function leftOpenBy({ components }: Formula, [applies, why]: Caveat): Judgement 
   return from.length ? unclear(`The list has ${inWords(from)}. ${why}`, from) : null;
 }
 
-const isNamed = ({ identity, name }: Component, names: RegExp): boolean =>
-  names.test(identity?.inci ?? name);
+const isNamed = ({ name }: Component, names: RegExp): boolean =>
+  names.test(name) || listingOf(name).identities.some(({ inci }) => names.test(inci));
+
+function contradictedBy(members: readonly Component[]): Judgement | null {
+  const certain = members.filter(({ mayContain }) => !mayContain);
+  if (certain.length) return inconsistent(`The list has ${inWords(certain)}.`, certain);
+  return members.length ? unclear(`It may contain ${inWords(members)}.`, members) : null;
+}
+
+/** For whatever a profile could name as an avoidance, by the same rules. */
+export const absenceOfTag =
+  (tag: string): Judge =>
+  (formula) => {
+    const { components } = formula;
+    const names = components.map(({ name }) => name);
+    const { matches, doubts } = checkAvoidances(names, [tag], 'complete');
+    const at = ({ index }: { index: number | null }) => components[index ?? -1] ?? [];
+    const found = contradictedBy(matches.filter(({ lettersOnly }) => !lettersOnly).flatMap(at));
+    if (found) return found;
+    const unsure = doubts.filter(({ cause }) => cause !== 'related').flatMap(at);
+    return unsure.length
+      ? unclear(`This cannot be confirmed, because ${inWords(unsure)} could hold it.`)
+      : confirmAbsence(formula, [], `No ${tag} is listed.`);
+  };
 
 export const absenceOf =
   ({ families, only, noun, borderline, hiddenIn, lookAlikes }: Absence): Judge =>
   (formula) => {
-    const members = membersOf(formula, ...families).filter((it) => !only || isNamed(it, only));
-    const certain = members.filter(({ mayContain }) => !mayContain);
-    if (certain.length) return inconsistent(`The list has ${inWords(certain)}.`, certain);
-    if (members.length) return unclear(`It may contain ${inWords(members)}.`, members);
+    const members = holdersOf(formula, ...families).filter((it) => !only || isNamed(it, only));
+    const found = contradictedBy(members);
+    if (found) return found;
 
     const stretched = borderline && leftOpenBy(formula, borderline);
     if (stretched) return stretched;

@@ -1,4 +1,5 @@
 import { isNegated, leadInTo, phrase } from '../prose.ts';
+import type { FoundClaim } from './judgement.ts';
 import { SUBJECTS, type Subject } from './subjects.ts';
 
 interface Mention {
@@ -9,7 +10,7 @@ interface Mention {
   synthetic: boolean;
 }
 
-const QUALIFIER = '(?:added|any|harsh|drying|synthetic|artificial) ';
+const QUALIFIER = '(?:added|any|harsh|drying|denatured|synthetic|artificial) ';
 const MENTION = phrase(
   `((?:${QUALIFIER}){0,2})(?:${SUBJECTS.map(({ words }) => `(${words})`).join('|')})`,
   'g',
@@ -18,25 +19,28 @@ const MENTION = phrase(
 const FIRM_OPENER =
   'free (from|of)|(formulated|made) without|(does not|doesnt|never) (contains?|uses?)|(contains?|with|has) no';
 const OPENER = phrase(
-  `(${FIRM_OPENER}|without|\\bno|\\bzero|(?<![\\d.,])0 %|\\bsans|ohne|\\bsin|senza|zonder) :? •? $`,
+  `(${FIRM_OPENER}|without|\\bno|\\bzero|(?<![\\d.,])0 %|\\bsans|ohne|\\bsin|libre de|senza|zonder|\\bsem|\\bu(tan|den|ten)) :? •? $`,
 );
 const UNKNOWN_ITEMS = '([a-z][a-z\\d\\s-]{1,28}[,/•] ){0,3}';
 const LAST_UNKNOWN_ITEM = '([a-z][a-z\\d\\s-]{1,28}\\s(and|or|&) )?';
 const OPENER_THEN_UNKNOWN_ITEMS = phrase(
   `(${FIRM_OPENER}) :? (?<items>${UNKNOWN_ITEMS}${LAST_UNKNOWN_ITEM})$`,
 );
-const JOINT = phrase('^ [,/&+•]? (and|n?or|et|ni|und)? $');
+const JOINT = phrase('^ [,/&+•]? (and|n?or|et|ni|und|y|en?)? $');
 const JOINT_OVER_UNKNOWN_ITEMS = phrase(`^ [,/•] ${UNKNOWN_ITEMS}${LAST_UNKNOWN_ITEM}(and|or)? $`);
 const REPEATED_OPENER = /^(no|sans)$/;
 const NEW_THOUGHT = /\b(with|contains?|but|just|only|rich|enriched|infused|made|plus|it|is|for)\b/;
 const ITEM_END = phrase(
   '^(\\s?([,/&+•.!;()\\n]|$)| (and|n?or|no|et|ni|und|for|to|so|that|which|added|free)|\\s-)',
 );
-const FREE = phrase('^ (free(?! (from|of|radical))|frei)');
+const FREE = phrase('^ (free(?! (from|of|radical))|frei|vrij|fri\\b)');
 const LIST_START = phrase('(^|[\\n:]|\\b(is|are|its|100 %)) $');
-/** Enough of what follows a mention to see how it ends. */
+/** Enough of what stands before and after a mention to see how its list opens and ends. */
+const HEAD_LENGTH = 100;
 const TAIL_LENGTH = 20;
 
+const headOf = (text: string, { start }: Mention) =>
+  text.slice(Math.max(0, start - HEAD_LENGTH), start);
 const tailOf = (text: string, { end }: Mention) => text.slice(end, end + TAIL_LENGTH);
 
 function findMentions(text: string): Mention[] {
@@ -51,7 +55,7 @@ function findMentions(text: string): Mention[] {
 }
 
 function opensList(text: string, mention: Mention): boolean {
-  const before = text.slice(Math.max(0, mention.start - 100), mention.start);
+  const before = headOf(text, mention);
   const direct = OPENER.exec(before);
   if (direct) return !isNegated(before.slice(0, direct.index));
   const items = OPENER_THEN_UNKNOWN_ITEMS.exec(before)?.groups?.items;
@@ -102,11 +106,19 @@ function listedBeforeFree(text: string, mentions: Mention[]): Mention[] {
   return claimed;
 }
 
+function wordingOf(text: string, mention: Mention): string {
+  const name = text.slice(mention.start, mention.end);
+  const free = FREE.exec(tailOf(text, mention));
+  return free ? name + free[0] : (OPENER.exec(headOf(text, mention))?.[0] ?? 'no ') + name;
+}
+
 /** What folded prose says that the product does not contain. */
-export function findFreeFrom(text: string): Subject[] {
+export function findFreeFrom(text: string): FoundClaim[] {
   const mentions = findMentions(text);
-  const subjects = [...listedAfterOpener(text, mentions), ...listedBeforeFree(text, mentions)]
+  return [...listedAfterOpener(text, mentions), ...listedBeforeFree(text, mentions)]
     .sort((a, b) => a.start - b.start)
-    .map(({ subject, synthetic }) => (synthetic && subject.synthetic) || subject);
-  return [...new Set(subjects)];
+    .map((mention) => {
+      const { title, judge } = (mention.synthetic && mention.subject.synthetic) || mention.subject;
+      return { title, judge, wording: wordingOf(text, mention) };
+    });
 }

@@ -6,9 +6,20 @@ export interface Judgement extends Omit<Claim, 'text'> {
   from: readonly Component[];
 }
 
-export type JudgedClaim = Claim & Judgement;
+/** `text` is the title, followed by the label's own words where they differ. */
+export type JudgedClaim = Claim & Judgement & { title: string };
 
 export type Judge = (formula: Formula) => Judgement;
+
+export interface ClaimKind {
+  title: string;
+  judge: Judge;
+}
+
+export interface FoundClaim extends ClaimKind {
+  /** As the folded prose has it. */
+  wording: string;
+}
 
 const judgement =
   (verdict: ClaimVerdict) =>

@@ -1,6 +1,13 @@
 import type { Family } from '@dewprint/core/ingredients';
 import { isUseful, supportFor, type Benefit } from '../formula/benefits.ts';
-import { belongsTo, inWords, isMain, membersOf, type Formula } from '../formula/formula.ts';
+import {
+  belongsTo,
+  inWords,
+  isMain,
+  membersOf,
+  unidentifiedIn,
+  type Formula,
+} from '../formula/formula.ts';
 import {
   isKnownAllergen,
   isLeadingAllergen,
@@ -25,9 +32,9 @@ import {
 const GENTLE_POINTS = { doubtful: 6, contradicted: 20 };
 
 /** A list contradicts a claim by lacking something only if all of it was read and understood. */
-function findWanting({ components, read }: Formula, lack: string): Judgement {
-  if (read === 'partial') return PARTLY_READ;
-  const unknown = components.filter(({ identity }) => !identity);
+function findWanting(formula: Formula, lack: string): Judgement {
+  if (formula.read === 'partial') return PARTLY_READ;
+  const unknown = unidentifiedIn(formula);
   return unknown.length
     ? unclear(`${lack}, but ${inWords(unknown)} could not be identified.`)
     : inconsistent(`${lack}.`);
@@ -37,7 +44,12 @@ export const judgeBenefit =
   (benefit: Benefit, purpose: string): Judge =>
   (formula) => {
     const { level, from, hindrance } = supportFor(formula, benefit);
-    if (level === 'good') return consistent(`${inWords(from)} can ${purpose}.`, from);
+    if (level === 'good') {
+      const actives = from.filter((it) => !belongsTo(it, 'uvFilter'));
+      return actives.length
+        ? consistent(`${inWords(actives)} can ${purpose}.`, actives)
+        : consistent(`${inWords(from)} can help by preventing further sun damage.`, from);
+    }
     if (level === 'unproven') {
       return consistent(`${inWords(from)} may ${purpose}, though the evidence is limited.`, from);
     }
@@ -99,7 +111,7 @@ export const judgeNonComedogenic: Judge = (formula) => {
   if (!rated.length) {
     const reason =
       'Nothing high in the list is rated pore-clogging, though only a test can prove it.';
-    return confirmAbsence(formula, [], reason);
+    return confirmAbsence(formula, ['oil'], reason);
   }
   const leading = rated.filter(isMain);
   return leading.length > 1 && !formula.rinseOff
@@ -126,7 +138,7 @@ export const judgeHypoallergenic: Judge = (formula) => {
 };
 
 export const judgeGentle: Judge = (formula) => {
-  const irritants = findIrritants(formula).sort((a, b) => b.points - a.points);
+  const irritants = findIrritants(formula).toSorted((a, b) => b.points - a.points);
   const from = irritants.flatMap((irritant) => irritant.from);
   const points = totalOf(irritants);
   if (points >= GENTLE_POINTS.contradicted) {

@@ -1,6 +1,6 @@
 import type { Family } from '@dewprint/core/ingredients';
 import { belongsTo } from '../formula/formula.ts';
-import { isNegated, leadInTo, phrase } from '../prose.ts';
+import { phrase } from '../prose.ts';
 import { absenceOf } from './absence.ts';
 import { beyondAList, type Judge } from './judgement.ts';
 import {
@@ -14,9 +14,10 @@ import {
   judgeSpf,
   judgeUnscented,
 } from './judges.ts';
+import { ALCOHOL_FREE, FRAGRANCE_FREE } from './subjects.ts';
 
-const promise = (text: string, words: string, judge: Judge) => ({
-  text,
+const promise = (title: string, words: string, judge: Judge) => ({
+  title,
   pattern: phrase(words, 'g'),
   judge,
 });
@@ -28,12 +29,22 @@ const featuring = (noun: string, family: Family) =>
     judgePresence(family, `form of ${noun}`),
   );
 
-/** Every claim but the free-from ones. */
-const PROMISES = [
-  promise('Unscented', 'unscented|unperfumed|unfragranced|scent free', judgeUnscented),
+/** Every claim that is not worded as "free from" something. */
+export const PROMISES = [
+  promise(
+    FRAGRANCE_FREE.title,
+    '(un|non) (perfumed|fragranced|parfum(e|iert))',
+    FRAGRANCE_FREE.judge,
+  ),
+  promise(ALCOHOL_FREE.title, 'non alcohol', ALCOHOL_FREE.judge),
+  promise(
+    'Unscented',
+    '(un|non) scented|(scent|odou?r) (free|less)|\\bno (added )?scent',
+    judgeUnscented,
+  ),
   promise(
     'Non-comedogenic',
-    'non (comedogen|acnegenic|pore clogging)|(wont|not|doesnt|without) (clog|block)(ging|ing)? (your |the )?pores',
+    '(non?|nicht|nao) ([ck]omedogen|acnegenic|pore clogging)|(wont|not|never|doesnt|without) (clog|block)(ging|ing)? (your |the )?pores',
     judgeNonComedogenic,
   ),
   promise('Hypoallergenic', 'hypo allergen', judgeHypoallergenic),
@@ -58,18 +69,18 @@ const PROMISES = [
   ),
   promise(
     'Brightening',
-    'brighten|brighter|dark spot|evens? (out )?(the )?skin tone|pigmentation',
+    'brighten|brighter|whitening|(?<!en)lightening|illuminating|dark spot|evens? (out )?(the )?(skin )?tone|pigmentation|eclaircissant|aufhellend|iluminador',
     judgeBenefit('brightening', 'even out skin tone'),
   ),
   promise(
     'Barrier support',
-    'barrier (support|repair|restor|cream|care|boost|strength|protect|defen)|(support|repair|restor|strengthen|protect|maintain|reinforc|rebuild)[^.]{0,40}barrier',
+    'barrier (support|repair|restor|cream|care|boost|strength|protect|defen|recover|renew|friendly|serum|balm)|(support|repair|restor|strengthen|protect|maintain|rei?nforc|rebuild|replenish|fortif|boost|nourish|improv|healthy|stronger|starkt)[^.]{0,40}barrier',
     judgeBenefit('barrier', 'support the skin barrier'),
   ),
   promise(
     'Hydrating',
     '(?<!de|carbo|mono|chloro)hydrat(ing|es|ion|ante?)',
-    judgeBenefit('hydration', 'hold water in the skin'),
+    judgeBenefit('hydration', 'keep skin moisturised'),
   ),
   promise(
     'Moisturising',
@@ -151,33 +162,3 @@ const PROMISES = [
     beyondAList('The term has no agreed definition to check a list against.'),
   ),
 ];
-
-/** Directions and warnings name other products: "use a broad spectrum sunscreen". */
-const ADVICE = phrase(
-  [
-    '\\b(use|wear|apply|using) (an?|your)\\b',
-    '\\b(use|wear|apply) (a )?(daily )?(sun|spf|broad)',
-    '\\b(use|wear|before|after) $',
-    '\\b(before|after|under) (your|an?|applying|using)\\b',
-    'follow(ed)? (up )?(with|by|$)',
-    '\\b(using|used|mix|pairs?|combines?|layers?|works|together|conjunction|compatible) (it|well)? $',
-    '\\b(with|any|using) other',
-    '\\bavoid|\\bif you|\\buse of\\b',
-    '(minimum|at least) (of)? $',
-  ].join('|'),
-);
-/** A line that stops on one of these words runs on into the next. */
-const FINISHED_LINE =
-  /(?<!\b(?:an?|your|other|with|by|use|wear|spectrum|minimum|least|before|after))\n/;
-
-/** The promises that folded prose makes, in the order in which it makes them. */
-export function findPromises(text: string): { text: string; judge: Judge }[] {
-  const isClaimed = ({ index }: { index: number }) => {
-    const leadIn = leadInTo(text, index);
-    return !isNegated(leadIn) && !ADVICE.test(leadIn.split(FINISHED_LINE).at(-1) ?? '');
-  };
-  return PROMISES.flatMap((found) => {
-    const match = [...text.matchAll(found.pattern)].find(isClaimed);
-    return match ? { ...found, index: match.index } : [];
-  }).sort((a, b) => a.index - b.index);
-}

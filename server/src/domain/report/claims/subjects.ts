@@ -1,13 +1,12 @@
+import { capitalise } from '@dewprint/core/text';
 import { belongsTo, isMain, type Component } from '../formula/formula.ts';
 import { isAlkali } from '../formula/groups.ts';
-import { absenceOf } from './absence.ts';
-import { beyondAList, type Judge } from './judgement.ts';
+import { absenceOf, absenceOfTag } from './absence.ts';
+import { beyondAList, type ClaimKind } from './judgement.ts';
 import { judgeNaturalScent } from './judges.ts';
 
 /** Something that a label can say that it is free from. */
-export interface Subject {
-  text: string;
-  judge: Judge;
+export interface Subject extends ClaimKind {
   /** The narrower claim that "synthetic" or "artificial" makes of it. */
   synthetic?: Subject;
 }
@@ -20,28 +19,47 @@ const carriesScent = (it: Component): boolean =>
     : belongsTo(it, 'fragranceAllergen') && !belongsTo(it, 'preservative');
 
 const DYE_FREE: Subject = {
-  text: 'No synthetic dyes',
+  title: 'No synthetic dyes',
   judge: absenceOf({ families: ['syntheticDye'], noun: 'synthetic dye' }),
 };
+
+export const FRAGRANCE_FREE: Subject = {
+  title: 'Fragrance-free',
+  judge: absenceOf({
+    families: ['fragrance', 'essentialOil'],
+    noun: 'perfume, scent ingredient or essential oil',
+    borderline: [carriesScent, 'That is not perfume, but it carries scent compounds.'],
+    lookAlikes: [
+      /^Benzyl Alcohol$/,
+      'as a preservative; it can still matter to a fragrance allergy',
+    ],
+  }),
+  synthetic: { title: 'No synthetic fragrance', judge: judgeNaturalScent },
+};
+
+export const ALCOHOL_FREE: Subject = {
+  title: 'Alcohol-free',
+  judge: absenceOf({
+    families: ['dryingAlcohol'],
+    noun: 'drying alcohol',
+    lookAlikes: [/ Alcohols?$/, 'the claim is about ethanol, not fatty or preservative alcohols'],
+  }),
+};
+
+const oneIngredient = (tag: string, words = tag.toLowerCase()) => ({
+  title: `${capitalise(tag)}-free`,
+  words,
+  judge: absenceOfTag(tag),
+});
 
 /** `words` is a phrase with no capturing group. Longer names come before those inside them. */
 export const SUBJECTS: (Subject & { words: string })[] = [
   {
-    text: 'Fragrance-free',
-    words: 'fragrances?|perfumes?|parfums?|profumo|duftstoffe?',
-    judge: absenceOf({
-      families: ['fragrance', 'essentialOil'],
-      noun: 'perfume, scent ingredient or essential oil',
-      borderline: [carriesScent, 'That is not perfume, but it carries scent compounds.'],
-      lookAlikes: [
-        /^Benzyl Alcohol$/,
-        'as a preservative; it can still matter to a fragrance allergy',
-      ],
-    }),
-    synthetic: { text: 'No synthetic fragrance', judge: judgeNaturalScent },
+    ...FRAGRANCE_FREE,
+    words: 'fragrances?|fragr?ancias?|perfumes?|parf[uy]m[se]?|profum[oi]|duftstoff(?:en?)?',
   },
   {
-    text: 'Essential-oil-free',
+    title: 'Essential-oil-free',
     words: 'essential oils?|huiles? essentielles?',
     judge: absenceOf({
       families: ['essentialOil'],
@@ -50,22 +68,22 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'Mineral oil-free',
-    words: 'mineral oils?|petrolatum|petroleum|paraffins?|huiles? minerales?',
+    title: 'Mineral oil-free',
+    words: 'mineral oils?|petrolatum|petroleum|paraffins?|huiles? minerales?|mineralole?',
     judge: absenceOf({ families: ['mineralOil'], noun: 'mineral oil, petrolatum or paraffin' }),
   },
   {
-    text: 'Palm-free',
+    title: 'Palm-free',
     words: 'palm oil',
     judge: beyondAList('Many ingredients can be made from palm oil, and a list gives no sources.'),
   },
   {
-    text: 'Nut-free',
+    title: 'Nut-free',
     words: '(?:tree |pea|(?<!coco))nuts?(?: oils?)?(?!ri)',
     judge: absenceOf({ families: ['treeNut', 'peanut'], noun: 'tree nut or peanut ingredient' }),
   },
   {
-    text: 'Oil-free',
+    title: 'Oil-free',
     words: '(?<!coconut )oils?(?!y|iness| control| slick)',
     judge: absenceOf({
       families: ['oil'],
@@ -78,21 +96,16 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'Alcohol-free',
-    words: 'alcohols?|(?<!oxy)ethanol|alcool|alkohol',
-    judge: absenceOf({
-      families: ['dryingAlcohol'],
-      noun: 'drying alcohol',
-      lookAlikes: [/ Alcohols?$/, 'the claim is about ethanol, not fatty or preservative alcohols'],
-    }),
+    ...ALCOHOL_FREE,
+    words: 'alcohols?|(?<!oxy)ethanol|alcoo?l|alkohol',
   },
   {
-    text: 'Paraben-free',
-    words: 'paraben(?:os|es|[sei])?',
+    title: 'Paraben-free',
+    words: 'paraben(?:os|e[snr]|[sei])?',
     judge: absenceOf({ families: ['paraben'], noun: 'paraben' }),
   },
   {
-    text: 'Sulfate-free',
+    title: 'Sulfate-free',
     words: '(?<!(?:lauryl|laureth) )sul(?:f|ph)at(?:es?|os)',
     judge: absenceOf({
       families: ['sulfate'],
@@ -104,18 +117,18 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'SLS-free',
+    title: 'SLS-free',
     words: 'sls|sodium lauryl sul(?:f|ph)ate',
-    judge: absenceOf({ families: ['sulfate'], only: /Lauryl|Coco/, noun: 'lauryl sulfate' }),
+    judge: absenceOf({ families: ['sulfate'], only: /lauryl|coco/i, noun: 'lauryl sulfate' }),
   },
   {
-    text: 'SLES-free',
+    title: 'SLES-free',
     words: 'sles|sodium laureth sul(?:f|ph)ate',
-    judge: absenceOf({ families: ['sulfate'], only: /Laureth/, noun: 'laureth sulfate' }),
+    judge: absenceOf({ families: ['sulfate'], only: /laureth/i, noun: 'laureth sulfate' }),
   },
   {
-    text: 'Silicone-free',
-    words: 'sili[ck]on(?:es?|as?|s)?',
+    title: 'Silicone-free',
+    words: 'sili[ck]on(?:es|en\\b|as|[eais])?',
     judge: absenceOf({
       families: ['silicone'],
       noun: 'silicone',
@@ -123,7 +136,7 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'Phthalate-free',
+    title: 'Phthalate-free',
     words: 'ph?thalates?',
     judge: absenceOf({
       families: ['phthalate'],
@@ -132,7 +145,7 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'Soap-free',
+    title: 'Soap-free',
     words: 'soaps?(?!y)|savon',
     judge: absenceOf({
       families: ['soap'],
@@ -144,29 +157,29 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'PEG-free',
+    title: 'PEG-free',
     words: 'pegs?',
     judge: absenceOf({ families: ['peg'], noun: 'PEG compound' }),
   },
-  { ...DYE_FREE, text: 'Dye-free', words: 'dyes?' },
+  { ...DYE_FREE, title: 'Dye-free', words: 'dyes?' },
   {
-    text: 'Colourant-free',
+    title: 'Colourant-free',
     words: 'colou?r(?:ants?|ings?|s)?|farbstoffe?',
     judge: absenceOf({ families: ['colourant'], noun: 'colourant' }),
     synthetic: DYE_FREE,
   },
   {
-    text: 'Formaldehyde-free',
+    title: 'Formaldehyde-free',
     words: 'formaldehydes?(?: (?:releasers?|donors?))?',
     judge: absenceOf({ families: ['formaldehydeReleaser'], noun: 'source of formaldehyde' }),
   },
   {
-    text: 'Isothiazolinone-free',
-    words: '(?:methyl)?(?:chloro)?isothiazolinones?|\\bmci\\b',
+    title: 'Isothiazolinone-free',
+    words: '(?:methyl)?(?:chloro)?isothiazolinones?|\\b(?:mci|mi|c?mit)(?=-free| ?[/,])',
     judge: absenceOf({ families: ['isothiazolinone'], noun: 'isothiazolinone' }),
   },
   {
-    text: 'Preservative-free',
+    title: 'Preservative-free',
     words: 'preservatives?|conservateurs?',
     judge: absenceOf({
       families: ['preservative'],
@@ -177,21 +190,21 @@ export const SUBJECTS: (Subject & { words: string })[] = [
       ],
     }),
     synthetic: {
-      text: 'No synthetic preservatives',
+      title: 'No synthetic preservatives',
       judge: beyondAList('A list does not say how a preservative was made.'),
     },
   },
   {
-    text: 'Lanolin-free',
+    title: 'Lanolin-free',
     words: 'lanoline?',
     judge: absenceOf({ families: ['lanolin'], noun: 'lanolin' }),
   },
   {
-    text: 'Gluten-free',
+    title: 'Gluten-free',
     words: 'gluten',
     judge: absenceOf({
       families: ['gluten'],
-      only: /Gluten|Protein|Flour/,
+      only: /gluten|protein|flour/i,
       noun: 'wheat, barley or rye ingredient',
       borderline: [
         (it) => belongsTo(it, 'gluten'),
@@ -200,27 +213,26 @@ export const SUBJECTS: (Subject & { words: string })[] = [
     }),
   },
   {
-    text: 'Soy-free',
+    title: 'Soy-free',
     words: 'soya?',
     judge: absenceOf({ families: ['soy'], noun: 'soy ingredient' }),
   },
   {
-    text: 'No chemical UV filters',
+    title: 'No chemical UV filters',
     words: 'chemical (?:uv |sun )?(?:filters?|sunscreens?)',
     judge: absenceOf({ families: ['organicFilter'], noun: 'chemical UV filter' }),
   },
-  {
-    text: 'Oxybenzone-free',
-    words: 'oxybenzone',
-    judge: absenceOf({ families: ['organicFilter'], only: /^Benzophenone-3$/, noun: 'oxybenzone' }),
-  },
-  {
-    text: 'Octinoxate-free',
-    words: 'octinoxate',
-    judge: absenceOf({
-      families: ['organicFilter'],
-      only: /^Ethylhexyl Methoxycinnamate$/,
-      noun: 'octinoxate',
-    }),
-  },
+  oneIngredient('oxybenzone'),
+  oneIngredient('octinoxate'),
+  oneIngredient('octocrylene'),
+  oneIngredient('PABA', '\\bpaba\\b'),
+  oneIngredient('propylene glycol'),
+  oneIngredient('phenoxyethanol'),
+  oneIngredient('triclosan'),
+  oneIngredient('hydroquinone'),
+  oneIngredient('retinol', 'retinol(?! alternative)'),
+  oneIngredient('talc', '\\btalc(?:um)?'),
+  oneIngredient('aluminium', 'alumini?um'),
+  oneIngredient('BHT', '\\bbht\\b'),
+  oneIngredient('EDTA', '\\bedta\\b'),
 ];

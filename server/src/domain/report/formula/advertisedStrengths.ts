@@ -1,5 +1,6 @@
 import type { Identity } from '@dewprint/core/ingredients';
 import { phrase } from '../prose.ts';
+import type { Identified } from './amounts.ts';
 
 interface Advertised {
   pattern: RegExp;
@@ -39,10 +40,8 @@ const ADVERTISED = [
 ];
 
 /** Fills in strengths that the folded text around the list states: "Glycolic Acid 7% Toner". */
-export function withAdvertisedStrengths<
-  Item extends { identity: Identity | null; strength: number | null },
->(list: readonly Item[], text: string): Item[] {
-  const strengths = new Map<Item, number>();
+export function withAdvertisedStrengths(list: readonly Identified[], text: string): Identified[] {
+  const strengths = new Map<Identified, number>();
   for (const { pattern, names, mostPercent } of ADVERTISED) {
     const [, after, before] = pattern.exec(text) ?? [];
     const percent = Number((after ?? before)?.replace(',', '.'));
@@ -50,5 +49,8 @@ export function withAdvertisedStrengths<
     const item = list.find(({ identity }) => identity && names(identity));
     if (item && !strengths.has(item)) strengths.set(item, percent);
   }
-  return list.map((item) => ({ ...item, strength: item.strength ?? strengths.get(item) ?? null }));
+  return list.map((item) => {
+    const strength = strengths.get(item);
+    return strength && item.strength === null ? { ...item, strength } : item;
+  });
 }

@@ -1,18 +1,6 @@
-import type { Identity } from '@dewprint/core/ingredients';
-import { foldText } from '@dewprint/core/text';
-import type { ListedIngredient } from '#server/domain/label/types.ts';
+import type { Amount, Component } from './formula.ts';
 
-/** Roughly how much of an ingredient there is. `trace` is about 1% or less. */
-export type Amount = 'main' | 'middle' | 'unknown' | 'trace';
-
-export const AMOUNT_WEIGHTS: Record<Amount, number> = {
-  main: 1,
-  middle: 0.6,
-  unknown: 0.45,
-  trace: 0.2,
-};
-
-type Identified = ListedIngredient & { identity: Identity | null };
+export type Identified = Omit<Component, 'amount'>;
 
 const MAIN_PLACES = 5;
 const MIDDLE_PLACES = 18;
@@ -32,7 +20,7 @@ const marksOnePercent = ({ identity }: Identified): boolean =>
 function isAlphabetical(list: readonly Identified[]): boolean {
   const keys = list
     .filter(({ identity }) => identity?.kind !== 'water')
-    .map(({ name }) => foldText(name).replace(/[^a-z]/g, '')[0] ?? '');
+    .map(({ name }) => /[a-z]/i.exec(name)?.[0].toLowerCase() ?? '');
   const strays = keys.filter((key, index) => key < (keys[index - 1] ?? '')).length;
   return (
     keys.length >= SHORTEST_ALPHABETICAL_LIST && strays <= Math.floor(keys.length / NAMES_PER_STRAY)
@@ -44,19 +32,24 @@ function amountOfStrength(percent: number): Amount {
   return percent >= TRACE_PERCENT ? 'middle' : 'trace';
 }
 
+/** An acid that a product is named for is there to exfoliate, wherever the list puts it. */
+const isNamesakeAcid = ({ identity, families }: Identified, productName: string): boolean =>
+  (families.includes('aha') || families.includes('bha')) &&
+  !!identity &&
+  productName.includes(identity.inci.toLowerCase());
+
 /** Adds each ingredient's amount, from its stated strength or else its place in the list. */
-export function withAmounts<Item extends Identified>(
-  list: readonly Item[],
-): (Item & { amount: Amount })[] {
+export function withAmounts(list: readonly Identified[], productName: string): Component[] {
   const ranked = list.filter(({ drugActive, mayContain }) => !drugActive && !mayContain);
   const places = new Map(ranked.map((item, place) => [item, place]));
   const alphabetical = isAlphabetical(ranked);
   const marker = ranked.findIndex((item, place) => place > 1 && marksOnePercent(item));
   const tracesFrom = marker < 0 ? MIDDLE_PLACES : Math.min(marker, MIDDLE_PLACES);
 
-  function amountOf(item: Item): Amount {
+  function amountOf(item: Identified): Amount {
     if (item.drugActive) return 'main';
     if (item.strength !== null) return amountOfStrength(item.strength);
+    if (isNamesakeAcid(item, productName)) return 'main';
     const place = places.get(item);
     if (place === undefined) return 'trace';
     if (alphabetical) return 'unknown';
@@ -64,5 +57,5 @@ export function withAmounts<Item extends Identified>(
     return place < MAIN_PLACES ? 'main' : 'middle';
   }
 
-  return list.map((item) => ({ ...item, amount: amountOf(item) }));
+  return list.map((item) => ({ amount: amountOf(item), ...item }));
 }

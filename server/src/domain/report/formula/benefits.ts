@@ -1,4 +1,4 @@
-import type { Family } from '@dewprint/core/ingredients';
+import { onceFor, type Family } from '@dewprint/core/ingredients';
 import type { Goal } from '@dewprint/core/records';
 import type { Evidence } from '@dewprint/core/report';
 import { explain } from '#server/domain/ingredients/index.ts';
@@ -28,7 +28,11 @@ const EVIDENCE_WEIGHTS: Record<Evidence, number> = { strong: 1.2, moderate: 1, l
 const UNSTUDIED_WEIGHT = 0.2;
 const GOOD_SUPPORT = 0.6;
 const PLAUSIBLE_SUPPORT = 0.35;
+const MARGINAL_WORTH = 0.02;
 const SOLVENT_SHARE = 0.25;
+/** Thin esters and alkanes, which help a product spread and barely slow the loss of water. */
+const SPREADING_AGENTS =
+  /^(Di)?(isopropyl|ethylhexyl|isononyl|isodecyl|caprylyl) |(dec|alk)ane$|benzoate$/i;
 const MOST_NAMED = 3;
 /** These work within the minute that a wash stays on. */
 const SURVIVES_RINSING: Benefit[] = ['acne', 'exfoliation', 'oilControl'];
@@ -58,7 +62,10 @@ const proven =
 
 function moisture(component: Component): number {
   if (belongsTo(component, 'exfoliant')) return 0;
-  if (component.identity?.kind === 'glycol') return doseOf(component) * SOLVENT_SHARE;
+  const { kind, inci = '' } = component.identity ?? {};
+  if (kind === 'glycol' || (kind === 'emollient' && SPREADING_AGENTS.test(inci))) {
+    return doseOf(component) * SOLVENT_SHARE;
+  }
   if (belongsTo(component, 'humectant', 'occlusive', 'oil')) return doseOf(component);
   return belongsTo(component, 'emollient') ? doseOf(component) * GOOD_SUPPORT : 0;
 }
@@ -68,11 +75,17 @@ const withNiacinamideAt =
   (share: number, worth: (component: Component) => number) => (component: Component) =>
     worth(component) * (belongsTo(component, 'vitaminB3') ? share : 1);
 
+const againstAgeing = withNiacinamideAt(0.7, proven('antiAging', 'vitaminC', 'aha'));
+
+/** Plumping and antioxidants prove nothing against ageing, but keep the claim from being false. */
+const atTheMargin = (component: Component): number =>
+  belongsTo(component, 'hyaluronic', 'antioxidant') ? MARGINAL_WORTH : 0;
+
 const WORTH: Record<Benefit, (component: Component) => number> = {
   hydration: moisture,
   barrier: proven('barrierLipid', 'occlusive', 'vitaminB3', 'vitaminB5'),
   brightening: proven('brightening', 'vitaminC', 'aha'),
-  'anti-aging': withNiacinamideAt(0.7, proven('antiAging', 'vitaminC', 'aha')),
+  'anti-aging': (it) => againstAgeing(it) || atTheMargin(it),
   acne: withNiacinamideAt(0.4, proven('acneActive')),
   soothing: proven('soothing'),
   exfoliation: (it) => (actsAs(it, 'scrub') ? weightOf(it) : proven('exfoliant')(it)),
@@ -82,7 +95,9 @@ const WORTH: Record<Benefit, (component: Component) => number> = {
 
 const dries = (component: Component): boolean =>
   isMain(component) &&
-  (belongsTo(component, 'dryingAlcohol', 'benzoylPeroxide') || actsAs(component, 'acid'));
+  (belongsTo(component, 'dryingAlcohol', 'benzoylPeroxide') ||
+    actsAs(component, 'acid') ||
+    component.identity?.kind === 'clay');
 
 const unsettles = (component: Component): boolean =>
   dries(component) || actsAs(component, 'retinoid');
@@ -108,17 +123,28 @@ function worthOf(component: Component, formula: Formula, benefit: Benefit): numb
   return preventsIt && blocksUva ? 1 : 0;
 }
 
-/** How well a formula backs a goal or a promise on its label. */
-export function supportFor(formula: Formula, benefit: Benefit): Support {
+function weighSupport(formula: Formula, benefit: Benefit): Support {
   const useful = formula.components
     .map((component) => ({ component, worth: worthOf(component, formula, benefit) }))
     .filter(({ worth }) => worth > 0)
     .sort((a, b) => b.worth - a.worth);
   const hindrance = hindranceTo(formula, benefit);
   const total = taperedSum(useful.map(({ worth }) => worth));
-  const from = useful.slice(0, MOST_NAMED).map(({ component }) => component);
-  if (total >= GOOD_SUPPORT && !hindrance) return { level: 'good', from, hindrance };
+  const named = (some: typeof useful) =>
+    some.slice(0, MOST_NAMED).map(({ component }) => component);
+  // No number of traces or barely studied ingredients adds up to proof, or shares the credit.
+  const telling = useful.filter(({ worth }) => worth > EVIDENCE_WEIGHTS.limited);
+  if (total >= GOOD_SUPPORT && telling.length && !hindrance) {
+    return { level: 'good', from: named(telling), hindrance };
+  }
+  const from = named(useful);
   if (!from[0]) return { level: 'none', from, hindrance };
   const isPlausible = total >= PLAUSIBLE_SUPPORT && isUseful(from[0]) && !hindrance;
   return { level: isPlausible ? 'unproven' : 'slight', from, hindrance };
 }
+
+const weighedFor = onceFor<Formula, Partial<Record<Benefit, Support>>>(() => ({}));
+
+/** How well a formula backs a goal or a promise on its label. */
+export const supportFor = (formula: Formula, benefit: Benefit): Support =>
+  (weighedFor(formula)[benefit] ??= weighSupport(formula, benefit));

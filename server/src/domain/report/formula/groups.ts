@@ -1,6 +1,8 @@
 import { sourcesOf } from './actives.ts';
 import {
   belongsTo,
+  holdersOf,
+  holds,
   isAboveTrace,
   isMain,
   membersOf,
@@ -9,9 +11,13 @@ import {
 } from './formula.ts';
 
 export const isScent = (component: Component): boolean =>
-  belongsTo(component, 'fragrance', 'essentialOil');
+  holds(component, 'fragrance', 'essentialOil');
 
 export const scentsOf = (formula: Formula): Component[] => formula.components.filter(isScent);
+
+/** Medicines are kept out of cosmetics too, but call for other advice. */
+export const bannedIn = (formula: Formula): Component[] =>
+  holdersOf(formula, 'banned').filter((component) => !holds(component, 'medicine'));
 
 export const isKnownAllergen = ({ identity }: Component): boolean =>
   identity?.allergen === 'moderate' || identity?.allergen === 'high';

@@ -1,4 +1,4 @@
-import type { Level } from '@dewprint/core/ingredients';
+import { onceFor, type Level } from '@dewprint/core/ingredients';
 import { sourcesOf } from './actives.ts';
 import {
   belongsTo,
@@ -37,9 +37,6 @@ const FURTHER_MEMBER_SHARE = 0.25;
 const PEEL_PERCENT = { aha: 20, bha: 5 };
 /** A peel does its work before it is rinsed, so rinsing takes nothing off this. */
 const PEEL_POINTS = 58;
-const STRONG_RETINOL_PERCENT = 0.5;
-const STRONG_PEROXIDE_PERCENT = 5;
-const STRONG_VITAMIN_C_PERCENT = 20;
 const STING_POINTS: Record<Level, number> = { none: 0, low: 0, moderate: 11, high: 20 };
 
 export function isPeelStrength(component: Component, { components }: Formula): boolean {
@@ -51,15 +48,23 @@ export function isPeelStrength(component: Component, { components }: Formula): b
   return first === component && isMain(component) && second?.identity?.kind === 'water';
 }
 
+/** Points rise from `least` to `most` at `fullPercent`, and are `usual` without a strength. */
+const byStrength =
+  (fullPercent: number, [least, usual, most]: [number, number, number]) =>
+  ({ strength }: Component): number =>
+    strength === null ? usual : least + (most - least) * Math.min(1, strength / fullPercent);
+
 function acidCost(acid: Component, formula: Formula): number {
   if (isPeelStrength(acid, formula)) return PEEL_POINTS / (formula.rinseOff ? RINSE_OFF_SHARE : 1);
-  if (belongsTo(acid, 'bha')) return 14 * weightOf(acid);
-  return acid.strength === null ? 20 * weightOf(acid) : 8 + 1.6 * acid.strength;
+  return belongsTo(acid, 'bha')
+    ? byStrength(PEEL_PERCENT.bha, [6, 14 * weightOf(acid), 26])(acid)
+    : byStrength(PEEL_PERCENT.aha, [8, 20 * weightOf(acid), 40])(acid);
 }
 
 function retinoidCost(retinoid: Component): number {
   if (belongsTo(retinoid, 'prescription')) return 32;
-  return (retinoid.strength ?? 0) >= STRONG_RETINOL_PERCENT ? 27 : 21;
+  const fullPercent = retinoid.identity?.inci === 'Retinal' ? 0.2 : 1;
+  return byStrength(fullPercent, [17, 21, 30])(retinoid);
 }
 
 const RULES: IrritantRule[] = [
@@ -81,14 +86,14 @@ const RULES: IrritantRule[] = [
     label: 'Benzoyl peroxide',
     causes: 'dryness and redness',
     find: (formula) => sourcesOf(formula, 'benzoylPeroxide'),
-    cost: ({ strength }) => ((strength ?? 0) >= STRONG_PEROXIDE_PERCENT ? 30 : 23),
+    cost: byStrength(10, [20, 23, 32]),
     dries: true,
   },
   {
     label: 'Pure vitamin C',
     causes: 'stinging',
     find: (formula) => sourcesOf(formula, 'vitaminC'),
-    cost: ({ strength }) => ((strength ?? 0) >= STRONG_VITAMIN_C_PERCENT ? 18 : 13),
+    cost: byStrength(25, [8, 13, 20]),
   },
   {
     label: 'Strong cleansing agents',
@@ -152,7 +157,7 @@ const RULES: IrritantRule[] = [
 ];
 
 /** Each ingredient counts once, under the first rule that finds it. */
-export function findIrritants(formula: Formula): Irritant[] {
+export const findIrritants = onceFor((formula: Formula): readonly Irritant[] => {
   const counted = new Set<Component>();
   return RULES.flatMap(({ label, causes, find, cost, dries = false, actsInAWash }) => {
     const from = find(formula).filter((it) => !counted.has(it) && cost(it, formula) > 0);
@@ -163,4 +168,4 @@ export function findIrritants(formula: Formula): Irritant[] {
     const points = (worst + FURTHER_MEMBER_SHARE * taperedSum(others)) * exposure;
     return { label, causes, points, dries, from };
   });
-}
+});

@@ -22,6 +22,7 @@ export interface RecentSkin {
   /** Stinging, peeling and the like, ticked or written in a note. */
   soreness: Trouble | null;
   reactedTo: Product[];
+  brokeOutWith: Product[];
 }
 
 export const JOURNAL_DAYS = 30;
@@ -61,13 +62,18 @@ export function readRecentSkin(context: SkinContext): RecentSkin {
     trouble(ofKind(kind), countOf(ofKind(kind).length, noun));
   const symptoms = entries.map(sorenessIn);
   const sore = entries.filter((_, index) => symptoms[index]?.length);
-  const blamed = new Set(ofKind('reaction').flatMap(({ scanIds }) => scanIds));
+
+  function linkedTo(kind: EntryKind): Product[] {
+    const blamed = new Set(ofKind(kind).flatMap(({ scanIds }) => scanIds));
+    return context.products.filter(({ id }) => blamed.has(id));
+  }
 
   return {
     reactions: counted('reaction', 'reaction'),
     breakouts: counted('breakout', 'breakout'),
     drySpells: counted('drySpell', 'dry spell'),
     soreness: trouble(sore, listOf([...new Set(symptoms.flat())])),
-    reactedTo: context.products.filter(({ id }) => blamed.has(id)),
+    reactedTo: linkedTo('reaction'),
+    brokeOutWith: linkedTo('breakout'),
   };
 }

@@ -7,6 +7,7 @@ export const BASICS = ['sunscreen', 'moisturiser', 'cleanser'] as const;
 export type Basic = (typeof BASICS)[number];
 
 export function serves({ formula }: Usage, basic: Basic): boolean {
+  if (!formula.wholeFace) return false;
   if (basic === 'sunscreen') return formula.sunscreen;
   return formula.category === (basic === 'moisturiser' ? 'moisturizer' : 'cleanser');
 }

@@ -9,7 +9,7 @@ const CATEGORY_WORDS: [Category, RegExp][] = [
   ],
   [
     'sunscreen',
-    /\bspf|sun ?-?(screen|block|cream|lotion|stick|fluid|milk|gel|protect)|\buv\b|anthelios|supergoop|\bfactor \d/,
+    /\bspf|sun ?-?(screen|block|cream|lotion|stick|fluid|milk|gel|protect)|\buv\b|anthelios|supergoop|\bfactor \d|sonnen(creme|schutz)|solaire|\bsolare?\b/,
   ],
   ['serum', /serum|essence|ampoule|booster|toner|tonic|\bmist\b/],
   [
@@ -23,13 +23,13 @@ const CATEGORY_WORDS: [Category, RegExp][] = [
 const INGREDIENT_WORDS: [ingredient: string, RegExp][] = [
   [
     'Retinol',
-    /retin(ol|al|oid|-? ?a\b)|\btret|adapalene|differin|epiduo|tazarotene|tazorac|trifarotene|aklief|\bvit(amin)?\.? a\b/,
+    /retin(ol|al|oi[cd]|-? ?a\b)|\btret|adapalene|differin|epiduo|tazarotene|tazorac|trifarotene|aklief|\bvit(amin)?\.? a\b/,
   ],
   ['Benzoyl Peroxide', /benzoyl|\bbpo?\b|panoxyl|benzac|acnecide|epiduo|\bduac/],
-  ['Salicylic Acid', /salicylic|\bbha\b/],
+  ['Salicylic Acid', /salicyl(ic|ique|saure)|\bbha\b/],
   [
     'Glycolic Acid',
-    /glycolic|lactic|mandelic|\bahas?\b|\bpeel(ing)?\b(?!.off)|exfolia|^acid toner/,
+    /(glycol|lact|mandel)(ic|ique)|\bahas?\b|\bpeel(ing)?\b(?!.(off|skin))|exfolia|(?<!(ic|amino|fatty) )\bacids?\b(?!.mantle)/,
   ],
   ['Ascorbic Acid', /\bvit(amin)?\.? ?-?c\b|ascorbic|\bc ?e ferulic/],
   ['Azelaic Acid', /azelaic|finacea|skinoren/],
@@ -39,7 +39,8 @@ const INGREDIENT_WORDS: [ingredient: string, RegExp][] = [
   ['Pumice', /\bscrub/],
 ];
 
-const DENIALS = /\b(no|without|non)[ -]\w+|\w+[ -](free|alternative)\b|after[ -]?sun/g;
+const DENIALS =
+  /\b(no|without|non)[ -][\w/]+( acids?| peroxide)?|[\w/]+( acid| peroxide)?[ -](free|alternative)\b|after[ -]?sun/g;
 
 const MEDICINES =
   /\btret|tretinoin|retin-? ?a\b|adapalene|differin|epiduo|arotene\b(?<!carotene)|tazorac|aklief|accutane|\bduac|(my|cy)c(in|line)\b|azole\b|rozex|metrogel|ivermectin|soolantra|cortisone|steroid|(as|ol)one\b|clobetasol|betnovate|eumovate|desonide|olimus\b|protopic|elidel|hydroquinone|finacea|skinoren|azelaic( acid)? (15|20) ?%|dapsone|aczone|winlevi|clascoterone|spironolactone|antibiotic/;

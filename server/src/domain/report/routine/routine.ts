@@ -3,7 +3,8 @@ import { SLOTS, type Slot } from '@dewprint/core/records';
 import { stepsInSlot, type Step } from '@dewprint/core/routine';
 import { foldText } from '@dewprint/core/text';
 import { ACTIVES, sourcesOf, type Active } from '../formula/actives.ts';
-import { membersOf, readFormula, type Formula } from '../formula/formula.ts';
+import { membersOf, type Formula } from '../formula/formula.ts';
+import { readFormula } from '../formula/readFormula.ts';
 import { categoryIn, ingredientsIn, soundsPrescribed } from './freeText.ts';
 
 /** A product as the routine's rules see it. */
@@ -58,7 +59,7 @@ export function readRoutine({ steps, products, today }: SkinContext): Routine {
     const usage = product ? usageOfProduct(product) : usageOfName(step.name);
     const prescribed =
       soundsPrescribed(foldText(`${step.name} ${step.note}`)) ||
-      membersOf(usage.formula, 'prescription').length > 0;
+      membersOf(usage.formula, 'medicine').length > 0;
     return { ...step, ...usage, product, prescribed };
   });
 }

@@ -1,8 +1,16 @@
 import { supportFor } from '../formula/benefits.ts';
-import { belongsTo, inWords, isMain, weightOf, type Formula } from '../formula/formula.ts';
+import {
+  belongsTo,
+  inWords,
+  isMain,
+  isWellUnderstood,
+  weightOf,
+  type Formula,
+} from '../formula/formula.ts';
 import { isStripping, mayClogPores } from '../formula/groups.ts';
 import { isRaised, type Person } from '../person/person.ts';
 import { taperedSum } from '../taper.ts';
+import { pastBreakoutFinding } from './pastTroubles.ts';
 import { about, tally, tapered, totalOf, type Finding, type Tally } from './tally.ts';
 
 const START = 75;
@@ -71,8 +79,10 @@ export function scoreAcneFit(formula: Formula, person: Person): Tally {
   const against = concerns(formula, person);
   const helps = treatment(formula, person);
   const findings = helps ? [...against, helps] : against;
-  const unlikelyToClog = formula.read === 'complete' &&
-    !against.length && {
+  const brokeOut = pastBreakoutFinding(formula, person);
+  const unlikelyToClog = isWellUnderstood(formula) &&
+    !against.length &&
+    !brokeOut && {
       label: 'Unlikely to clog pores',
       points: 10,
       says: 'nothing high in its list is rated pore-clogging',
@@ -81,7 +91,7 @@ export function scoreAcneFit(formula: Formula, person: Person): Tally {
   return tally(
     'acneFit',
     START,
-    [...findings, unlikelyToClog, duringBreakouts(findings, person)],
+    [...findings, brokeOut, unlikelyToClog, duringBreakouts(findings, person)],
     'Nothing that was read is likely to clear spots or to cause them.',
   );
 }

@@ -4,7 +4,7 @@ import type { Person } from '../person/person.ts';
 import type { Trouble } from '../person/recentSkin.ts';
 import { taperedSum } from '../taper.ts';
 import { findIrritants, type Irritant } from '../formula/irritants.ts';
-import { pastReactionFinding } from './pastReactions.ts';
+import { pastReactionFinding } from './pastTroubles.ts';
 import { tally, tapered, type Finding, type Tally } from './tally.ts';
 
 const START = 92;
@@ -30,7 +30,11 @@ function forProfile({ label, causes, points, dries, from }: Irritant, person: Pe
   };
 }
 
-function forTrouble(label: string, trouble: Trouble | null, irritants: Irritant[]): Finding | null {
+function forTrouble(
+  label: string,
+  trouble: Trouble | null,
+  irritants: readonly Irritant[],
+): Finding | null {
   if (!trouble || !irritants.length) return null;
   const cost = taperedSum(irritants.map(({ points }) => points)) * TROUBLE_SHARE * trouble.weight;
   const from = irritants.flatMap((irritant) => irritant.from);
@@ -45,11 +49,12 @@ function forTrouble(label: string, trouble: Trouble | null, irritants: Irritant[
 }
 
 export function scoreIrritation(formula: Formula, person: Person): Tally {
-  const { soreness, reactions, drySpells, reactedTo } = person.recent;
+  const { soreness, reactions, drySpells } = person.recent;
   const irritants = findIrritants(formula);
   const drying = irritants.filter(({ dries }) => dries);
   const soothing = supportFor(formula, 'soothing');
   const allKnown = formula.read === 'complete' && formula.components.every((it) => it.identity);
+  const pastReaction = pastReactionFinding(formula, person);
   const findings = [
     ...tapered(irritants.map((irritant) => forProfile(irritant, person))),
     ...tapered([
@@ -57,12 +62,13 @@ export function scoreIrritation(formula: Formula, person: Person): Tally {
       forTrouble('Harder on skin after a reaction', reactions, irritants),
       forTrouble('Harder on skin in a dry spell', drySpells, drying.length ? drying : irritants),
     ]),
-    pastReactionFinding(formula, irritants, reactedTo),
+    pastReaction,
     allKnown &&
+      !pastReaction?.alert &&
       !irritants.length && {
         label: 'No common irritant',
         points: 5,
-        says: 'nothing in it is a common irritant at the amount used',
+        says: 'nothing in it is a common irritant at its likely amount',
       },
     soothing.level === 'good' && {
       label: 'Soothing ingredients',

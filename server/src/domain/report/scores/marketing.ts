@@ -9,7 +9,7 @@ const BORNE_OUT = { first: 12, further: 4, most: 20 };
 
 const quoted = (claims: readonly JudgedClaim[]): string =>
   listOf(
-    claims.map(({ text }) => `“${text}”`),
+    claims.map(({ title }) => `“${title}”`),
     3,
   );
 

@@ -1,17 +1,20 @@
 import { listOf } from '@dewprint/core/text';
+import { sourcesOf } from '../formula/actives.ts';
 import { supportFor, type Benefit } from '../formula/benefits.ts';
 import {
   inWords,
   isAboveTrace,
   isMain,
+  isWellUnderstood,
   membersOf,
   type Component,
   type Formula,
 } from '../formula/formula.ts';
-import { scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
+import { bannedIn, scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
 import { findIrritants } from '../formula/irritants.ts';
 import { taperedSum } from '../taper.ts';
 import { isRaised, type Person } from '../person/person.ts';
+import { reactedToItFinding } from './pastTroubles.ts';
 import { about, tally, tapered, type Finding, type Maybe, type Tally } from './tally.ts';
 
 const START = 55;
@@ -33,7 +36,7 @@ const MERITS: [benefit: Benefit, label: string, points: number, does: string][] 
 
 function merits(formula: Formula): Maybe<Finding>[] {
   // The filters earn their points as sun protection.
-  const apartFromSun = { ...formula, sunscreen: false };
+  const apartFromSun = formula.sunscreen ? { ...formula, sunscreen: false } : formula;
   const credited = new Set<Component | undefined>();
   return MERITS.map(([benefit, label, worth, does]) => {
     const { level, from } = supportFor(apartFromSun, benefit);
@@ -77,7 +80,7 @@ function asCleanser(formula: Formula): Maybe<Finding> {
     says: `it cleans mildly, with ${inWords(from)}`,
     gist: 'it cleans mildly',
   }));
-  return strong ?? mild;
+  return strong ?? (!sourcesOf(formula, 'scrub').length && mild);
 }
 
 function forGoals(formula: Formula, { profile }: Person): Maybe<Finding> {
@@ -130,13 +133,15 @@ function forDryness(formula: Formula, { profile, recent }: Person): Maybe<Findin
 }
 
 /** Skin gets nothing from a formula that it cannot keep using. */
-function forSensitivity(formula: Formula, { reactivity }: Person): Maybe<Finding> {
+function forSensitivity(formula: Formula, person: Person): Maybe<Finding> {
+  const { reactivity } = person;
   const irritants = findIrritants(formula);
   const harshness = taperedSum(irritants.map(({ points }) => points));
   if (!isRaised(reactivity)) return null;
   if (harshness < NOTABLE_HARSHNESS) {
     return (
-      formula.read === 'complete' && {
+      isWellUnderstood(formula) &&
+      !reactedToItFinding(formula, person) && {
         label: 'Kept mild enough for sensitive skin',
         points: 6,
         says: 'it is mild enough for sensitive skin',
@@ -154,10 +159,8 @@ function forSensitivity(formula: Formula, { reactivity }: Person): Maybe<Finding
 }
 
 function flaws(formula: Formula): Maybe<Finding>[] {
-  const medicines = membersOf(formula, 'prescription');
-  const withdrawn = membersOf(formula, 'banned').filter((it) => !medicines.includes(it));
   return [
-    about(withdrawn, (from) => ({
+    about(bannedIn(formula), (from) => ({
       label: 'Out-of-date formula',
       points: -25,
       says: `it still uses ${inWords(from)}, which current EU formulas leave out`,

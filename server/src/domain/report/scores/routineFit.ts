@@ -7,6 +7,7 @@ import { isRaised, type Person } from '../person/person.ts';
 import { BASICS, lacks, serves, worksOn } from '../routine/basics.ts';
 import { clashesIn, isDoubling, type Clash } from '../routine/clashes.ts';
 import { stepsWornWith, type KnownStep, type Routine, type Usage } from '../routine/routine.ts';
+import { reactedToItFinding } from './pastTroubles.ts';
 import {
   about,
   notAssessed,
@@ -98,13 +99,15 @@ export function scoreRoutineFit(routine: Routine, usage: Usage, slot: Slot, pers
     return notAssessed('routineFit', 'Add your other steps under Routines to have this judged.');
   }
   const clashes = clashesIn(routine, usage, slot);
+  const reacted = reactedToItFinding(usage.formula, person);
   const findings = [
+    reacted,
     ...tapered([
       ...clashes.map((clash) => clashFinding(clash, usage, person)),
       ...keptApart(routine, usage, slot),
     ]),
-    // A gap is not worth filling with something that the routine cannot take.
-    ...(clashes.some(({ serious }) => serious)
+    // A gap is not worth filling with something that the skin or the routine cannot take.
+    ...(reacted || clashes.some(({ serious }) => serious)
       ? []
       : tapered([...basicFindings(routine, usage, slot), goalFinding(routine, usage, person)])),
     lacks(routine, 'sunscreen') &&

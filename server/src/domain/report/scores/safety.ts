@@ -1,12 +1,18 @@
+import { listOf } from '@dewprint/core/text';
 import { actsAs } from '../formula/actives.ts';
 import {
+  holdersOf,
   inWords,
   isAboveTrace,
+  isMostlyIdentified,
   membersOf,
+  namesOf,
+  unidentifiedIn,
   type Component,
   type Formula,
 } from '../formula/formula.ts';
 import {
+  bannedIn,
   isKnownAllergen,
   isLeadingAllergen,
   isScent,
@@ -25,25 +31,22 @@ const SERIOUS = -50;
 const MOST_FOR_MILD = 19;
 const RINSE_OFF_SHARE = 0.5;
 const SENSITIVE_SKIN_WEIGHT = 1.6;
-const TOLERABLE_UNKNOWN_SHARE = 0.2;
 
 function seriousFindings(formula: Formula): Finding[] {
-  const medicines = membersOf(formula, 'prescription');
-  const banned = membersOf(formula, 'banned').filter((it) => !medicines.includes(it));
-  const leftOn = formula.rinseOff ? [] : membersOf(formula, 'rinseOffOnly');
+  const leftOn = formula.rinseOff ? [] : holdersOf(formula, 'rinseOffOnly');
   const peels = formula.components.filter((it) => isPeelStrength(it, formula));
   return present([
-    about(banned, (from) => ({
+    about(bannedIn(formula), (from) => ({
       label: 'Not allowed in EU skincare',
       points: BANNED,
       says: `it lists ${inWords(from)}, which the EU does not allow in skincare`,
-      alert: `The EU does not allow ${inWords(from)} in skincare. This may be old stock or made for a market with other rules.`,
+      alert: `The EU has banned ${listOf(namesOf(from))} from skincare. This may be old stock or made for a market with other rules.`,
     })),
-    about(medicines, (from) => ({
+    about(holdersOf(formula, 'medicine'), (from) => ({
       label: 'A medicine, not a cosmetic',
       points: SERIOUS,
       says: `it lists ${inWords(from)}, which is best used on medical advice`,
-      alert: `Many countries supply ${inWords(from)} only as a medicine. Use it as a doctor or pharmacist advises, and ask first if you are pregnant.`,
+      alert: `The EU does not allow ${inWords(from)} in cosmetics, only in medicines. Use it as a doctor or pharmacist advises, and ask first if you are pregnant.`,
     })),
     about(leftOn, (from) => ({
       label: 'Meant only for rinse-off products',
@@ -110,11 +113,12 @@ function cautionFindings(formula: Formula): (Finding | null)[] {
   ];
 }
 
-function blindSpots({ components, read }: Formula): Finding[] {
-  const unknown = components.filter(({ identity }) => !identity);
+function blindSpots(formula: Formula): Finding[] {
+  const { components, read } = formula;
+  const unknown = unidentifiedIn(formula);
   const share = unknown.length / components.length;
   return present([
-    share > TOLERABLE_UNKNOWN_SHARE && {
+    !isMostlyIdentified(formula) && {
       label: 'Names that could not be checked',
       points: -40 * share,
       says: `${unknown.length} of its ${components.length} names could not be checked`,
@@ -141,6 +145,6 @@ export function scoreSafety(formula: Formula, person: Person): Tally {
     'safety',
     START,
     [...tapered(serious), ...tapered(mild)],
-    'No banned ingredient or common allergen is listed.',
+    `No banned ingredient or common allergen is ${unidentifiedIn(formula).length ? 'among the names recognised' : 'listed'}.`,
   );
 }

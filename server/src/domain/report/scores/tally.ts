@@ -32,6 +32,9 @@ const MOST_NAMES = 8;
 /** A smaller loss gives way to a merit in the one-line reason. */
 const NOTABLE_LOSS = -6;
 
+/** Below this, each point lost counts for less, so that bad and worse stay apart. */
+const EASING_STARTS_AT = 30;
+
 export const present = <Value>(values: readonly Maybe<Value>[]): Value[] =>
   values.filter((value): value is Value => !!value);
 
@@ -65,6 +68,12 @@ function leadingFinding(worstFirst: readonly Finding[]): Finding | undefined {
   return best && best.points > 0 ? best : worst;
 }
 
+/** Eases a low sum towards 0, which it never reaches: 0 gives 15, and -90 gives 6. */
+function scoreOf(sum: number): number {
+  if (sum >= EASING_STARTS_AT) return Math.min(100, sum);
+  return Math.floor(EASING_STARTS_AT ** 2 / (2 * EASING_STARTS_AT - sum));
+}
+
 /** Adds findings to a starting score, so that the factors shown sum to the score shown. */
 export function tally(
   key: SubScoreKey,
@@ -77,12 +86,14 @@ export function tally(
     .filter(({ points, alert }) => points !== 0 || alert)
     .sort((a, b) => a.points - b.points);
   const sum = start + totalOf(findings);
-  const score = Math.min(100, Math.max(0, sum));
+  const score = scoreOf(sum);
+  const limit =
+    score < sum ? 'Scores stop at 100' : `Losses count for less below ${EASING_STARTS_AT}`;
   const leading = leadingFinding(findings);
   const factors = present([
     { label: 'Starting score', points: start },
     ...findings.toSorted((a, b) => Math.abs(b.points) - Math.abs(a.points)),
-    score !== sum && { label: `Scores stop at ${score}`, points: score - sum },
+    score !== sum && { label: limit, points: score - sum },
   ]).map(toFactor);
   const reason = leading ? `${capitalise(leading.says)}.` : reasonWithoutFindings;
   return { subScore: { key, score, reason, factors }, findings };
