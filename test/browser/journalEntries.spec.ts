@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@dewprint/core/calendar';
 import { renderFace } from '@dewprint/dev/samples/renderFace.ts';
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
 import { typedScan } from '../server/support/index.ts';
 import {
@@ -16,6 +16,7 @@ import {
   tap,
   test,
 } from './support/index.ts';
+import { storedPhotos } from './support/storage.ts';
 
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();
@@ -39,16 +40,9 @@ async function addLocatedPhoto(page: Page) {
   await button(page, 'Remove photo 1').waitFor();
 }
 
-/** The photos in the preview's stand-in for the phone's folder. */
-async function photosOnPhone(page: Page, userId: string): Promise<Buffer[]> {
-  const files = await page.evaluate(async (name) => {
-    const resultOf = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const folder = await resultOf(indexedDB.open(name));
-    const blobs = await resultOf(folder.transaction('files').objectStore('files').getAll());
-    return Promise.all(blobs.map(async (blob) => new Uint8Array(await blob.arrayBuffer())));
-  }, `photos-${userId}`);
-  return files.map((bytes) => Buffer.from(bytes));
+async function bytesOf(image: Locator): Promise<Buffer> {
+  const read = async ({ src }) => new Uint8Array(await (await fetch(src)).arrayBuffer());
+  return Buffer.from(await image.evaluate(read));
 }
 
 test('check 8: a breakout logged offline, with its photo, reaches a second phone', async ({
@@ -72,7 +66,8 @@ test('check 8: a breakout logged offline, with its photo, reaches a second phone
   await checkScreen(page, 'entry-form-photo');
   await tap(page, 'Save entry');
   await expect(shown(page, '1 photo not sent yet')).toBeVisible();
-  const [kept] = await photosOnPhone(page, account.id);
+  expect(await storedPhotos(page, account)).toHaveLength(1);
+  const kept = await bytesOf(button(page, 'Open photo 1').locator('img'));
   expect((await sharp(kept).metadata()).exif).toBeUndefined();
   await tap(page, 'Back');
   await expect(cards(page)).toContainText('Three spots on the chin');
@@ -97,7 +92,7 @@ test('check 8: a breakout logged offline, with its photo, reaches a second phone
   await reconnect(page);
   await expect(cards(page)).toHaveCount(0);
   for (const phone of [page, other]) {
-    await expect.poll(() => photosOnPhone(phone, account.id)).toEqual([]);
+    await expect.poll(() => storedPhotos(phone, account)).toEqual([]);
   }
 });
 

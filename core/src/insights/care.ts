@@ -1,7 +1,8 @@
 import { addDays, daysBetween, type Day } from '../calendar/index.ts';
+import type { Symptom } from '../records/index.ts';
 import type { Entry, TroubleKind } from './entries.ts';
 import { compareText } from './lists.ts';
-import { hasSymptom, mentions, phrases } from './notes.ts';
+import { mentions, phrases, symptomsOf } from './notes.ts';
 import { kindNoun } from './titles.ts';
 
 export interface CareAdvice {
@@ -43,8 +44,10 @@ const seeSomeone = (reason: string): CareAdvice => ({
   detail: `${reason} A pharmacist, doctor or dermatologist can help. Until then, keep your routine simple and pause any new product that was not prescribed.`,
 });
 
-const isUrgent = (entry: Logged): boolean =>
-  hasSymptom(entry, 'swelling') || hasSymptom(entry, 'troubleBreathing');
+const hasAny = (entry: Logged, wanted: Symptom[]): boolean =>
+  symptomsOf(entry).some((symptom) => wanted.includes(symptom));
+
+const isUrgent = (entry: Logged): boolean => hasAny(entry, ['swelling', 'troubleBreathing']);
 
 /** Days from the first entry of this kind to this one, with no good day or long silence between. */
 function episodeLength({ kind, date }: Logged, journal: readonly Entry[]): number {
@@ -68,7 +71,7 @@ export function careFor(entry: Logged, journal: readonly Entry[]): CareAdvice | 
   if (kind === 'goodDay') return null;
   const noun = kindNoun(kind);
   if ((severity ?? 0) >= SEVERE) return seeSomeone(`You rated this ${noun} as severe.`);
-  if (hasSymptom(entry, 'blisters') || hasSymptom(entry, 'hives')) {
+  if (hasAny(entry, ['blisters', 'hives'])) {
     return seeSomeone('Blisters and hives should be looked at.');
   }
   if (mentions(note, INFECTED)) return seeSomeone('Weeping skin or a fever should be seen soon.');

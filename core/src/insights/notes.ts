@@ -50,20 +50,22 @@ function clausesOf(note: string): string[] {
     .map((clause) => clause.replace(STILL_GOING, 'still'));
 }
 
-/** Whether a note speaks of something, other than to say that it is absent or over. */
-export const mentions = (note: string, wanted: RegExp): boolean =>
-  clausesOf(note).some((clause) =>
-    [...clause.matchAll(wanted)].some(
-      ({ index, 0: words }) =>
-        !DENIAL.test(clause.slice(0, index)) && !OVER.test(clause.slice(index + words.length)),
-    ),
+const affirms = (clause: string, wanted: RegExp): boolean =>
+  // `matchAll` copies the expression, which is slow, and few clauses match.
+  clause.search(wanted) >= 0 &&
+  [...clause.matchAll(wanted)].some(
+    ({ index, 0: words }) =>
+      !DENIAL.test(clause.slice(0, index)) && !OVER.test(clause.slice(index + words.length)),
   );
 
-type Described = Pick<Entry, 'note' | 'symptoms'>;
-
-export const hasSymptom = ({ note, symptoms }: Described, symptom: Symptom): boolean =>
-  symptoms.includes(symptom) || mentions(note, SYMPTOM_PHRASES[symptom]);
+/** Whether a note speaks of something, other than to say that it is absent or over. */
+export const mentions = (note: string, wanted: RegExp): boolean =>
+  clausesOf(note).some((clause) => affirms(clause, wanted));
 
 /** An entry's symptoms, whether ticked or written in its note. */
-export const symptomsOf = (entry: Described): Symptom[] =>
-  SYMPTOMS.filter((symptom) => hasSymptom(entry, symptom));
+export function symptomsOf({ note, symptoms }: Pick<Entry, 'note' | 'symptoms'>): Symptom[] {
+  const clauses = note ? clausesOf(note) : [];
+  const isWritten = (symptom: Symptom) =>
+    clauses.some((clause) => affirms(clause, SYMPTOM_PHRASES[symptom]));
+  return SYMPTOMS.filter((symptom) => symptoms.includes(symptom) || isWritten(symptom));
+}

@@ -1,8 +1,10 @@
 import { dayNumber } from '../calendar/index.ts';
 import type { Product, SkinContext } from '../context/index.ts';
+import { memoised } from '../ingredients/index.ts';
 import type { Step } from '../routine/index.ts';
 import { foldText } from '../text/index.ts';
 import { compareText, groupBy } from './lists.ts';
+import { remembered } from './remembered.ts';
 
 /** One product's place in the routine, over all the steps that have held it. */
 export interface Usage {
@@ -22,27 +24,19 @@ export interface RoutineUse {
   tickedDays: ReadonlySet<number>;
 }
 
-/** Keeps a result for as long as its argument lives. Records and their lists are never mutated. */
-function remembered<Given extends object, Result>(work: (given: Given) => Result) {
-  const results = new WeakMap<Given, Result>();
-  return (given: Given): Result => {
-    const result = results.get(given) ?? work(given);
-    results.set(given, result);
-    return result;
-  };
-}
+const ascending = (a: number, b: number) => a - b;
+
+const numberOfDay = memoised(dayNumber);
 
 /** Years of ticks are the bulk of a context, and every screen's context shares one list of them. */
 const tickedDaysByStep = remembered((checks: SkinContext['checks']) => {
   const daysByStep = new Map<string, number[]>();
-  for (const [stepId, ofStep] of groupBy(checks, (check) => check.stepId)) {
-    const days = ofStep.filter(({ done }) => done).map(({ date }) => dayNumber(date));
-    daysByStep.set(stepId, days.sort(ascending));
-  }
+  checks.forEach(({ stepId, date, done }) => {
+    if (!daysByStep.has(stepId)) daysByStep.set(stepId, []);
+    if (done) daysByStep.get(stepId)?.push(numberOfDay(date));
+  });
   return daysByStep;
 });
-
-const ascending = (a: number, b: number) => a - b;
 
 export const routineUseOf = remembered((context: SkinContext): RoutineUse => {
   const { steps, checks, products } = context;
@@ -56,8 +50,8 @@ export const routineUseOf = remembered((context: SkinContext): RoutineUse => {
 
   const usages = [...stepsByProduct].map(([key, held]): Usage => {
     const product = productsById.get(key) ?? null;
-    const days = held
-      .flatMap(({ id }) => daysByStep.get(id) ?? [])
+    const days = ([] as number[])
+      .concat(...held.map(({ id }) => daysByStep.get(id) ?? []))
       .sort(ascending)
       .filter((day, index, all) => day <= today && day !== all[index + 1]);
     return { key, name: product?.productName ?? held[0].name, product, steps: held, days };

@@ -54,9 +54,12 @@ function skinsFor(sightings: readonly Sighting[]): Skin[] {
   );
 }
 
+/** For each day, how well what was logged fits a bad day and a clear one. */
+type Fits = Record<'bad' | 'clear', Float64Array>;
+
 /** The forward algorithm. */
 function likelihood(
-  sightings: readonly Sighting[],
+  { bad, clear }: Fits,
   { flareBegins, flareGoesOn, flareShows, loneBadDay }: Skin,
   { chance, sets }: Effect,
   presence: Float64Array,
@@ -64,16 +67,15 @@ function likelihood(
   const [setsFlare, setsBadDay] = sets === 'flare' ? [chance, 0] : [0, chance];
   let inFlare = flareBegins / (flareBegins + 1 - flareGoesOn);
   let total = 1;
-  let day = 0;
-  for (const { isLogged, doubt } of sightings) {
-    const present = presence[day++] ?? 0;
+  for (let day = 0; day < presence.length; day++) {
+    const present = presence[day] ?? 0;
     const unprovoked = inFlare * flareGoesOn + (1 - inFlare) * flareBegins;
     const calm = (1 - unprovoked) * (1 - setsFlare * present);
     const clearIfCalm = (1 - loneBadDay) * (1 - setsBadDay * present);
     const clearInFlare = clearIfCalm * (1 - flareShows);
 
-    const fitsBad = isLogged ? 1 : doubt;
-    const fitsClear = isLogged ? 0 : 1;
+    const fitsBad = bad[day] ?? 1;
+    const fitsClear = clear[day] ?? 1;
     const viaCalm = calm * (clearIfCalm * fitsClear + (1 - clearIfCalm) * fitsBad);
     const viaFlare = (1 - calm) * (clearInFlare * fitsClear + (1 - clearInFlare) * fitsBad);
     total *= viaCalm + viaFlare;
@@ -92,11 +94,16 @@ export interface FlareModel {
 
 export function modelFlares(sightings: readonly Sighting[]): FlareModel {
   const skins = skinsFor(sightings);
+  const fits = {
+    bad: new Float64Array(sightings.map(({ isLogged, doubt }) => (isLogged ? 1 : doubt))),
+    clear: new Float64Array(sightings.map(({ isLogged }) => (isLogged ? 0 : 1))),
+  };
+  const absent = sightings.map(() => 0);
   function weigh(effects: Effect[], presence: readonly number[]): number {
-    const daily = Float64Array.from(presence);
+    const daily = new Float64Array(presence);
     const overSkins = (effect: Effect) =>
-      mean(skins.map((skin) => likelihood(sightings, skin, effect, daily)));
+      mean(skins.map((skin) => likelihood(fits, skin, effect, daily)));
     return sum(effects.map((effect) => effect.weight * overSkins(effect)));
   }
-  return { byChance: weigh([NO_EFFECT], []), given: (presence) => weigh(EFFECTS, presence) };
+  return { byChance: weigh([NO_EFFECT], absent), given: (presence) => weigh(EFFECTS, presence) };
 }

@@ -1,6 +1,7 @@
 import type { Product, SkinContext } from '../../context/index.ts';
 import { ingredientKey } from '../../ingredients/index.ts';
 import { compareText, groupBy, sum } from '../lists.ts';
+import { remembered } from '../remembered.ts';
 import { routineUseOf } from '../usage.ts';
 
 /** A formula that the skin has met, and how that went. */
@@ -30,7 +31,7 @@ function blameByProduct({ journal }: SkinContext): Map<string, number> {
 }
 
 /** Products that are linked to a reaction or were ticked. Two scans of one formula count once. */
-export function trialsOf(context: SkinContext): Trials {
+export const trialsOf = remembered((context: SkinContext): Trials => {
   const blame = blameByProduct(context);
   const daysUsed = new Map(routineUseOf(context).usages.map(({ key, days }) => [key, days.length]));
   const met = context.products
@@ -51,4 +52,4 @@ export function trialsOf(context: SkinContext): Trials {
     blamed: trials.filter((trial) => trial.blame > 0),
     tolerated: trials.filter((trial) => trial.blame === 0),
   };
-}
+});

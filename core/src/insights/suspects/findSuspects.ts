@@ -37,26 +37,30 @@ const OUTCLASSED = 300;
 const STRONG_LEAD = { products: 3, share: 0.5 };
 const FAIR_LEAD = { products: 2, share: 0.1 };
 
-function trialsByIngredient(trials: readonly Trial[]) {
-  const listings = trials.flatMap((trial) =>
-    [...trial.names].map(([key, printed]) => ({ key, printed, trial })),
-  );
-  return groupBy(listings, ({ key }) => key);
+function holdersByIngredient(trials: readonly Trial[]): Map<string, Trial[]> {
+  const holders = new Map<string, Trial[]>();
+  for (const trial of trials) {
+    trial.names.forEach((_, key) => {
+      if (!holders.has(key)) holders.set(key, []);
+      holders.get(key)?.push(trial);
+    });
+  }
+  return holders;
 }
 
 /** The likeliest first. In a tie the label's order stands, which puts the larger amount first. */
 function rankCandidates(trials: Trials): Candidate[] {
-  const toleratedListings = trialsByIngredient(trials.tolerated);
-  return [...trialsByIngredient(trials.blamed)]
-    .flatMap(([key, listings]) => {
-      const { printed } = listings[0];
-      const identity = identify(printed);
-      if (identity?.kind === 'water') return [];
-      const blamed = listings.map(({ trial }) => trial);
-      const tolerated = toleratedListings.get(key)?.map(({ trial }) => trial) ?? [];
-      return { key, printed, blamed, tolerated, ...scoreIngredient(identity, blamed, tolerated) };
-    })
-    .sort((a, b) => b.score - a.score);
+  const toleratedHolders = holdersByIngredient(trials.tolerated);
+  const candidates: Candidate[] = [];
+  holdersByIngredient(trials.blamed).forEach((blamed, key) => {
+    const printed = blamed[0]?.names.get(key) ?? key;
+    const identity = identify(printed);
+    if (identity?.kind === 'water') return;
+    const tolerated = toleratedHolders.get(key) ?? [];
+    const { support, score } = scoreIngredient(identity, blamed, tolerated);
+    candidates.push({ key, printed, blamed, tolerated, support, score });
+  });
+  return candidates.sort((a, b) => b.score - a.score);
 }
 
 const sameTrials = (a: Trial[], b: Trial[]): boolean =>

@@ -8,7 +8,7 @@ import {
   type TimelineRow,
 } from '@dewprint/core/insights';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
@@ -21,6 +21,9 @@ import { CareNotice } from '../CareNotice.tsx';
 import { DraftNotice } from '../DraftNotice.tsx';
 import { FilterBar, type FilterProps } from '../FilterBar.tsx';
 import { TimelineItem } from './TimelineItem.tsx';
+
+/** The list lays out every row that it is given, so years of them are handed over as needed. */
+const FIRST_ROWS = 400;
 
 const keyOf = ({ key }: TimelineRow) => key;
 const typeOf = ({ type }: TimelineRow) => type;
@@ -37,6 +40,8 @@ export function TimelineView({ filter, onFilter }: FilterProps) {
     () => timelineOf(filterEntries(entries, applied, names), filterMilestones(milestones, applied)),
     [entries, milestones, applied, names],
   );
+  const [rowCount, setRowCount] = useState(FIRST_ROWS);
+  const reached = useMemo(() => rows.slice(0, rowCount), [rows, rowCount]);
   const renderRow = useCallback(
     ({ item }: { item: TimelineRow }) => <TimelineItem row={item} today={today} names={names} />,
     [today, names],
@@ -44,7 +49,9 @@ export function TimelineView({ filter, onFilter }: FilterProps) {
 
   return (
     <FlashList
-      data={rows}
+      data={reached}
+      onEndReached={() => rows.length > rowCount && setRowCount(rowCount * 2)}
+      onEndReachedThreshold={4}
       keyExtractor={keyOf}
       getItemType={typeOf}
       renderItem={renderRow}
