@@ -1,7 +1,7 @@
 import type { Billing, Purchase } from '@dewprint/app/services/billing.ts';
 import dayjs from 'dayjs';
 
-const TEST_RECEIPT = /^test-purchase:([0-9a-f-]{36}):(\d{13})$/;
+const TEST_RECEIPT = /^test-purchase:([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}):(\d{13})$/;
 
 export const testReceipt = (accountId: string, boughtAt = new Date()) =>
   `test-purchase:${accountId}:${boughtAt.getTime()}`;

@@ -40,8 +40,8 @@ function Checkout() {
       <ProPitch title="Dewprint Pro" line="Know what goes on your skin." />
       <View>
         <Text variant="caption" ink="secondary" centred>
-          Renews automatically. To stop, cancel in {checkout.storeName} at least 24 hours before the
-          next month. Routines and the journal stay free.
+          Renews automatically. To stop, cancel in {checkout.storeName} at least 24 hours before
+          your renewal date. Routines and the journal stay free.
         </Text>
         <Wrap style={styles.links}>
           <ActionButton label="Restore" kind="plain" compact {...checkout.buttonFor('restore')} />
