@@ -4,7 +4,7 @@ import { fillVacancies } from './fillVacancies.ts';
 import { buildPyramid } from './image/pyramid.ts';
 import { turnedView } from './image/view.ts';
 import { range } from './numbers.ts';
-import { FIND_LISTS, followProse, readHeadlines, rereadDoubtful } from './planReads.ts';
+import { FIND_LISTS, READ_THE_REST } from './planReads.ts';
 import { Reading } from './Reading.ts';
 
 const [SIDE, PITCH] = [600, 30];
@@ -58,7 +58,7 @@ describe('choosing what to read', () => {
   it('reads useful prose and the largest print', async () => {
     const { tasks, tracks } = rowsSaying('prose prose x x x x');
     const reading = new Reading(tasks, guide, view, tracks.with(5, trackOf(5, { height: 34 })));
-    await reading.follow(...FIND_LISTS, readHeadlines, followProse);
+    await reading.follow(...READ_THE_REST);
     expect(extentsOf(reading)).toBe('whole whole whole none sample whole');
   });
 
@@ -69,7 +69,7 @@ describe('choosing what to read', () => {
     const recognise = async (_, __, extent) =>
       glyphsOf(`list, read ${extent}`, extent === 'wider' ? widerProbability : 0.7);
     const reading = new Reading({ recognise }, guide, view, [trackOf(3)]);
-    await reading.follow(...FIND_LISTS, rereadDoubtful);
+    await reading.follow(...READ_THE_REST);
     expect(linesOf(reading)).toMatchObject([{ text: kept }]);
   });
 });

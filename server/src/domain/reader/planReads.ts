@@ -22,7 +22,9 @@ export interface PlannedRead {
 /** Given what is known so far, what to read next. A plan is done when it has nothing to add. */
 export type Plan = (blocks: Draft[][]) => PlannedRead[];
 
+/** In letters that a line is expected to have wrong. */
 const DOUBTFUL = 1.6;
+const MOST_REREADS = 8;
 const HEADLINES = 4;
 const HEADLINE_SIZE = 1.25;
 /** In heights of the print. Shorter marks away from a list are mostly symbols. */
@@ -53,27 +55,41 @@ export const sampleEvery =
   (blocks) =>
     sample(blocks.flatMap((block) => block.filter(isWord).filter((_, row) => row % rows === 0)));
 
-/** Reads outwards from each line of a list, and looks one line further in case it goes on. */
-export const followLists: Plan = (blocks) => {
-  const next = whole(near(blocks, 'list', 1));
-  return next.length ? next : sample(near(blocks, 'list', 2));
-};
+/** Several plans as one, so that the threads have work to share. The first to want a line gets it. */
+const together =
+  (...plans: Plan[]): Plan =>
+  (blocks) =>
+    plans
+      .flatMap((plan) => plan(blocks))
+      .filter((read, at, all) => all.findIndex(({ draft }) => draft === read.draft) === at);
+
+/** Reads outwards from each line of a list. */
+export const followLists: Plan = (blocks) => whole(near(blocks, 'list', 1));
+
+/** One odd line, such as a row of colour numbers, need not be the end of a list. */
+const lookPastLists: Plan = (blocks) => sample(near(blocks, 'list', 2));
 
 /** Sparse samples come first, since the lines next to a hit are read in full anyway. */
-export const FIND_LISTS = [followLists, sampleEvery(4), sampleEvery(2)];
+export const FIND_LISTS = [followLists, sampleEvery(4), together(lookPastLists, sampleEvery(2))];
 
-export const followProse: Plan = (blocks) => whole(near(blocks, 'prose', 1));
+const followProse: Plan = (blocks) => whole(near(blocks, 'prose', 1));
 
 /** Letters that ran together often come apart when a line is read wider. */
-export const rereadDoubtful: Plan = (blocks) =>
-  near(blocks, 'list', 0)
+const rereadDoubtful: Plan = (blocks) => {
+  const spent = blocks.flat().filter(({ isReread }) => isReread).length;
+  return near(blocks, 'list', 0)
     .filter(({ glyphs, isReread }) => doubtOf(glyphs) > DOUBTFUL && !isReread)
+    .sort((a, b) => doubtOf(b.glyphs) - doubtOf(a.glyphs))
+    .slice(0, MOST_REREADS - spent)
     .map((draft) => ({ draft, extent: 'wider' }));
+};
 
 /** The largest print, where the product's name is. */
-export const readHeadlines: Plan = (blocks) => {
+const readHeadlines: Plan = (blocks) => {
   const words = blocks.flat().filter(isWord);
   const usual = median(words.map(({ track }) => track.height));
   const large = words.filter(({ track }) => track.height >= HEADLINE_SIZE * usual);
   return whole(large.sort((a, b) => b.track.height - a.track.height).slice(0, HEADLINES));
 };
+
+export const READ_THE_REST = [...FIND_LISTS, together(rereadDoubtful, followProse, readHeadlines)];

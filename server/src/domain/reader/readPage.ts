@@ -3,14 +3,7 @@ import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
 import { likelyViews, type Sighting, upsideDown } from './likelyViews.ts';
 import { lookCloser } from './lookCloser.ts';
-import {
-  FIND_LISTS,
-  followLists,
-  followProse,
-  readHeadlines,
-  rereadDoubtful,
-  sampleEvery,
-} from './planReads.ts';
+import { FIND_LISTS, followLists, READ_THE_REST, sampleEvery } from './planReads.ts';
 import { Reading } from './Reading.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Guide, Page } from './types.ts';
@@ -28,7 +21,7 @@ export async function readPage(tasks: Tasks, jpeg: Buffer, guide: Guide): Promis
   if (reading.amountOf('list') < SURELY_A_LIST) await reading.follow(followLists, sampleEvery(1));
   if (unreadInk(reading).length) await lookCloser(tasks, reading);
   await fillVacancies(tasks, reading);
-  await reading.follow(...FIND_LISTS, readHeadlines, followProse, rereadDoubtful);
+  await reading.follow(...READ_THE_REST);
   const { width, height, turn } = reading.view;
   return {
     width: Math.round(width),

@@ -37,7 +37,7 @@ export interface Line {
   /** A line that the guide had no use for is read only for a few words, or not at all. */
   read: 'whole' | 'sample' | 'none';
   box: Box;
-  /** The size of the print, from ascender to descender with a small margin. */
+  /** Roughly the size of the print, from ascender to descender. */
   height: number;
   start: LineEnd;
   end: LineEnd;

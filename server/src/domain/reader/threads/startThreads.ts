@@ -1,4 +1,6 @@
 import { Piscina } from 'piscina';
+// sharp must be loaded here first, or its libraries are unloaded under a thread that still runs.
+import 'sharp';
 import { importRuntime } from '../networks/runtime.ts';
 import { range } from '../numbers.ts';
 import type { Tasks } from './tasks.ts';
@@ -16,6 +18,8 @@ export async function startThreads(count: number): Promise<Threads> {
     minThreads: count,
     maxThreads: count,
     execArgv: [],
+    // A small heap is swept often, which frees the pixels of finished photos sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 192 },
   });
   const remote = <Name extends keyof Tasks>(name: Name) =>
     ((...input: unknown[]) => pool.run({ name, input })) as Tasks[Name];

@@ -1,5 +1,5 @@
-import { decodeGrey } from '../image/decodeGrey.ts';
 import { printedRegion } from '../detection/printedRegion.ts';
+import { decodeGrey } from '../image/decodeGrey.ts';
 import { buildPyramid } from '../image/pyramid.ts';
 import { drawRegion, type View } from '../image/view.ts';
 import { type Track, yAt } from '../layout/track.ts';
@@ -17,6 +17,7 @@ export async function loadTasks() {
   const detector = await loadDetector();
   const recogniser = await loadRecogniser(STRIP_HEIGHT);
   return {
+    /** Answers once the thread's networks are loaded. */
     ready: () => Promise.resolve(),
 
     decode: async (jpeg: Buffer) => buildPyramid(await decodeGrey(jpeg)),
