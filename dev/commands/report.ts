@@ -101,9 +101,16 @@ async function scan(file: string) {
 /** As on a running server, the tables are in memory before the clock starts. */
 function warmUp(): void {
   loadVocabulary();
+  const today = '2027-01-01';
+  const context = parseContext({
+    today,
+    profile: { goals: ['acne'], avoidances: ['fragrance'] },
+    steps: [{ id: 'step', slot: 'evening', name: 'Retinol serum' }],
+    journal: [{ kind: 'reaction', date: today, severity: 3, note: 'Stinging, no rash' }],
+  });
   for (const sample of SAMPLE_LABELS) {
     const outcome = parseLabelText(labelTextOf(sample));
-    if (outcome.found) buildReport(sample.key, outcome.label, parseContext({}));
+    if (outcome.found) buildReport(sample.key, outcome.label, context);
   }
 }
 

@@ -23,14 +23,20 @@ export function parseLabelText(typed: string): LabelOutcome {
   if (typed.trim().length > MAX_LABEL_TEXT_LENGTH) return { found: false, tip: TIPS.tooLong };
   const text = tidyText(typed);
   const list = findList(text);
-  const otherGoods = findOtherGoods(text, list.items.map((item) => item.text));
+  const otherGoods = findOtherGoods(
+    text,
+    list.items.map((item) => item.text),
+  );
   if (otherGoods) return { found: false, tip: TIPS[otherGoods] };
   if (!isList(list, text)) return { found: false, tip: TIPS.typed };
 
   const gaps = [
     !list.isSeveral && list.skipped.length > 0 && GAPS.skipped,
-    TRAILS_OFF.test(text.slice(list.items.at(-1)?.end)) && GAPS.end,
+    TRAILS_OFF.test(text.slice(list.end)) && GAPS.end,
   ].filter((gap) => gap !== false);
   const printedName = findTypedName(text.slice(0, list.items[0]?.start));
-  return { found: true, label: assembleLabel(list, { printedName, gaps, isDoubtful: () => false }) };
+  return {
+    found: true,
+    label: assembleLabel(list, { printedName, gaps, isDoubtful: () => false }),
+  };
 }

@@ -85,6 +85,8 @@ describe('mending', () => {
 
   test.each([
     'Retinal',
+    'Ceramide III',
+    'Babassu Oil Glycereth-8 Esters',
     'Ethylparaben',
     'Ethanolamine',
     'Maleic Acid',
@@ -123,6 +125,13 @@ describe('mending', () => {
     expect(label.prose).toMatch(/\bfragrance\b|parfum/i);
     expect(label.gaps).toEqual([]);
   });
+
+  test.each(['P?ro?n?r', 'a?e?r', 'f?m', '      '])(
+    'never lets %j pass for a name or for nothing',
+    (print) => {
+      expect(amidList(print).gaps).toContain(GAPS.illegible);
+    },
+  );
 
   test('finds a list with no heading amid another script', () => {
     const label = labelOf(
@@ -166,7 +175,12 @@ describe('mending', () => {
 
 describe('a list that is not all there', () => {
   test.each([
-    ['all but the key names', pageOf(['Key Ingredients: Aqua, Urea, Parfum &', 'Colour C.I. 42090.']), GAPS.keyOnly],
+    [
+      'all but the key names',
+      pageOf(['Key Ingredients: Aqua, Urea, Parfum &', 'Colour C.I. 42090.']),
+      GAPS.keyOnly,
+    ],
+    ['a garbled last name', pageOf(ROWS.with(5, 'Limonene.Lw?nq?qol.')), GAPS.end],
     ['its left side', strip(15), GAPS.side],
     ['its right side', strip(0, 45), GAPS.side],
     [

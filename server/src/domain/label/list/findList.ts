@@ -8,6 +8,7 @@ import { findRuns, namesIn, opensWithWater, type Item, type Run } from './runs.t
 export interface FoundList {
   /** Each ingredient once, in order. Places refer to the text that was searched. */
   items: Item[];
+  end: number;
   headings: Run['heading'][];
   /** Text in the midst of the list that is no part of any item. */
   skipped: Piece[];
@@ -54,13 +55,15 @@ export function findList(text: string): FoundList {
   const unrepeated = runs.filter((run, index) => run === kept[index]);
   return {
     items: distinct(kept.flatMap(({ items }) => items)),
+    end: runs.at(-1)?.items.at(-1)?.end ?? 0,
     headings: runs.map(({ heading }) => heading),
     skipped: unrepeated
       .flatMap((run, index) =>
         index && !run.heading ? pieces.slice(unrepeated[index - 1]?.to, run.from) : [],
       )
       .filter(
-        ({ isAside, verdict, isBeforeColon }) => !isAside && !(verdict === 'prose' && isBeforeColon),
+        ({ isAside, verdict, isBeforeColon }) =>
+          !isAside && !(verdict === 'prose' && isBeforeColon),
       ),
     unlistedNames: everyRun.filter((run) => !runs.includes(run)).flatMap(namesIn),
     isSeveral:

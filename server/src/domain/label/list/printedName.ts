@@ -5,7 +5,7 @@ const LEADING_CLUTTER = /^(?:(?:and|&|contains) |[-–—+>"“'‘_=)\]}/\\ ])+
 const TRAILING_CLUTTER = /[-–—+"”_=([{}/\\,;: ]{1,12}$/;
 /** A maker's formula number: <ILN41207>, [V3545a], (F.I.L. C12345/1). */
 const FORMULA_CODE =
-  / ?(?:<[^<>]{1,20}>|[[(](?!ci)(?:[a-z]{1,3} ?\d{4,}|(?:code )?f\.?i?\.?l\b)[\w ./]{0,16}[\])]?)$/i;
+  / ?(?:<[^<>]{1,20}>|[[(](?!ci)(?:[a-z]{1,3} ?\d{4,}|(?:code )?f\.?i?\.?l(?=\W|.?\d))[\w ./]{0,16}[\])]?)$/i;
 const PERCENT = /(?<![\d.,])(\d{1,3}(?:[.,]\d{1,6})?|\.\d{1,6}) ?(?:%|per ?cent)/i;
 const PARTS_PER_MILLION = /(?<![\d.,])(\d[\d,]{0,8}(?:\.\d{1,4})?) ?ppm/i;
 const PPM_IN_A_PERCENT = 10_000;

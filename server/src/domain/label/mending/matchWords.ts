@@ -64,6 +64,7 @@ class Search {
     const isInNumber = isDigit(node.code);
     const joined = at === this.start || isInNumber ? cost : cost + letter.withinWord;
 
+    if (!node.length && at > this.start && letter.withinWord >= COST_OF_CROSSING_A_COMMA) return;
     const same = follow(node, letter.code);
     if (same && joined <= budget) this.walk(same, at + 1, joined, edits);
     if (edits + 1 > effort.edits + effort.editsPerLetter * length || !letter.editCosts) return;

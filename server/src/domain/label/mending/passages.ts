@@ -17,6 +17,10 @@ const LONGEST_UNPLACED_NAME = 40;
 
 const isInName = ({ kind }: Token) => kind !== 'prose' && kind !== 'noise';
 
+/** The "PEG-8 Esters" of "Avocado Oil PEG-8 Esters" never stands alone. */
+const isEsterOfOil = (tokens: Token[], index: number) =>
+  tokens[index]?.word?.class === 'stem' && tokens[index + 2]?.word?.text === 'esters';
+
 /** Whether the name so far leaves a bracket open, and the next bracket closes it. */
 function isBracketed(gaps: string[], index: number, tokensBefore: number): boolean {
   const before = gaps
@@ -58,10 +62,11 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
   const passages: Passage[] = [];
 
   /** "Aqua/Water", "Aqua (Water, Eau)" and "(Titanium Dioxide) CI 77891" are one ingredient each. */
-  function isSynonym(index: number, passage: Passage): boolean {
+  function continuesName(index: number, passage: Passage): boolean {
     const gap = gaps[index] ?? '';
     if (gap.includes('+')) return false;
     if (isBracketed(gaps, index, passage.tokens.length) && !gap.includes('(')) return true;
+    if (!gap.trim() && isEsterOfOil(tokens, index)) return true;
     const ahead = gaps.slice(index + 1, index + 1 + MOST_TOKENS_IN_BRACKETS).join('');
     if (!gap.trim() && /^[^(,.•·\n]*\)/.test(ahead)) return true;
     const isAfterOpeningBracket = gap.includes(')') && letters[passage.from]?.gap.includes('(');
@@ -71,7 +76,7 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
   tokens.forEach((token, index) => {
     const last = passages.at(-1);
     const isName = isInName(token);
-    if (last?.isName === isName && (!token.opensName || isSynonym(index, last))) {
+    if (last?.isName === isName && (!token.opensName || continuesName(index, last))) {
       last.tokens.push(token);
       last.to = token.end;
     } else {

@@ -79,6 +79,11 @@ function pairBrackets(joints: string[], tokens: Token[]): string[] {
   return paired;
 }
 
+const asRead = ({ kind, start, end }: Token, letters: Letter[]) =>
+  printOf(letters, start, end)
+    .replace(/-?\n/g, kind === 'gloss' ? ' ' : '')
+    .replace(/[;:()[\]|]|[,.](?!\d)/g, '');
+
 /** The name as printed: known words in their right spelling, and the rest as it was read. */
 export function writeName({ tokens, from, to }: Passage, letters: Letter[]): string {
   const joints = tokens.map((token, index) => {
@@ -87,10 +92,7 @@ export function writeName({ tokens, from, to }: Passage, letters: Letter[]): str
     return letter?.gap.endsWith('(') ? '(' : '';
   });
   const ending = (letters[to]?.gap ?? '').replaceAll(']', ')').replace(/[^%)]/g, '');
-  const words = tokens.map(
-    ({ word, start, end }) =>
-      word?.spelling ?? printOf(letters, start, end).replace(/-?\n|[;:()[\]|]|[,.](?!\d)/g, ''),
-  );
+  const words = tokens.map((token) => token.word?.spelling ?? asRead(token, letters));
   const name = pairBrackets([...joints, ending], tokens)
     .map((joint, index) => joint + (words[index] ?? ''))
     .join('');

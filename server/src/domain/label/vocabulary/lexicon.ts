@@ -88,7 +88,7 @@ function buildLexicon(): Lexicon {
     const text = foldText(spelling);
     const word = nameWords.get(text) ?? {
       text,
-      spelling: capitalise(spelling),
+      spelling: spelling.length === 2 ? spelling : capitalise(spelling),
       class: classes.get(text) ?? classByShape(text),
       weight: 0,
     };

@@ -32,3 +32,11 @@ export function lacksRow(reading: Reading, sheet: Line[]): boolean {
   const usual = downwards[Math.floor((downwards.length - 1) / 2)] ?? Infinity;
   return steps.some((step) => step > ROOM_FOR_A_ROW * usual);
 }
+
+/** Two commas with room for a name between them, and no name. */
+export function hasHole({ text, glyphs, height }: Line): boolean {
+  return [...text.matchAll(/[,·•] *[,·•]/g)].some(
+    ({ index, 0: marks }) =>
+      (glyphs[index + marks.length - 1]?.x ?? 0) - (glyphs[index]?.x ?? 0) > height,
+  );
+}
