@@ -76,7 +76,7 @@ describe('mending', () => {
     ['ButyrospermumParkiShea)Butter', 'Butyrospermum Parkii (Shea) Butter'],
     ['Zea Mays (Com Starch', 'Zea Mays (Corn) Starch'],
     ['Persea Gratissima Oil (Macno aBokaAo)', 'Persea Gratissima Oil'],
-    ['Salicylic Acid 2.o%', 'Salicylic Acid 2.0%'],
+    ['Octocrylene 1o.o%', 'Octocrylene 10.0%'],
   ])('restores %j', (print, names) => {
     const label = amidList(print);
     expect(namesOf(label).slice(2, -2)).toEqual(names.split('|'));

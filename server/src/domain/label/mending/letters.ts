@@ -21,7 +21,7 @@ export interface Letter extends GapCosts {
 
 /** Cyrillic comes out with capitals and digits in the middle of words. */
 export const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
-const ZEROS_READ_AS_LETTERS = /(?<=\d\.?)o+(?![a-z\d])/gi;
+const ZEROS_READ_AS_LETTERS = /(?<=\do{0,3}\.?)o+(?![a-z\d])/gi;
 
 const I_OF_COLOUR_INDEX = /(?<=C)1(?= ?[1-7]\d{4}(?!\d))/g;
 
@@ -39,7 +39,9 @@ const letterOf = (char: string, gap: string, place: number, costs: GapCosts): Le
 
 const withDigitsMended = (line: Line): Line => ({
   ...line,
-  text: line.text.replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length)).replace(I_OF_COLOUR_INDEX, 'I'),
+  text: line.text
+    .replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length))
+    .replace(I_OF_COLOUR_INDEX, 'I'),
 });
 
 export function lettersOfLines(lines: Line[]): Letter[] {

@@ -2,6 +2,7 @@ import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { WORD, type Word } from '../vocabulary/words.ts';
 import type { Token } from './tokens.ts';
+import { DIVIDES_NAMES } from './gaps.ts';
 import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
@@ -36,7 +37,7 @@ function jointBefore(token: Token, previous: Token, { gap, withinWord }: Letter)
   const closing = gap.replaceAll(']', ')').replace(/[^%)]/g, '');
   if (/[([]/.test(gap)) return `${closing} (`;
   if (/[/\\]/.test(gap)) return `${closing}/`;
-  if (token.opensName && !closing) return ', ';
+  if (token.opensName && !closing && DIVIDES_NAMES.test(gap)) return ', ';
   if (closing) return `${closing} `;
   if (gap.includes('-')) return '-';
   if (token.kind === 'strange' || previous.kind === 'strange') return withinWord ? ' ' : '';

@@ -1,12 +1,16 @@
 import type { Line } from '#server/domain/reader/types.ts';
 import { MAX_NAME_LENGTH } from '@dewprint/core/records';
+import { capitalise } from '@dewprint/core/text';
 import { decode } from '../mending/decode.ts';
-import { lettersOfLines, printOf } from '../mending/letters.ts';
+import { lettersOfLines, printOf, type Letter } from '../mending/letters.ts';
+import type { Token } from '../mending/tokens.ts';
+import { isInCapitals } from '../mending/writeName.ts';
 import { categoryOfName } from '../pack/category.ts';
 import { couldBeTitle } from '../pack/productName.ts';
 
 const CLEAR_LINE = 0.9;
 const CLEAR_LETTER = 0.75;
+const SLIGHT_MENDING = 4.5;
 const MOST_LINES = 3;
 const MOST_CANDIDATES = 12;
 const LONGEST_BRAND_WORD = 14;
@@ -18,31 +22,50 @@ const BRAND_WORD = /^(?:\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}+)?|\p{Lu}+|\p{Lu}?\d{1,3}(?
 /** The reader turns Cyrillic and Greek into the Latin letters that they resemble. */
 const MAY_BE_ANOTHER_SCRIPT = /^[ABCEHKMNOPRTUWXYabcegmnoprtuwxy]+$/;
 
+const isKnown = ({ word, proseWord, mending }: Token) =>
+  Boolean(word ?? proseWord) && mending <= SLIGHT_MENDING;
+
+function spell(token: Token, letters: Letter[]): string {
+  const print = printOf(letters, token.start, token.end);
+  if (!token.mending) return print;
+  const word = token.word?.text ?? token.proseWord ?? print;
+  return isInCapitals(print) ? word.toUpperCase() : capitalise(word);
+}
+
+/** The letters between two spaces, if they are known words or a clearly read brand's name. */
+function titleWord(start: number, end: number, tokens: Token[], letters: Letter[]): string | null {
+  const print = printOf(letters, start, end);
+  const words = tokens.filter((token) => token.start < end && token.end > start);
+  const fillsSpace = words[0]?.start === start && words.at(-1)?.end === end;
+  const hasLostSpaces =
+    !/^\p{Lu}?\p{Ll}+$/u.test(print) && words.every((word) => word.end - word.start > 2);
+  if (fillsSpace && words.every(isKnown) && (words.length === 1 || hasLostSpaces)) {
+    return words.map((word) => spell(word, letters)).join(' ');
+  }
+  const isBrand =
+    BRAND_WORD.test(print) &&
+    print.length <= LONGEST_BRAND_WORD &&
+    !MAY_BE_ANOTHER_SCRIPT.test(print) &&
+    letters.slice(start, end).every(({ probability }) => probability >= CLEAR_LETTER);
+  return isBrand ? print : null;
+}
+
 /** The line with its spaces restored, unless any of it could be noise. */
 function titleText(line: Line): string | null {
+  if (/[,:;]|\.(?!\d)/.test(line.text)) return null;
   const letters = lettersOfLines([line]);
   const tokens = decode(letters);
-  const isKnown = ({ word, proseWord, mending }: (typeof tokens)[number]) => Boolean(word ?? proseWord) && mending === 0;
-  const starts = letters.flatMap(({ gap }, index) => (gap || index === 0 ? index : []));
-
   let text = '';
-  for (const [index, start] of starts.slice(0, -1).entries()) {
-    const end = starts[index + 1] ?? start;
-    const within = tokens.filter((token) => token.start < end && token.end > start);
-    const print = printOf(letters, start, end);
-    const isSpelt = within.every((token) => isKnown(token) && token.start >= start && token.end <= end && (within.length === 1 || token.end - token.start > 2));
-    const isBrand =
-      BRAND_WORD.test(print) &&
-      print.length <= LONGEST_BRAND_WORD &&
-      !MAY_BE_ANOTHER_SCRIPT.test(print) &&
-      letters.slice(start, end).every(({ probability }) => probability >= CLEAR_LETTER);
-    if (!isSpelt && !isBrand) return null;
-    const isRunTogether = isSpelt && !/^\p{Lu}?\p{Ll}+$/u.test(print);
-    text += index ? letters[start]?.gap.replace(STRAY_MARKS, ' ').replace(/ +/g, ' ') : '';
-    text += isRunTogether ? within.map((token) => printOf(letters, token.start, token.end)).join(' ') : print;
+  let start = 0;
+  for (const [end, { gap }] of letters.entries()) {
+    if (!gap || end === 0) continue;
+    const word = titleWord(start, end, tokens, letters);
+    if (!word) return null;
+    text += word + gap.replace(STRAY_MARKS, ' ');
+    start = end;
   }
-  text += /^[%+]/.exec(letters.at(-1)?.gap ?? '')?.[0] ?? '';
-  return couldBeTitle(text) && !/[,:;]|\.(?!\d)/.test(line.text) ? text : null;
+  const title = text.replace(/ +/g, ' ').replace(/[-'/ ]+$/, '');
+  return couldBeTitle(title) ? title : null;
 }
 
 const areNeighbours = (a: Line, b: Line, reach: number) =>
@@ -75,6 +98,9 @@ export function findPrintedTitle(lines: Line[]): string | null {
     if (!next) break;
     chosen.push(next);
   }
-  const name = chosen.sort((a, b) => a.line.box.top - b.line.box.top).map(({ text }) => text).join(' ');
+  const name = chosen
+    .sort((a, b) => a.line.box.top - b.line.box.top)
+    .map(({ text }) => text)
+    .join(' ');
   return name.includes(' ') ? name.slice(0, MAX_NAME_LENGTH) : null;
 }

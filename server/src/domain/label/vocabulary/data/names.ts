@@ -7,6 +7,7 @@ Parfum (Fragrance); Fragrance (Parfum)
 
 /** The catalogue recognises these by rule. Here they teach the grammar their patterns. */
 const BUILT_FROM_PARTS = `
+Ceramide II; Ceramide III; Ceramide VI; C.I. 77891
 PEG-4; PEG-12; PEG-90; PEG-2 Stearate; PEG-6 Stearate; PEG-20 Stearate; PEG-30 Stearate
 PEG-32 Stearate; PEG-50 Stearate; PEG-4 Laurate; PEG-4 Dilaurate; PEG-8 Laurate; PEG-6 Isostearate
 PEG-8 Distearate; PEG-8 Diisostearate; PEG-12 Diisostearate; PEG-5 Cocamide; PEG-15 Cocamine
