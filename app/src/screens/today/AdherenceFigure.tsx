@@ -20,7 +20,7 @@ export function AdherenceFigure({ adherence: { percent, done, scheduled }, isNig
         {percent === null ? '—' : `${percent}%`}
       </Text>
       <View style={styles.words}>
-        <Text variant="heading" ink={ink}>
+        <Text variant="strong" ink={ink}>
           {ADHERENCE_DAYS}-day adherence
         </Text>
         <Text variant="caption" ink={isNight ? 'onDarkSecondary' : 'secondary'}>

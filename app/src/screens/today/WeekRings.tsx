@@ -57,7 +57,7 @@ function DayRing({ share, label }: { share: number; label: string }) {
         <Svg width={SIZE} height={SIZE}>
           <Circle
             {...RING}
-            stroke={colours.divider}
+            stroke={isFull ? colours.accent : colours.divider}
             fill={isFull ? colours.accent : colours.white}
           />
           {share > 0 && (
