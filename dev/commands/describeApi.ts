@@ -21,7 +21,7 @@ function refusalsOf({ access, params, query, body, photos, refusals = [] }: Rout
   if (params || query || body || photos) codes.push('invalid_input');
   if (body || photos) codes.push('too_large');
   if (photos) codes.push('invalid_photo');
-  if (access !== 'public') codes.push('signed_out');
+  if (access !== 'public') codes.push('signed_out', 'account_deleted');
   if (access === 'pro') codes.push('pro_required');
   return [...new Set(codes)];
 }

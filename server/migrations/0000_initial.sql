@@ -1,6 +1,6 @@
 CREATE TABLE "deletion_markers" (
 	"address_hash" text PRIMARY KEY NOT NULL,
-	"password_hash" text NOT NULL,
+	"password_hash" text,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint

@@ -3,7 +3,6 @@ import { PRIVACY } from '@dewprint/core/legal';
 import { testReceipt } from '../fake/billing.ts';
 import { typedScan } from '../server/support/index.ts';
 import {
-  button,
   checkScreen,
   createMember,
   expect,
@@ -38,7 +37,7 @@ test('check 12: a deleted account is signed out, and is not found on signing in'
   await expect(shown(page, 'Account not found')).toBeVisible();
 
   await tab(tablet, 'Settings').click();
-  await expect(button(tablet, 'Create account')).toBeVisible();
+  await expect(shown(tablet, 'This account has been deleted.')).toBeVisible();
   await expect
     .poll(() => server.query('select from users where id = $1', [account.id]))
     .toEqual([]);

@@ -94,6 +94,14 @@ describe.each([
     expect(onRejected).toHaveBeenCalledOnce();
   });
 
+  it('tells the session when its account has been deleted', async () => {
+    const onRejected = vi.fn();
+    const api = connectWith((await backend.createAccount()).token, onRejected);
+    await api.account.erase();
+    await expect(api.account.me()).rejects.toMatchObject({ code: 'account_deleted' });
+    expect(onRejected).toHaveBeenCalledOnce();
+  });
+
   it('changes a password, and no longer finds a deleted account', async () => {
     const { email, token } = await backend.createAccount({ password: 'the first password' });
     const api = connectWith(token);

@@ -68,7 +68,7 @@ export function createAccounts() {
     endSession: (token: string) => void byToken.delete(token),
     holderOf(token: string) {
       const account = byToken.get(token) ?? refuse('signed_out');
-      return account.deleted ? refuse('signed_out') : account;
+      return account.deleted ? refuse('account_deleted') : account;
     },
     mailCode: (email: string, isSignUp: boolean) =>
       void mailed.set(email, { code: String(randomInt(100_000, 1_000_000)), isSignUp }),

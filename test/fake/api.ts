@@ -1,5 +1,5 @@
 import type { Api, Credentials } from '@dewprint/app/api/Api.ts';
-import { ApiError, failedWith, NO_CONNECTION } from '@dewprint/app/api/ApiError.ts';
+import { ApiError, NO_CONNECTION, rejectsToken } from '@dewprint/app/api/ApiError.ts';
 import { isPro } from '@dewprint/core/api';
 import { RECORD_KINDS } from '@dewprint/core/records';
 import { createStore } from 'zustand/vanilla';
@@ -31,7 +31,7 @@ export function createFakeBackend() {
         try {
           return answer(token, ...args);
         } catch (error) {
-          if (failedWith(error, 'signed_out') && token && token === credentials.token())
+          if (rejectsToken(error) && token && token === credentials.token())
             credentials.onRejected(error);
           throw error;
         }

@@ -129,7 +129,7 @@ describe('deleting an account', () => {
     });
     expect((await uploadScan(user, [await blankPhoto()])).status).toBe(401);
     await server.sweep();
-    expect(await placesHolding(user)).toEqual([]);
+    expect(await placesHolding(user)).toEqual(['public.deletion_markers']);
   });
 
   it('starts over when its erasure is interrupted, and lets the address sign up meanwhile', async () => {
@@ -146,6 +146,23 @@ describe('deleting an account', () => {
     expect(await placesHolding({ ...user, email: user.id })).toEqual([]);
     const { body } = await (await otherDevice(email)).get('/account/export');
     expect(body).toMatchObject({ user: { plan: 'free' }, profile: null, scans: [] });
+  });
+
+  it('is told to its own tokens, and not to those of a later account that is signed out or lost', async () => {
+    const first = await server.createAccount();
+    await first.delete('/account');
+    await letTimePass(MINUTE);
+    const later = await server.createAccount({ email: first.email });
+    const refusalOf = async ({ get }) => (await get('/me')).body.code;
+    await later.post('/auth/signout');
+    expect(await refusalOf(first)).toBe('account_deleted');
+    expect(await refusalOf(later)).toBe('signed_out');
+
+    // As after restoring a backup from before the later account.
+    await server.query('delete from users where id = $1', [later.id]);
+    expect(await refusalOf(later)).toBe('signed_out');
+    await letTimePass(29 * DAY);
+    expect(await refusalOf(first)).toBe('signed_out');
   });
 
   it('tells only the right password that it is gone, for under 30 days', async () => {

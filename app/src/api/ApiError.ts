@@ -17,3 +17,6 @@ export class ApiError extends Error {
 
 export const failedWith = (error: unknown, code: ApiErrorCode): error is ApiError =>
   error instanceof ApiError && error.code === code;
+
+export const rejectsToken = (error: unknown): boolean =>
+  failedWith(error, 'signed_out') || failedWith(error, 'account_deleted');

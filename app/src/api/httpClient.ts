@@ -1,7 +1,7 @@
 import { errorBodySchema, REFUSALS, type RefusalCode } from '@dewprint/core/api';
 import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
 import type { Credentials } from './Api.ts';
-import { ApiError, NO_CONNECTION } from './ApiError.ts';
+import { ApiError, NO_CONNECTION, rejectsToken } from './ApiError.ts';
 
 const TIMEOUT_MS = 20_000;
 
@@ -44,9 +44,8 @@ export function createHttpClient(baseURL: string, credentials: Credentials) {
         ).data;
       } catch (cause) {
         const error = toApiError(cause);
-        const isRejection = error.code === 'signed_out' || error.code === 'account_not_found';
         // A late refusal of an earlier token must not end the session that replaced it.
-        if (isRejection && token !== null && token === credentials.token())
+        if (rejectsToken(error) && token !== null && token === credentials.token())
           credentials.onRejected(error);
         throw error;
       }

@@ -10,6 +10,7 @@ export const REFUSALS = {
   wrong_credentials: [401, 'Wrong email or password'],
   wrong_code: [401, 'That code is wrong or has expired'],
   signed_out: [401, 'Sign in again to continue'],
+  account_deleted: [401, 'This account has been deleted'],
   pro_required: [402, 'This needs Dewprint Pro'],
   wrong_password: [403, 'That is not your current password'],
   https_required: [403, 'Use a secure (HTTPS) connection'],

@@ -11,8 +11,8 @@ export const DELETION = {
   paragraphs: [
     WHAT_DELETION_DOES,
     CANCEL_SEPARATELY,
-    'Hashes of your address and password stay for under 30 days, only so that signing in can tell you that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
-    'If you use Dewprint on other phones, sign out there first to clear their offline copies.',
+    'Hashes of your address and password stay for under 30 days, only so that we can tell you and your other phones that the account is gone. If the App Store has refunded a payment, a hash of its number, linked to no account, stays until the refunded month ends.',
+    'Another phone erases its offline copy when you open Dewprint there, online, within that time. After that, remove the app to erase it.',
   ],
 };
 

@@ -16,16 +16,17 @@ export const newEmail = () => `${randomUUID()}@dewprint.test`;
 
 /** Writes a signed-in account straight to the database, and returns a client that calls as it. */
 export async function createAccount(
-  { db, now }: Services,
+  services: Services,
   url: string,
   { pro = false, email = newEmail(), password }: AccountOptions = {},
 ) {
+  const { db, now } = services;
   const { id } = await createUser(db, {
     email,
     passwordHash: password && (await hashPassword(password)),
     proUntil: pro ? after(now(), 365 * DAY) : null,
   });
-  const token = await startSession(db, id, now());
+  const token = await startSession(services, db, { id, email });
   return { id, email, token, ...createClient(url, token) };
 }
 

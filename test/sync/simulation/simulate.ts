@@ -21,7 +21,7 @@ async function simulateRun(server: TestServer, clock: { now: number }, seed: num
   const referee = new Referee();
   const account = await server.createAccount({ pro: true });
   const scans = [await typedScan(account), await typedScan(account)];
-  const signIn = () => startSession(server.services.db, account.id, new Date(clock.now));
+  const signIn = () => startSession(server.services, server.services.db, account);
   const phones = (await Promise.all([1, 2, 3].map(signIn))).map(
     (token) => new Phone(server, token),
   );

@@ -58,7 +58,7 @@ export async function restoreSession(services: Services) {
   }
 
   const handleRejection = (error: ApiError) =>
-    error.code === 'account_not_found'
+    error.code === 'account_deleted'
       ? forgetAccount('This account has been deleted.')
       : dropToken(
           'Your sign-in has expired. Sign in again to carry on: nothing on this phone is lost.',

@@ -1,4 +1,4 @@
-import { findMarker, forgetMarker } from '#server/domain/account/deletion.ts';
+import { findMarker } from '#server/domain/account/deletion.ts';
 import { hashPassword, matchesPassword, setPassword } from '#server/domain/account/passwords.ts';
 import { startSession } from '#server/domain/account/sessions.ts';
 import { createUser, findUser, lockAccount } from '#server/domain/account/users.ts';
@@ -9,7 +9,7 @@ import { proveAddress } from './mailCode.ts';
 
 /** Does the same work for a live, a deleted and an unknown address. */
 export async function signInWithPassword(services: Services, caller: Caller, password: string) {
-  const { db, now } = services;
+  const { db } = services;
   const user = await findUser(db, caller.email);
   const marker = await findMarker(services, caller.email);
   const isRight = await limitGuesses(services, wrongPasswordLimits(caller), () =>
@@ -21,7 +21,7 @@ export async function signInWithPassword(services: Services, caller: Caller, pas
     // A reset made during the slow check above must not leave this sign-in standing.
     const { passwordHash } = await lockAccount(tx, user.id);
     if (passwordHash !== user.passwordHash) throw new Refusal('wrong_credentials');
-    return startSession(tx, user.id, now());
+    return startSession(services, tx, user);
   });
 }
 
@@ -32,18 +32,17 @@ interface CodeProof {
 }
 
 export async function signInWithCode(services: Services, caller: Caller, proof: CodeProof) {
-  const { db, settings, now } = services;
+  const { db, now } = services;
   const purpose = await proveAddress(services, caller, proof.code, ['signUp', 'signIn']);
   const passwordHash = proof.password && (await hashPassword(proof.password));
   return db.transaction(async (tx) => {
     let user = await findUser(tx, caller.email);
     if (!user && proof.maySignUp && purpose === 'signUp') {
       user = await createUser(tx, { email: caller.email, createdAt: now() });
-      await forgetMarker(tx, settings, caller.email);
     }
     if (!user) throw new Refusal('account_not_found');
     await lockAccount(tx, user.id);
     if (passwordHash) await setPassword(tx, user, passwordHash);
-    return startSession(tx, user.id, now());
+    return startSession(services, tx, user);
   });
 }

@@ -1,12 +1,11 @@
 import { and, eq, gt, isNotNull, lte } from 'drizzle-orm';
-import type { Queries } from '#server/global/database.ts';
 import { keyedHash } from '#server/global/hash.ts';
 import { enqueue } from '#server/global/jobs.ts';
 import { forgetCounts } from '#server/global/rateLimits.ts';
 import type { Services } from '#server/global/services.ts';
-import type { Settings } from '#server/global/settings.ts';
 import { after, before, DAY, MINUTE } from '#server/global/time.ts';
 import { deletionMarkers, mailedCodes, sessions, users } from './tables.ts';
+import { originOf } from './tokens.ts';
 import { lockAccount } from './users.ts';
 
 const MARKER_LIFETIME = 29 * DAY;
@@ -21,11 +20,11 @@ export async function requestDeletion({ db, settings, now }: Services, userId: s
     await tx.delete(sessions).where(eq(sessions.userId, userId));
     await tx.delete(mailedCodes).where(eq(mailedCodes.addressHash, addressHash));
     await forgetCounts(tx, settings, [email, userId]);
-    await forgetMarker(tx, settings, email);
-    if (passwordHash) {
-      const expiresAt = after(now(), MARKER_LIFETIME);
-      await tx.insert(deletionMarkers).values({ addressHash, passwordHash, expiresAt });
-    }
+    const marker = { addressHash, passwordHash, expiresAt: after(now(), MARKER_LIFETIME) };
+    await tx
+      .insert(deletionMarkers)
+      .values(marker)
+      .onConflictDoUpdate({ target: deletionMarkers.addressHash, set: marker });
     await enqueue(tx, 'eraseAccount', userId);
   });
 }
@@ -46,19 +45,26 @@ export async function resumeErasures({ db, now }: Services): Promise<void> {
   for (const { id } of overdue) await enqueue(db, 'eraseAccount', id);
 }
 
-const isMarkerOf = (settings: Settings, email: string) =>
-  eq(deletionMarkers.addressHash, keyedHash(settings, email));
-
-export async function findMarker({ db, settings, now }: Services, email: string) {
+async function markerOf({ db, now }: Services, addressHash: string) {
   const [marker] = await db
     .select()
     .from(deletionMarkers)
-    .where(and(isMarkerOf(settings, email), gt(deletionMarkers.expiresAt, now())));
+    .where(and(eq(deletionMarkers.addressHash, addressHash), gt(deletionMarkers.expiresAt, now())));
   return marker;
 }
 
-export async function forgetMarker(db: Queries, settings: Settings, email: string): Promise<void> {
-  await db.delete(deletionMarkers).where(isMarkerOf(settings, email));
+export const findMarker = (services: Services, email: string) =>
+  markerOf(services, keyedHash(services.settings, email));
+
+/**
+ * A phone erases its copy on this word, so it takes a deletion on record since the token was made.
+ * A missing account is no proof: the database may have been restored.
+ */
+export async function isTokenOfDeletedAccount(services: Services, token: string): Promise<boolean> {
+  const origin = originOf(token);
+  if (!origin) return false;
+  const marker = await markerOf(services, origin.addressHash);
+  return marker !== undefined && origin.issuedAt <= before(marker.expiresAt, MARKER_LIFETIME);
 }
 
 export async function dropExpiredMarkers({ db, now }: Services): Promise<void> {

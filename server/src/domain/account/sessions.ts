@@ -1,22 +1,25 @@
-import { randomBytes } from 'node:crypto';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { builtOnce, type Database, type Queries } from '#server/global/database.ts';
 import { digest } from '#server/global/hash.ts';
 import type { Services } from '#server/global/services.ts';
 import { after, DAY } from '#server/global/time.ts';
 import { sessions, users, type UserRow } from './tables.ts';
+import { newToken } from './tokens.ts';
 import { isLiveAccount } from './users.ts';
 
-const TOKEN_BYTES = 32;
 /** Counted from the token's last use, to the nearest day. */
 const SESSION_LIFETIME = 90 * DAY;
 
 export type SignedInUser = UserRow & { tokenHash: string };
 
-export async function startSession(db: Queries, userId: string, now: Date): Promise<string> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  const expiresAt = after(now, SESSION_LIFETIME);
-  await db.insert(sessions).values({ tokenHash: digest(token), userId, expiresAt });
+export async function startSession(
+  { settings, now }: Services,
+  db: Queries,
+  user: Pick<UserRow, 'id' | 'email'>,
+): Promise<string> {
+  const token = newToken(settings, user.email, now());
+  const expiresAt = after(now(), SESSION_LIFETIME);
+  await db.insert(sessions).values({ tokenHash: digest(token), userId: user.id, expiresAt });
   return token;
 }
 

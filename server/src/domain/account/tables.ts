@@ -59,7 +59,7 @@ export const deletionMarkers = pgTable(
   'deletion_markers',
   {
     addressHash: text('address_hash').primaryKey(),
-    passwordHash: text('password_hash').notNull(),
+    passwordHash: text('password_hash'),
     expiresAt: moment('expires_at').notNull(),
   },
   (table) => [index().on(table.expiresAt)],

@@ -22,7 +22,7 @@ export const answerErrors =
   (error: unknown, _request, response, _next) => {
     const { status, body } = refusalFor(error);
     if (status >= 500) log.error({ error }, 'A request failed');
-    if (body.code === 'signed_out') response.set('WWW-Authenticate', 'Bearer');
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     if (body.resetAt) response.set('Retry-After', new Date(body.resetAt).toUTCString());
     response.status(status).json(body);
   };
