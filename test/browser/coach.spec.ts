@@ -67,8 +67,13 @@ test('the coach needs a connection, and says when the routine has moved on', asy
 });
 
 test('a free user meets the paywall', async ({ page, signIn }) => {
-  await signIn({ pro: false });
+  const account = await signIn({ pro: false });
+  const reviews: string[] = [];
+  page.on('request', (request) => request.url().endsWith('/coach') && reviews.push(request.url()));
   await openCoach(page);
-  await expect(page.getByRole('heading', { name: /\bPro\b|Paywall/ }).first()).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Dewprint Pro', exact: true })).toBeVisible();
+  await expect(button(page, 'Subscribe')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Routine coach', exact: true })).toHaveCount(0);
+  expect(reviews).toEqual([]);
+  expect(await stored(account, 'suggestions')).toEqual([]);
 });

@@ -28,6 +28,8 @@ describe('finding claims', () => {
     ['No artificial colours, no fragrance', ['No synthetic dyes', 'Fragrance-free']],
     ['Essential oil free', ['Essential-oil-free']],
     ['With argan oil, paraben-free', ['Paraben-free']],
+    ['With a light fragrance and paraben free', ['Paraben-free']],
+    ['Mild fragrance and soap free cleanser', ['Fragrance-free', 'Soap-free']],
     ['With jojoba oil\nFree from parabens', ['Paraben-free']],
     ['Free from parabens, with almond oil, fragrance and love', ['Paraben-free']],
     ['Won’t clog pores', ['Non-comedogenic']],
@@ -152,6 +154,9 @@ describe('judging claims', () => {
 
   it('names the evidence, and the look-alike that does not count', () => {
     expect(judge('Paraben-free', trailing('Methylparaben')).reason).toContain('Methylparaben');
+    expect(judge('Alcohol-free', leading('Alcohol Denat.')).reason).toBe(
+      'The list has Alcohol Denat.',
+    );
     expect(judge('Alcohol-free', trailing('Tocopherol')).reason).toContain('Cetearyl Alcohol');
   });
 

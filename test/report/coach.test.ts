@@ -35,6 +35,11 @@ describe('the coach', () => {
       { night: ['Retinol', 'Benzoyl peroxide gel'] },
       ['Move Benzoyl peroxide gel to your morning routine'],
     ],
+    [
+      { morning: ['Lip balm SPF 15'] },
+      ['Add a sunscreen (SPF 30 or higher) to your morning routine'],
+    ],
+    [{ night: ['Hand cream', 'Serum', 'Lip balm SPF 15'] }, []],
     [{ night: ['Gua sha', 'Drink water'] }, []],
     [{ profile: { goals: ['brightening'] } }, ['Add a niacinamide serum to your evening routine']],
   ])('answers %j with %j', (user, texts) => {
@@ -53,6 +58,17 @@ describe('the coach', () => {
 
     const journal = [{ kind: 'drySpell' }, { kind: 'drySpell' }];
     expect(suggestionsFor({ evening: ['Face wash'], journal })[0].reason).toContain('2 dry spells');
+  });
+
+  it('does not leave the mornings bare when a sunscreen has to go', () => {
+    const journal = [{ kind: 'reaction', scanIds: ['mineralSunscreen'] }];
+    const [{ reason }] = suggestionsFor({ morning: ['mineralSunscreen'], journal });
+    expect(reason).toContain('another sunscreen');
+  });
+
+  it('does not speak of one product as two', () => {
+    const [{ reason }] = suggestionsFor({ morning: ['spotGel', 'SPF 50'], night: ['spotGel'] });
+    expect(reason).toContain('once a day');
   });
 
   it('does not drop a product over letters that merely match', () => {

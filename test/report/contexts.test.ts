@@ -132,6 +132,24 @@ describe('a product linked to a journal entry', () => {
   });
 });
 
+it.each(['Eye Cream', 'Body Lotion', 'Lip Balm SPF 30'])(
+  'does not let %s fill a gap in face care',
+  (name) => {
+    const text = `${name}\n${leading('Zinc Oxide')}`;
+    expect(subScore('routineFit', text, { morning: ['Cleanser'] }).reason).toMatch(
+      /^No clash found/,
+    );
+  },
+);
+
+it('credits neither a clay mask with hydration nor a scrub with mildness', () => {
+  const user = { profile: { goals: ['hydration'] } };
+  expect(reportOn(`Clay Mask\n${leading('Kaolin')}`, user).verdict).not.toContain('serves');
+  expect(reportOn(`Face Scrub\n${leading('Pumice, Decyl Glucoside')}`).verdict).not.toContain(
+    'mildly',
+  );
+});
+
 it('keeps bad and worse apart at the bottom of the scale', () => {
   const perfumed = 'Parfum, Linalool, Limonene, Citral, Geraniol';
   const journal = [{ kind: 'reaction', severity: 5, note: 'Stinging' }];

@@ -155,6 +155,7 @@ describe('safety', () => {
     'Benzophenone-4',
     'Styrene/Acrylates Copolymer',
     'Ethylhexyl Dimethyl PABA',
+    'Adipic Acid/Diethylene Glycol/Glycerin',
     'Triethanolamine',
     't-Butyl Hydroquinone',
     'CI 14700',

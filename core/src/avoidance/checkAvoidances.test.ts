@@ -112,6 +112,7 @@ describe('the verdict', () => {
       fragrance | Octyldodecyl Erucate
       linalool | Cyclohexylethyl Butyrate
       essential oils | Kaempferia Galanga Seed Oil
+      essential oils | Helianthus Annuus Oil
       vegan | Tambourissa Trichophylla Leaf Extract
       vegan | Tributyl Citrate
       parabens | Connective Tissue Extract
@@ -151,6 +152,7 @@ describe('the verdict', () => {
       fragrance | Indole | unrecognised
       fragrance | Ethyl Pelargonate | unrecognised
       essential oils | Kaempferia Galanga Oil | unrecognised
+      essential oils | Humulus Lupulus Oil | unrecognised
       vegan | Connective Tissue Extract | unrecognised
       vegan | Sr-Hydrozoan Polypeptide-1 | unrecognised
       fish | Brevoortia Oil | unrecognised
@@ -198,6 +200,7 @@ describe('the verdict', () => {
   it('copes with a name as long as a whole label', () => {
     for (const name of ['1'.repeat(20_000), 'ab cd ('.repeat(3000)]) {
       expect(check(`${name} lanolin`, 'lanolin').state).toBe('found');
+      expect(check(`${name} Laneth-16`, 'lanolin').state).toBe('uncertain');
     }
   });
 

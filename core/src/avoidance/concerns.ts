@@ -1,7 +1,7 @@
 import { lazy } from '../ingredients/caching.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { FAMILIES, type Family } from '../ingredients/families.ts';
-import { searchable, type Searchable } from '../ingredients/names.ts';
+import { searchable, searchableNamesOf, type Searchable } from '../ingredients/names.ts';
 import { isFragrant, plants } from '../ingredients/plants.ts';
 import { namesIn, rowsOf } from '../ingredients/tables.ts';
 import type { Plant } from '../ingredients/types.ts';
@@ -82,8 +82,16 @@ export interface ConcernName extends Searchable {
   concern: Concern;
 }
 
+function standingFor(concern: Concern, names: readonly Searchable[]): ConcernName[] {
+  const meaning = concern.title.toLowerCase();
+  return names.map(({ name, key, spaced }) => ({ name, meaning, key, spaced, concern }));
+}
+
 const namesOf = (concern: Concern, names: readonly string[]): ConcernName[] =>
-  names.map((name) => ({ ...searchable(name, concern.title.toLowerCase()), concern }));
+  standingFor(
+    concern,
+    names.map((name) => searchable(name, concern.title)),
+  );
 
 /** Every name by which something can be avoided: groups first, then by commonness. */
 export const concernNames = lazy((): readonly ConcernName[] => {
@@ -101,9 +109,9 @@ export const concernNames = lazy((): readonly ConcernName[] => {
     latinNames.push(...namesOf(concern, [plant.latin, ...plant.otherLatin]));
     return { commonness: plant.commonness, names: namesOf(concern, plant.common) };
   });
-  const ingredientNames = catalogue().map(({ inci, synonyms, commonness }) => ({
-    commonness,
-    names: namesOf(ingredientConcern(inci), [inci, ...synonyms]),
+  const ingredientNames = catalogue().map((entry) => ({
+    commonness: entry.commonness,
+    names: standingFor(ingredientConcern(entry.inci), searchableNamesOf(entry)),
   }));
   const singles = [...plantNames, ...ingredientNames]
     .sort((a, b) => b.commonness - a.commonness)

@@ -13,7 +13,7 @@ import { readTag, type Term } from './readTag.ts';
 const EXAMPLES_SHOWN = 3;
 const SYSTEMATIC = /^\d/;
 
-export interface TagDescription {
+interface TagDescription {
   /** False when some part of the tag names nothing known. */
   isKnown: boolean;
   /** What the tag will catch, or that it matches nothing known, in a sentence or two. */

@@ -1,4 +1,5 @@
 import { genusOf } from '../ingredients/plants.ts';
+import { MAX_INGREDIENT_NAME_LENGTH } from '../records/index.ts';
 import { RELATIONS } from './data/relations.ts';
 import { listingOf, type Listing } from './listing.ts';
 import { lookalikesOf } from './lookalikes.ts';
@@ -36,6 +37,8 @@ export function suspectTag(tag: string): (listing: Listing) => Suspicion | null 
       return `Dewprint does not know “${printed}”, and a name like it could belong to this group.`;
     }
     if (identity) return null;
+    if (printed.length >= MAX_INGREDIENT_NAME_LENGTH)
+      return 'This name is too long to check in full.';
     if (OTHER_SCRIPT.test(folded)) return `“${printed}” is in a script that Dewprint cannot check.`;
     return UNNAMED_MIXTURE.test(folded) ? `“${printed}” does not say what it is made of.` : null;
   }

@@ -6,7 +6,7 @@ const BETWEEN_TAGS = /(?<!\d),|,(?=\D)|[;\n]/;
 
 export const splitTags = (typed: string): string[] => typed.split(BETWEEN_TAGS);
 
-export interface TagsAdded {
+interface TagsAdded {
   tags: string[];
   /** What the profile's limits kept out, and why the first of it was. */
   refused: string[];

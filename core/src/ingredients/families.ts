@@ -1,4 +1,4 @@
-export interface FamilyNames {
+interface FamilyNames {
   /** For headings and tags: "Retinoids". */
   title: string;
   /** Completes "It is …": "a retinoid". */
@@ -80,7 +80,7 @@ const BASE = {
     'alcohol, ethanol, ethyl alcohol, alcohol denat, denatured alcohol, SD alcohol, simple alcohols',
   ),
   fattyAlcohol: named('Fatty alcohols', 'a fatty alcohol'),
-  silicone: named('Silicones', 'a silicone', 'siloxanes, cones'),
+  silicone: named('Silicones', 'a silicone', 'siloxanes, cones, Silikone'),
   peg: named('PEGs', 'a PEG compound', 'polyethylene glycols, macrogols, ethoxylated'),
   oil: named('Oils', 'an oil'),
   plantOil: named('Plant oils and butters', 'a plant oil or butter', 'plant oils, carrier oils'),
@@ -103,7 +103,7 @@ const BASE = {
   formaldehydeReleaser: named(
     'Formaldehyde releasers',
     'a source of formaldehyde',
-    'formaldehyde, formalin, formaldehyde donors, formaldehyde releasing preservatives, FRPs',
+    'formaldehyde, formalin, formol, formaldehyde donors, formaldehyde releasing preservatives, FRPs',
   ),
   phthalate: named('Phthalates', 'a phthalate'),
   pfas: named('PFAS', 'a fluorinated (PFAS) compound', 'forever chemicals, fluorocarbons, PFCs'),
@@ -137,7 +137,7 @@ const ORIGIN = {
   lanolin: named(
     'Lanolin',
     'lanolin (wool wax) or made from it',
-    'wool, wool wax, wool fat, wool grease, wool alcohols, wool wax alcohols, lanolin alcohol, Amerchol, Amerchol L-101',
+    'wool, wool wax, wool fat, wool grease, wool alcohols, wool wax alcohols, lanolin alcohol, Amerchol, Amerchol L-101, Wollwachs',
   ),
   beeProduct: named('Bee products', 'a bee product', 'bees'),
   algae: named('Algae', 'made from algae', 'seaweed'),

@@ -1,7 +1,8 @@
 import { distance } from 'fastest-levenshtein';
-import { lazy } from './caching.ts';
+import { lazy, onceFor } from './caching.ts';
 import { catalogue } from './catalogue.ts';
 import { keyOf, numbersOf, tidy, wordsOf } from './spelling.ts';
+import type { Entry } from './types.ts';
 
 const LETTERS_PER_SLIP = 5;
 const MOST_SLIPS = 3;
@@ -23,10 +24,12 @@ export function searchable(name: string, meaning: string): Searchable {
 export const isUsualName = ({ name, meaning }: Searchable): boolean =>
   name.toLowerCase() === meaning.toLowerCase();
 
+export const searchableNamesOf = onceFor(({ inci, synonyms }: Entry) =>
+  [inci, ...synonyms].map((name) => searchable(name, inci)),
+);
+
 export const searchableIngredients = lazy((): readonly Searchable[] =>
-  catalogue().flatMap(({ inci, synonyms }) =>
-    [inci, ...synonyms].map((name) => searchable(name, inci)),
-  ),
+  catalogue().flatMap(searchableNamesOf),
 );
 
 export const slipsAllowedIn = (key: string): number =>
@@ -38,8 +41,13 @@ export function nearNames<Name extends Searchable>(
   key: string,
   slips: number,
 ): Name[] {
+  // One slip cannot change both ends, and that is much cheaper to see than the distance.
+  const sharesAnEnd = (other: string) => other[0] === key[0] || other.at(-1) === key.at(-1);
   return names
-    .filter((name) => Math.abs(name.key.length - key.length) <= slips)
+    .filter(
+      (name) =>
+        Math.abs(name.key.length - key.length) <= slips && (slips > 1 || sharesAnEnd(name.key)),
+    )
     .map((name) => ({ name, edits: distance(name.key, key) }))
     .filter(({ edits }) => edits <= slips)
     .sort((a, b) => a.edits - b.edits)

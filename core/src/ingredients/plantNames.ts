@@ -4,10 +4,10 @@ import type { Kind } from './kinds.ts';
 import {
   genusOf,
   isFragrant,
-  isListedPlant,
   isOrIsWithin,
   looksLatin,
   plantAt,
+  plants,
   type PlantMention,
 } from './plants.ts';
 import { isPlantWord, plantDescriptions, plantForms, plantParts } from './plantWords.ts';
@@ -129,7 +129,7 @@ export function recognisePlantName(text: string): Recognised | null {
   const plant = named.find(({ group }) => group === 'aromatic') ?? named[0];
   if (!name || !plant) return null;
   // Without a preparation, "Iris Smith" would pass for a species.
-  const isSureName = (isListedPlant(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);
+  const isSureName = (plants().includes(plant) && !name.hasVariety) || LATIN_BINOMIAL.test(text);
   if (!name.preparation.length && (name.mentions.length > 1 || !isSureName)) return null;
 
   const inci = standardName(name, text.replace(' essential ', ' '));

@@ -77,9 +77,6 @@ export const plants = lazy((): readonly Plant[] => [
   ...plantsOf(FUNGI, 'fungus', 'mushroom'),
 ]);
 
-/** It has a row of its own, and is not just a species of a known genus. */
-export const isListedPlant = (plant: Plant): boolean => plants().includes(plant);
-
 const unlisted = (latin: string, group: PlantGroup, families: readonly Family[]): Plant => ({
   latin,
   otherLatin: [],

@@ -1,4 +1,4 @@
-/** Short forms on patch-test reports and in forums, too loose to identify a label's item by. */
+/** Short forms and trade names on patch-test reports and in forums. No label is read by them. */
 export const ABBREVIATIONS = `
   Methylisothiazolinone | MI; MIT
   Methylchloroisothiazolinone | MCI; MCIT; CMI; CMIT
@@ -7,9 +7,9 @@ export const ABBREVIATIONS = `
   Iodopropynyl Butylcarbamate | IPBC
   Methyldibromo Glutaronitrile | MDBGN; MDGN
   Quaternium-15 | Q-15; Quat-15; Dowicil 200
-  DMDM Hydantoin | DMDM; DMDMH
-  Diazolidinyl Urea | DU; DIAZ; Germall II
-  Imidazolidinyl Urea | IU; IMID; Germall 115
+  DMDM Hydantoin | DMDM; DMDMH; Glydant
+  Diazolidinyl Urea | DU; DIAZ; Germall II; Germall
+  Imidazolidinyl Urea | IU; IMID; Germall 115; Germall
   2-Bromo-2-Nitropropane-1,3-Diol | BNPD
   Hydroxyisohexyl 3-Cyclohexene Carboxaldehyde | HICC
   Butylphenyl Methylpropional | BMHCA
@@ -39,21 +39,27 @@ export const ABBREVIATIONS = `
   Diethyl Phthalate | DEP
   Dibutyl Phthalate | DBP
   Diethylamino Hydroxybenzoyl Hexyl Benzoate | DHHB
-  Methylene Bis-Benzotriazolyl Tetramethylbutylphenol | MBBT
-  Bis-Ethylhexyloxyphenol Methoxyphenyl Triazine | BEMT
+  Methylene Bis-Benzotriazolyl Tetramethylbutylphenol | MBBT; Tinosorb
+  Tris-Biphenyl Triazine | Tinosorb A2B; Tinosorb
+  Bis-Ethylhexyloxyphenol Methoxyphenyl Triazine | BEMT; Tinosorb
   Sorbitan Sesquioleate | SSO
   Sorbitan Oleate | SMO
   Cocamidopropyl Betaine | CAPB
   Oleamidopropyl Dimethylamine | OAPDMA
-  Cocamide DEA | CDEA
+  Cocamide DEA | CDEA; cocamide diethanolamine
   Triethanolamine | TEA
+  Sodium Lauryl Sulfate | SDS
   Ammonium Lauryl Sulfate | ALS
   Sodium Coco-Sulfate | SCS
   Sodium Cocoyl Isethionate | SCI
-  Benzophenone-3 | BP-3; BZ-3; BZP-3
+  Benzophenone-3 | BP-3; BZ-3; BZP-3; 2-hydroxy-4-methoxybenzophenone
   Benzophenone-4 | BP-4; BZ-4; BZP-4
   Ethylhexyl Methoxycinnamate | OMC; EHMC
-  Butyl Methoxydibenzoylmethane | BMDBM
+  Butyl Methoxydibenzoylmethane | BMDBM; Parsol 1789
+  Terephthalylidene Dicamphor Sulfonic Acid | Mexoryl
+  Drometrizole Trisiloxane | Mexoryl
+  Methoxypropylamino Cyclohexenylidene Ethoxyethylcyanoacetate | Mexoryl
+  Diethylhexyl Butamido Triazone | Uvasorb HEB
   4-Methylbenzylidene Camphor | 4-MBC
   p-Phenylenediamine | PPD; PPDA
   Toluene-2,5-Diamine Sulfate | PTD; PTDS; TDA
@@ -71,5 +77,7 @@ export const ABBREVIATIONS = `
   Cyclohexasiloxane | D6
   Hydroxypinacolone Retinoate | HPR
   Tranexamic Acid | TXA
+  PTFE | Teflon
+  Adapalene | Differin
   Tretinoin | Retin-A; tret
 `;

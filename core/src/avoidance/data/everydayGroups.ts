@@ -102,6 +102,7 @@ export const EVERYDAY_GROUPS: readonly Group[] = [
       /\b(polyethylene|polypropylene)\b(?! glycol)|\bnylon|polymethyl methacrylate|methacrylate crosspolymer|\bptfe\b|polystyrene|terephthalate/,
   },
   { called: 'Aluminium', one: 'an aluminium compound', pattern: /\balum(in|\b)|ci 77000/ },
+  { called: 'Bismuth', one: 'a bismuth compound', pattern: /bismuth|ci 77163/ },
   { called: 'Mercury', one: 'a mercury compound', pattern: /mercur[yio]|thimerosal/ },
   { called: 'Iron oxides', one: 'an iron oxide', pattern: /iron oxide|ci 7749[129]/ },
   {

@@ -1,5 +1,7 @@
+import { lazy } from '../../ingredients/caching.ts';
+import { catalogue } from '../../ingredients/catalogue.ts';
 import type { Family } from '../../ingredients/families.ts';
-import { isListedPlant } from '../../ingredients/plants.ts';
+import { genusOf } from '../../ingredients/plants.ts';
 import type { Listing } from '../listing.ts';
 
 // No catalogue holds every scent, animal or nut, and their names share no telltale letters as
@@ -64,12 +66,18 @@ const isLightEster: Test = (listing) =>
   SHORT_ESTER.test(wordsIn(listing)) &&
   !LONG_CHAIN.test(wordsIn(listing));
 
-/** Of a plant known only by its genus, an oil that is not from the seed may be distilled. */
-const isOilOfUnlistedPlant: Test = (listing) =>
+const fattyOilGenera = lazy(() => {
+  const oils = catalogue().filter(({ kind }) => kind === 'plantOil' || kind === 'butter');
+  return new Set(oils.map(({ inci }) => genusOf({ latin: inci })));
+});
+
+/** Unless the plant is known for a fatty oil, one that is not from the seed may be distilled. */
+const mayBeDistilled: Test = (listing) =>
   listing.identity?.general === true &&
   listing.identity.kind === 'plantOil' &&
+  !listing.families.has('algae') &&
   !FATTY_PART.test(wordsIn(listing)) &&
-  !listing.plants.some(isListedPlant);
+  !listing.plants.some((plant) => fattyOilGenera().has(genusOf(plant)));
 
 /** For each open-ended family, the names that could belong to it although nothing says so. */
 export const COULD_BELONG: Partial<Record<Family, Test>> = {
@@ -81,7 +89,7 @@ export const COULD_BELONG: Partial<Record<Family, Test>> = {
   medicine: isUnknownSmallMolecule,
   prescription: isUnknownSmallMolecule,
   pregnancyCaution: isUnknownSmallMolecule,
-  essentialOil: anyOf(isUnknownPreparation, isOilOfUnlistedPlant),
+  essentialOil: anyOf(isUnknownPreparation, mayBeDistilled),
   fragrantPlant: isUnknownPreparation,
   phototoxic: isUnknownPreparation,
   botanical: isUnknownPreparation,

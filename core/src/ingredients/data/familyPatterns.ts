@@ -120,7 +120,7 @@ const ORIGIN = [
     ),
   ),
   unless(
-    /vegetable|vegan|plant|synthetic|zea mays|corn|silk tree|horse (chestnut|radish|tail)|mushroom|pearl (barley|millet)|crab apple/,
+    /vegetable|vegan|plant|synthetic|zea mays|corn|silk tree|horse (chestnut|radish|tail)|mushroom|pearl (barley|millet)|crab apple|lime (pearl|caviar)|caviar lime/,
     shownBy(
       'animalDerived',
       DAIRY,
@@ -147,11 +147,11 @@ const LAW = [
     shownBy(
       'banned',
       /\bmercur(y|ic|ous)\b|\blead (acetate|oxide)|(ium|mea|mipa|zinc) (per|tetra)?borate/,
-      /butylphenyl ?methylprop|hydroxyisohexyl|iso(butyl|propyl) ?paraben|pyrithione|pentetic acid/,
+      /butylphenyl ?methylprop|hydroxyisohexyl|iso(butyl|propyl) ?paraben|\bpyrithione|pentetic acid/,
       /^(phenol|benzophenone|chloroform|styrene|catalase|theophylline|thiourea|diethanolamine)$/,
       /^(dmso|dimethyl sulfoxide|(hexa)?chlorophene|bithionol|dihydrocoumarin|choline chloride)$/,
       /^(m?ethyl pyrrolidone|trisodium nta|ethylhexyl ethylhexanoate|(glyceryl|pentyl dimethyl) paba)$/,
-      /urocan(ic acid|ate)|aminocaproic acid$|trimethylbenzoyl diphenylphosphine|^triphenyl phosphate/,
+      /urocanic acid|ethyl urocanate|aminocaproic acid$|trimethylbenzoyl diphenylphosphine|^triphenyl phosphate/,
       /\bci (12075|13065|15585|26105|42535|42555|45170|61554)|rhodamine b|musk (moskene|tibetene)/,
       /\b(gold|platinum|silver|copper|styrene acrylates copolymer) nano\b/,
     ),

@@ -2,6 +2,7 @@ import type { Suggestion } from '@dewprint/core/coach';
 import type { Product, SkinContext } from '@dewprint/core/context';
 import type { Slot } from '@dewprint/core/records';
 import type { Person } from '../report/person/person.ts';
+import { serves } from '../report/routine/basics.ts';
 import type { KnownStep, Routine, Usage } from '../report/routine/routine.ts';
 import { bestPlace } from './layering.ts';
 
@@ -41,7 +42,10 @@ const changing = (action: Advice['action'], step: KnownStep) => ({
 export const removing = (step: KnownStep, reason: string): Advice => ({
   ...changing('remove', step),
   text: `Take ${step.name} out of your ${step.slot} routine`,
-  reason,
+  reason:
+    step.slot === 'morning' && serves(step, 'sunscreen')
+      ? `${reason} Wear another sunscreen in its place.`
+      : reason,
 });
 
 export const swapping = (

@@ -4,12 +4,8 @@ import { hash } from 'node:crypto';
 import { readPerson } from '../report/person/person.ts';
 import { readRoutine } from '../report/routine/routine.ts';
 import { clashingActives, exfoliatingSoreSkin } from './rules/clashing.ts';
-import {
-  missingCleanser,
-  missingMoisturiser,
-  missingSunscreen,
-  unservedGoals,
-} from './rules/gaps.ts';
+import { missingCleanser, missingMoisturiser, missingSunscreen } from './rules/gaps.ts';
+import { unservedGoals } from './rules/goals.ts';
 import { stepsOutOfOrder } from './rules/order.ts';
 import { retinoidByDay, sunscreenAfterDark } from './rules/timing.ts';
 import { holdingAvoidances, linkedToTrouble } from './rules/troubles.ts';

@@ -4,7 +4,7 @@ import { notesByName } from './notes.ts';
 import { FAMILY_CAUTIONS } from './texts/families.ts';
 import { KIND_TEXTS } from './texts/kinds.ts';
 
-export type Explanation = Pick<
+type Explanation = Pick<
   ReportIngredient,
   'role' | 'whyItMatters' | 'caution' | 'evidence' | 'general'
 >;

@@ -44,6 +44,11 @@ export function clashingActives(situation: Situation): Advice[] {
       kept.push(step);
       continue;
     }
+    if (clash.step.name === step.name) {
+      const reason = `It is in your ${clash.step.slot} routine too, and once a day is usually enough, with less irritation.`;
+      advice.push(removing(step, reason));
+      continue;
+    }
     const reason = explain(clash, situation);
     const slot = suitableSlots(routine, step, step.name).find(
       (each) => !seriousClashes([...routine, ...kept], step, each).length,

@@ -19,7 +19,7 @@ const MENTION = phrase(
 const FIRM_OPENER =
   'free (from|of)|(formulated|made) without|(does not|doesnt|never) (contains?|uses?)|(contains?|with|has) no';
 const OPENER = phrase(
-  `(${FIRM_OPENER}|without|\\bno|\\bzero|(?<![\\d.,])0 %|\\bsans|ohne|\\bsin|libre de|senza|zonder|\\bsem|\\bu(tan|den|ten)) :? •? $`,
+  `(${FIRM_OPENER}|without|never|\\bno|\\bzero|(?<![\\d.,])0 %|\\bsans|ohne|\\bsin|libre de|senza|zonder|\\bsem|\\bu(tan|den|ten)) :? •? $`,
 );
 const UNKNOWN_ITEMS = '([a-z][a-z\\d\\s-]{1,28}[,/•] ){0,3}';
 const LAST_UNKNOWN_ITEM = '([a-z][a-z\\d\\s-]{1,28}\\s(and|or|&) )?';
@@ -35,6 +35,9 @@ const ITEM_END = phrase(
 );
 const FREE = phrase('^ (free(?! (from|of|radical))|frei|vrij|fri\\b)');
 const LIST_START = phrase('(^|[\\n:]|\\b(is|are|its|100 %)) $');
+const AND = phrase('^ (and|&)');
+/** "With a light fragrance and paraben free" and "argan oil and paraben free" deny one thing each. */
+const FEATURED = /\b(with|contains?|has|an?|light|natural|fresh)\b[^\n]*$|oils?$/;
 /** Enough of what stands before and after a mention to see how its list opens and ends. */
 const HEAD_LENGTH = 100;
 const TAIL_LENGTH = 20;
@@ -86,6 +89,12 @@ function listedAfterOpener(text: string, mentions: Mention[]): Mention[] {
   return claimed;
 }
 
+function startsRun(text: string, mention: Mention, leadIn: string): boolean {
+  const tail = tailOf(text, mention);
+  if (tail.startsWith('-') || LIST_START.test(leadIn)) return true;
+  return AND.test(tail) && !FEATURED.test(leadIn + text.slice(mention.start, mention.end));
+}
+
 /** "A-free", "A- and B-free" and "A, B and C free", but not the oil in "with argan oil, B-free". */
 function listedBeforeFree(text: string, mentions: Mention[]): Mention[] {
   const claimed: Mention[] = [];
@@ -95,11 +104,10 @@ function listedBeforeFree(text: string, mentions: Mention[]): Mention[] {
     const between = previous ? text.slice(previous.end, mention.start) : '';
     if (!JOINT.test(between) || /^\s?[\n•]/.test(between)) run = [];
     const leadIn = leadInTo(text, (run[0] ?? mention).start);
-    const tail = tailOf(text, mention);
-    if (FREE.test(tail)) {
+    if (FREE.test(tailOf(text, mention))) {
       if (!isNegated(leadIn)) claimed.push(...run, mention);
       run = [];
-    } else if (run.length || tail.startsWith('-') || LIST_START.test(leadIn)) {
+    } else if (run.length || startsRun(text, mention, leadIn)) {
       run.push(mention);
     }
   }

@@ -44,7 +44,7 @@ export const PROMISES = [
   ),
   promise(
     'Non-comedogenic',
-    '(non?|nicht|nao) ([ck]omedogen|acnegenic|pore clogging)|(wont|not|never|doesnt|without) (clog|block)(ging|ing)? (your |the )?pores',
+    '(wont|not|doesnt) cause (breakouts|acne)|(no[nt]?|nicht|nao) ([ck]omedogen|acnegenic|pore clogging)|(wont|not|never|doesnt|without) (clog|block)(ging|ing)? (your |the )?pores',
     judgeNonComedogenic,
   ),
   promise('Hypoallergenic', 'hypo allergen', judgeHypoallergenic),
@@ -69,12 +69,12 @@ export const PROMISES = [
   ),
   promise(
     'Brightening',
-    'brighten|brighter|whitening|(?<!en)lightening|illuminating|dark spot|evens? (out )?(the )?(skin )?tone|pigmentation|eclaircissant|aufhellend|iluminador',
+    'brighten|brighter|whitening|(?<!en)lightening|illuminating|(boosts?|restores?) radiance|radiance boost|dark spot|evens? (out )?(the )?(skin )?tone|pigmentation|eclaircissant|aufhellend|iluminador',
     judgeBenefit('brightening', 'even out skin tone'),
   ),
   promise(
     'Barrier support',
-    'barrier (support|repair|restor|cream|care|boost|strength|protect|defen|recover|renew|friendly|serum|balm)|(support|repair|restor|strengthen|protect|maintain|rei?nforc|rebuild|replenish|fortif|boost|nourish|improv|healthy|stronger|starkt)[^.]{0,40}barrier',
+    'barrier (support|repair|restor|cream|care|boost|strength|protect|defen|recover|renew|friendly|serum|balm)|(support|repair|restor|strengthen|protect|maintain|rei?nforc|rebuild|replenish|fortif|boost|nourish|improv|help|healthy|stronger|starkt)[^.]{0,40}barrier|(?<![^\\n•])((skin|moisture) )?barrier',
     judgeBenefit('barrier', 'support the skin barrier'),
   ),
   promise(
@@ -126,6 +126,7 @@ export const PROMISES = [
     '100 % mineral|(mineral|physical) (sunscreen|sun cream|spf|uv filter)',
     judgeMineralSunscreen,
   ),
+  promise('pH-balanced', '\\bph balanced|balanced ph', beyondAList('A list does not give the pH.')),
   promise(
     'Water resistant',
     '(water|sweat) (resistant|proof)(?! (make|mascara|eye))',
@@ -133,7 +134,7 @@ export const PROMISES = [
   ),
   promise(
     'Dermatologist tested',
-    'dermatologi(st|cally) (tested|approved)|tested (by|under) dermatolog',
+    'derm(atologi(st|cally))? (tested|approved)|tested (by|under) dermatolog',
     beyondAList('A list cannot show what was tested, or with what result.'),
   ),
   promise(

@@ -40,7 +40,11 @@ const ADVERTISED = [
 ];
 
 /** Fills in strengths that the folded text around the list states: "Glycolic Acid 7% Toner". */
-export function withAdvertisedStrengths(list: readonly Identified[], text: string): Identified[] {
+export function withAdvertisedStrengths(
+  list: readonly Identified[],
+  text: string,
+): readonly Identified[] {
+  if (!text.includes('%')) return list;
   const strengths = new Map<Identified, number>();
   for (const { pattern, names, mostPercent } of ADVERTISED) {
     const [, after, before] = pattern.exec(text) ?? [];

@@ -15,9 +15,13 @@ export const isScent = (component: Component): boolean =>
 
 export const scentsOf = (formula: Formula): Component[] => formula.components.filter(isScent);
 
+/** The parts of a name such as "Adipic Acid/Diethylene Glycol Copolymer" are used up in making it. */
+const isOnlyMadeFromBanned = (component: Component): boolean =>
+  component.name.includes('/') && !belongsTo(component, 'banned');
+
 /** Medicines are kept out of cosmetics too, but call for other advice. */
 export const bannedIn = (formula: Formula): Component[] =>
-  holdersOf(formula, 'banned').filter((component) => !holds(component, 'medicine'));
+  holdersOf(formula, 'banned').filter((it) => !holds(it, 'medicine') && !isOnlyMadeFromBanned(it));
 
 export const isKnownAllergen = ({ identity }: Component): boolean =>
   identity?.allergen === 'moderate' || identity?.allergen === 'high';
