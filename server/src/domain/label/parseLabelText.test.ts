@@ -14,8 +14,14 @@ const namesOf = (text) => labelOf(text).ingredients.map(({ name }) => name);
 describe('a whole list', () => {
   test.each([
     ['Squalane', 'Squalane'],
-    ['Aqua, Urea, BHT. Made without the following banned ingredients (see our site): parabens, talc, triclosan, lanolin, oxybenzone, mineral oil.', 'Aqua|Urea|BHT'],
-    ['Aqua, 1,10-Decanediol, 1,\n2-Hexanediol, Urea et BHT', 'Aqua|1,10-Decanediol|1,2-Hexanediol|Urea|BHT'],
+    [
+      'Aqua, Urea, BHT. Made without the following banned ingredients (see our site): parabens, talc, triclosan, lanolin, oxybenzone, mineral oil.',
+      'Aqua|Urea|BHT',
+    ],
+    [
+      'Aqua, 1,10-Decanediol, 1,\n2-Hexanediol, Urea et BHT',
+      'Aqua|1,10-Decanediol|1,2-Hexanediol|Urea|BHT',
+    ],
     ['Key ingredients: Retinol, Urea. Other ingredients: Aqua, BHT', 'Retinol|Urea|Aqua|BHT'],
     ['1. Aqua\n2. 1,2-Hexanediol\n3. Zorbanium\n4. Parfum', 'Aqua|1,2-Hexanediol|Zorbanium|Parfum'],
     [
@@ -177,6 +183,7 @@ describe('the rest of the label', () => {
 
   test.each([
     ['Calm Day Cream SPF 30\nOne pump is enough.', 'Calm Day Cream SPF 30', 'sunscreen', 'pump'],
+    ['Daily sunscreen is essential.', 'Moisturiser with Niacinamide', 'moisturizer', null],
     ['Acne Face Wash', 'Acne Face Wash', 'cleanser', null],
     ['Night Serum\nUse the dropper. Follow with a moisturiser.', 'Night Serum', 'serum', 'dropper'],
     [

@@ -5,7 +5,7 @@ import { isCommon } from './spellingTree.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 
 /** A word this long is not spelt by chance. */
-const TELLING_WORD = 5;
+export const TELLING_WORD = 5;
 const SHORT_WORD = 3;
 const LONG_WORD = 7;
 const LONGEST_GARBLED_STRETCH = 30;

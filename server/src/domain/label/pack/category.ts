@@ -22,11 +22,11 @@ const KIND_WORDS: Cues = [
   ['serum', /\b(?:serum|ampoule|essence|booster|concentrate|(?:face|facial) oil)\b/],
   [
     'treatment',
-    /\b(?:treatment|peel(?! (?:oil|extract|here|off|back))|peeling (?:gel|solution)|exfoliant|exfoliating|mas(?:k|que)|toner|tonic|spot (?:gel|cream|corrector))\b/,
+    /\b(?:treatment|peel(?! (?:oil|extract|here|off|back))|peeling (?:gel|solution)|exfoliant|exfoliator|exfoliating|mas(?:k|que)|toner|tonic|spot (?:gel|cream|corrector))\b/,
   ],
   [
     'moisturizer',
-    /\b(?:moisturi[sz]er|cream|creme|crema|lotion|balm|body (?:butter|milk)|emulsion|ointment|water gel)\b/,
+    /\b(?:moisturi[sz]er|cream|creme|crema|lotion|balm|body (?:butter|milk)|emulsion|ointment|water gel|eye gel)\b/,
   ],
 ];
 
@@ -54,7 +54,7 @@ const countIn = (ingredients: ListedIngredient[], ...families: Family[]) =>
   ).length;
 
 function categoryOfActives(ingredients: ListedIngredient[]): Category | undefined {
-  const actives = ingredients.filter(({ drugActive }) => drugActive);
+  const actives = ingredients.filter(({ drugActive, strength }) => drugActive || strength);
   return countIn(actives, 'organicFilter', 'mineralFilter') ? 'sunscreen' : undefined;
 }
 
@@ -69,7 +69,8 @@ function categoryOfFormula(ingredients: ListedIngredient[]): Category {
     return 'sunscreen';
   if (HAIR_OR_ORAL_CARE.test(names(sure)) || /^talc/i.test(names(sure))) return 'other';
   if (isSoap || countIn(leading, 'harshSurfactant', 'mildSurfactant', 'soap')) return 'cleanser';
-  if (/zinc oxide/i.test(names(sure.slice(0, 2)))) return 'sunscreen';
+  if (countIn(sure.slice(0, 3), 'mineralFilter') || countIn(leading, 'uvFilter') > 1)
+    return 'sunscreen';
   if (countIn(leading, 'aha', 'bha', 'benzoylPeroxide') || /kaolin|bentonite/i.test(names(leading)))
     return 'treatment';
   if (countIn(upper, 'fattyAlcohol', 'occlusive', 'oil', 'plantOil') > 1) return 'moisturizer';
@@ -92,12 +93,15 @@ export function findCategory(
   prose: string,
   ingredients: ListedIngredient[],
 ): Category {
+  // Acids and retinoids all mention sunscreen in their warnings.
+  const isPossible = ([category]: Cues[number]) =>
+    category !== 'sunscreen' || countIn(ingredients, 'uvFilter') > 0;
   const print = prose.split('\n').map(foldText).join('\n');
   return (
     categoryOfName(name ?? '') ??
     categoryOfActives(ingredients) ??
-    firstCue(KIND_WORDS, print.replace(MENTION_OF_ANOTHER, '')) ??
-    firstCue(USE_WORDS, print) ??
+    firstCue(KIND_WORDS.filter(isPossible), print.replace(MENTION_OF_ANOTHER, '')) ??
+    firstCue(USE_WORDS.filter(isPossible), print) ??
     categoryOfFormula(ingredients)
   );
 }

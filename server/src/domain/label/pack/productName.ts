@@ -5,12 +5,12 @@ import { ABSENCE, ENDS_IN_FREE, HEADING, NEGATION, OTHER_SECTION } from '../list
 import type { ListedIngredient } from '../types.ts';
 import { categoryOfName } from './category.ts';
 
-const LONGEST_TITLE = 80;
+export const LONGEST_TITLE = 70;
 const MOST_TITLE_WORDS = 10;
 const TITLE_LINES = 3;
 const SENTENCE_OPENER =
   /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains)\b/i;
-const BARE_CLAIM = /(?:comedogenic|tested|hypoallergenic|unscented|vegan|recommended)$/i;
+const BARE_CLAIM = /(?:comedogenic|tested|hypoallergenic|unscented|vegan|recommended)$|^o ?%/i;
 
 const NOTABLE_FAMILIES: Family[] = [
   'retinoid',
@@ -40,8 +40,7 @@ export function findTypedName(textAboveList: string): string | null {
       .replace(/: ?$/, '')
       .trim(),
   );
-  const isTitleCase = (line: string) =>
-    /^[\p{Lu}\d]\S* (?:.* )?[\p{Lu}\d]\S*$/u.test(line);
+  const isTitleCase = (line: string) => /^[\p{Lu}\d]\S* (?:.* )?[\p{Lu}\d]\S*$/u.test(line);
   const titles = lines.filter((line) => couldBeTitle(line) && !line.endsWith('.'));
   return (
     titles.find(categoryOfName) ??

@@ -1,12 +1,13 @@
 import type { Line } from '#server/domain/reader/types.ts';
-import { MAX_NAME_LENGTH } from '@dewprint/core/records';
-import { capitalise } from '@dewprint/core/text';
+import { capitalise, foldText } from '@dewprint/core/text';
 import { decode } from '../mending/decode.ts';
 import { lettersOfLines, printOf, type Letter } from '../mending/letters.ts';
 import type { Token } from '../mending/tokens.ts';
+import { TELLING_WORD } from '../mending/WordFinder.ts';
 import { isInCapitals } from '../mending/writeName.ts';
 import { categoryOfName } from '../pack/category.ts';
-import { couldBeTitle } from '../pack/productName.ts';
+import { couldBeTitle, LONGEST_TITLE } from '../pack/productName.ts';
+import { lexicon } from '../vocabulary/lexicon.ts';
 
 const CLEAR_LINE = 0.9;
 const CLEAR_LETTER = 0.75;
@@ -15,7 +16,7 @@ const MOST_LINES = 3;
 const MOST_CANDIDATES = 12;
 const LONGEST_BRAND_WORD = 14;
 /** In heights of the line that names the kind of product. */
-const NEIGHBOUR = { smallest: 0.75, farthest: 1.5 };
+const NEIGHBOUR = { above: 0.65, below: 0.88, farthest: 1.5 };
 /** What ™ and ® are read as. */
 const STRAY_MARKS = /[^-&+%'./ ]/g;
 const BRAND_WORD = /^(?:\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}+)?|\p{Lu}+|\p{Lu}?\d{1,3}(?:ml|g)?)$/u;
@@ -24,6 +25,11 @@ const MAY_BE_ANOTHER_SCRIPT = /^[ABCEHKMNOPRTUWXYabcegmnoprtuwxy]+$/;
 
 const isKnown = ({ word, proseWord, mending }: Token) =>
   Boolean(word ?? proseWord) && mending <= SLIGHT_MENDING;
+
+function isInVocabulary(print: string): boolean {
+  const { nameWords, proseWords } = lexicon();
+  return nameWords.has(foldText(print)) || proseWords.has(foldText(print));
+}
 
 function spell(token: Token, letters: Letter[]): string {
   const print = printOf(letters, token.start, token.end);
@@ -35,6 +41,7 @@ function spell(token: Token, letters: Letter[]): string {
 /** The letters between two spaces, if they are known words or a clearly read brand's name. */
 function titleWord(start: number, end: number, tokens: Token[], letters: Letter[]): string | null {
   const print = printOf(letters, start, end);
+  if (isInVocabulary(print)) return print;
   const words = tokens.filter((token) => token.start < end && token.end > start);
   const fillsSpace = words[0]?.start === start && words.at(-1)?.end === end;
   const hasLostSpaces =
@@ -42,12 +49,16 @@ function titleWord(start: number, end: number, tokens: Token[], letters: Letter[
   if (fillsSpace && words.every(isKnown) && (words.length === 1 || hasLostSpaces)) {
     return words.map((word) => spell(word, letters)).join(' ');
   }
+  const brand = isInCapitals(print) ? print.toUpperCase() : print;
+  const isLatinLine = tokens.some(
+    (token) => isKnown(token) && token.end - token.start >= TELLING_WORD,
+  );
   const isBrand =
-    BRAND_WORD.test(print) &&
+    BRAND_WORD.test(brand) &&
     print.length <= LONGEST_BRAND_WORD &&
-    !MAY_BE_ANOTHER_SCRIPT.test(print) &&
+    (isLatinLine || !MAY_BE_ANOTHER_SCRIPT.test(print)) &&
     letters.slice(start, end).every(({ probability }) => probability >= CLEAR_LETTER);
-  return isBrand ? print : null;
+  return isBrand ? brand : null;
 }
 
 /** The line with its spaces restored, unless any of it could be noise. */
@@ -87,20 +98,23 @@ export function findPrintedTitle(lines: Line[]): string | null {
   if (!kind) return null;
 
   const { height } = kind.line;
+  // Claims come under a name more often than over it.
+  const smallestFor = ({ box }: Line) =>
+    height * (box.top < kind.line.box.top ? NEIGHBOUR.above : NEIGHBOUR.below);
   const chosen = [kind];
   while (chosen.length < MOST_LINES) {
     const next = titles.find(
       (title) =>
         !chosen.includes(title) &&
-        title.line.height >= NEIGHBOUR.smallest * height &&
+        title.line.height >= smallestFor(title.line) &&
         chosen.some(({ line }) => areNeighbours(line, title.line, NEIGHBOUR.farthest * height)),
     );
-    if (!next) break;
+    if (!next || [...chosen, next].map(({ text }) => text).join(' ').length > LONGEST_TITLE) break;
     chosen.push(next);
   }
   const name = chosen
     .sort((a, b) => a.line.box.top - b.line.box.top)
     .map(({ text }) => text)
     .join(' ');
-  return name.includes(' ') ? name.slice(0, MAX_NAME_LENGTH) : null;
+  return name.includes(' ') ? name : null;
 }
