@@ -37,7 +37,10 @@ const USE_WORDS: Cues = [
 
 /** Directions name other products: "after cleansing", "follow with a moisturiser and SPF 30". */
 const MENTION_OF_ANOTHER =
-  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|use of|using|wear|apply|with)\s(?:a|an|your)|minimum|recommend|(?:use|wear|apply|with)\s(?=sun|spf))[^.]{0,80}/g;
+  /\b(?:after|before|under|over|follow(?:ed)? (?:with|by)|(?:use|use of|using|wear|apply|with)\s(?:a|an|your)|recommend|(?:use|wear|apply|with)\s(?=sun|spf))[^.]{0,80}/g;
+
+/** Acids and retinoids all tell the user to wear a sunscreen. */
+const SUN_WARNING = /minimum\sspf|spf ?\d+\s(?:or|is)\b|sensitivity\sto/;
 
 const LEADING_INGREDIENTS = 6;
 const HAIR_OR_ORAL_CARE =
@@ -93,9 +96,8 @@ export function findCategory(
   prose: string,
   ingredients: ListedIngredient[],
 ): Category {
-  // Acids and retinoids all mention sunscreen in their warnings.
   const isPossible = ([category]: Cues[number]) =>
-    category !== 'sunscreen' || countIn(ingredients, 'uvFilter') > 0;
+    category !== 'sunscreen' || (countIn(ingredients, 'uvFilter') > 0 && !SUN_WARNING.test(print));
   const print = prose.split('\n').map(foldText).join('\n');
   return (
     categoryOfName(name ?? '') ??
