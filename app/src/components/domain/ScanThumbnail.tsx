@@ -1,5 +1,6 @@
 import type { Category, Scan } from '@dewprint/core/records';
 import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
 import { useApi } from '#app/api/useApi.ts';
 import type { IconName } from '#app/components/base/Icon.tsx';
 import { IconTile } from '#app/components/base/IconTile.tsx';
@@ -20,20 +21,28 @@ interface Props {
   size?: number;
 }
 
+/** The category's icon shows for a typed list, and until the photo is there. */
 export function ScanThumbnail({ scan, size = 56 }: Props) {
-  const api = useApi();
-  const uri = useStoredPhoto(
-    thumbnailName(scan.id),
-    scan.photoCount > 0 ? api.scans.thumbnailSource(scan.id) : null,
+  return (
+    <View>
+      <IconTile icon={CATEGORY_ICONS[scan.category]} size={size} />
+      {scan.photoCount > 0 && <Photo scanId={scan.id} size={size} />}
+    </View>
   );
-  if (!uri) return <IconTile icon={CATEGORY_ICONS[scan.category]} size={size} />;
+}
+
+function Photo({ scanId, size }: { scanId: string; size: number }) {
+  const api = useApi();
+  const uri = useStoredPhoto(thumbnailName(scanId), api.scans.thumbnailSource(scanId));
   return (
     <Image
-      source={{ uri }}
+      source={uri}
       accessibilityLabel=""
-      recyclingKey={scan.id}
+      recyclingKey={scanId}
       cachePolicy="memory"
-      style={{ width: size, height: size, borderRadius: size / 3 }}
+      style={[styles.photo, { width: size, height: size, borderRadius: size / 3 }]}
     />
   );
 }
+
+const styles = StyleSheet.create({ photo: { position: 'absolute' } });

@@ -1,5 +1,5 @@
 import { countFilters, FEWEST_COMPARED, NO_FILTERS, type Sort } from '@dewprint/core/history';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
@@ -98,7 +98,7 @@ export function Shelf() {
   );
 }
 
-function ShelfActions({ onSelect }: { onSelect: () => void }) {
+const ShelfActions = memo(function ShelfActions({ onSelect }: { onSelect: () => void }) {
   const navigation = useAppNavigation();
   const exportHistory = useExportHistory();
   return (
@@ -118,6 +118,6 @@ function ShelfActions({ onSelect }: { onSelect: () => void }) {
       />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ noMatches: { paddingTop: spacing.xxl } });

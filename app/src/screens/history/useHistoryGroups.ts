@@ -7,6 +7,7 @@ import {
   withDoubts,
   type Filters,
   type Hit,
+  type ScanIndex,
   type Sort,
 } from '@dewprint/core/history';
 import type { Scan } from '@dewprint/core/records';
@@ -36,16 +37,21 @@ function useFilteredScans(filters: Filters, sort: Sort) {
   return { scans, isDone };
 }
 
+/** While the index is being built, a keystroke searches what it has and does not wait for the rest. */
+function searchIndexed(index: ScanIndex, isWhole: boolean, scans: readonly Scan[], query: string) {
+  return searchScans(index, isWhole ? scans : scans.filter((scan) => index.has(scan)), query);
+}
+
 /** What History lists. While `isBusy`, more may follow, so an empty list means nothing yet. */
 export function useHistoryGroups(query: string, filters: Filters, sort: Sort) {
   const filtered = useFilteredScans(filters, sort);
   const { scans } = filtered;
   const { index, isWhole } = useScanIndex();
 
-  const found = useMemo(() => {
-    if (!query) return null;
-    return searchScans(index, isWhole ? scans : scans.filter((scan) => index.has(scan)), query);
-  }, [index, isWhole, query, scans]);
+  const found = useMemo(
+    () => (query ? searchIndexed(index, isWhole, scans, query) : null),
+    [index, isWhole, query, scans],
+  );
   const namesIngredient = found?.namesIngredient ?? false;
   const screen = useCallback((scan: Scan) => screenScan(scan, [query]), [query]);
   const screening = useSlicedMap(namesIngredient ? scans : NO_SCANS, screen);
