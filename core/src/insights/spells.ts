@@ -3,7 +3,7 @@ import type { SkinContext } from '../context/index.ts';
 import { routineUseOf, type Usage } from './usage.ts';
 
 /** An unbroken time in which a product was in use. */
-export interface Spell {
+interface Spell {
   usage: Usage;
   from: Day;
   /** Null while it goes on. */

@@ -18,7 +18,7 @@ export interface Usage {
   days: readonly number[];
 }
 
-export interface RoutineUse {
+interface RoutineUse {
   usages: readonly Usage[];
   /** The numbers of the days on which anything was ticked. */
   tickedDays: ReadonlySet<number>;

@@ -44,7 +44,9 @@ export function ProductsSheet({ date, chosenIds, onToggle, onClose }: Props) {
       ))}
       {(found.length === 0 || found.length > MOST_LISTED) && (
         <Text ink="secondary" centred>
-          {found.length ? 'Search to find the others.' : 'No product has that name.'}
+          {found.length
+            ? 'Search to find the others.'
+            : 'None found. Only products that you have scanned are listed.'}
         </Text>
       )}
     </Sheet>

@@ -5,7 +5,7 @@ import type { TroubleKind } from '../entries.ts';
 import { groupBy, mean, shareOf } from '../lists.ts';
 import { routineUseOf, type Usage } from '../usage.ts';
 
-export const PATTERN_DAYS = 180;
+const PATTERN_DAYS = 180;
 
 export interface DiaryDay {
   number: number;

@@ -53,8 +53,8 @@ interface Finding extends Candidate {
 export const LEAST_DAYS = 4;
 const LEAST_REPEATS = 3;
 const DELAYS = [0, 1, 2, 3];
-/** A smaller plain gap is not worth the model's time. */
-const LEAST_GAP = 1.7;
+/** Smaller plain gaps, in bad days and in their onsets, are not worth the model's time. */
+const LEAST_GAP = { days: 1, onsets: 1.7 };
 const GAP_BEFORE_USE = 2;
 const HABITUAL_USES = 10;
 /** Of two products used on matching days, one is preferred only if it is this many times likelier. */
@@ -80,10 +80,14 @@ function testProducts(
   needed: number,
 ): Finding[] {
   const model = modelFlares(sightings);
+  const onsets = sightings.map((sighting, day) =>
+    sightings[day - 1]?.isLogged ? UNSEEN : sighting,
+  );
 
   function oddsOf(use: Use): number {
     const counts = countDays(sightings, use);
-    if (counts.after.logged < LEAST_DAYS || plainGap(counts) < LEAST_GAP) return 0;
+    if (counts.after.logged < LEAST_DAYS || plainGap(counts) < LEAST_GAP.days) return 0;
+    if (plainGap(countDays(onsets, use)) < LEAST_GAP.onsets) return 0;
     if (countRepeats(sightings, use) < LEAST_REPEATS) return 0;
     const likelihood = model.given(presenceOf(use));
     if (likelihood < needed * model.byChance) return 0;
