@@ -40,3 +40,14 @@ test.each(rowsOf('claims.txt'))('"%s" with %s gives %s', (wording, ingredients, 
     expect(verdicts.split(', '), word).toContain(claim?.verdict);
   }
 });
+
+test.each(
+  rowsOf('lists.txt').map(([text, count, found, absent]) => ({ text, count, found, absent })),
+)('$text has $count names', ({ text, count, found, absent }) => {
+  const names = reportOn(JSON.parse(`"${text}"`)).ingredients.map(({ name }) => name.toLowerCase());
+  const isInAName = (part) => names.some((name) => name.includes(part.toLowerCase()));
+
+  expect(names).toHaveLength(Number(count));
+  expect(found.split('; ').filter((part) => !isInAName(part))).toEqual([]);
+  expect(absent?.split('; ').filter(isInAName) ?? []).toEqual([]);
+});

@@ -159,6 +159,10 @@ describe('the verdict', () => {
       seaweed | Papenfussiella Kuromo Extract | unrecognised
       oils | Dicrateria Rotunda Oil | unrecognised
       preservatives | Hydroxyethoxyphenyl Butanone | unrecognised
+      peanut | Huile d’arachide | unrecognised
+      nuts | Mandelöl | unrecognised
+      fragrance | Phenethyl Alcohol | related
+      MI | Kathon CG | related
       lanolin | ланолин | unrecognised
       parabens | メチルパラベン | unrecognised
       lanolin | Cream base | unrecognised

@@ -17,6 +17,10 @@ const UNNAMED_MIXTURE =
 /** Greek letters are left out, since chemical names use them. */
 const OTHER_SCRIPT = /[\u0400-\u1dff\u3040-\ud7ff]{2}/;
 
+/** Oil, extract, butter and wax in French, Spanish, Italian, Portuguese, German and Dutch. */
+const OTHER_LANGUAGE =
+  /^(huiles?|extraits?|beurre|cire|aceite|extracto|manteca|olio|estratto|burro|[oó]leo|extrato) |^[^/]*(öle?\b|extrakt|wachs|stoffe|olie\b)/i;
+
 const generaOf = ({ plants }: Listing) => plants.map(genusOf);
 
 /** The test for whether a listed item, which a tag doesn't flag, still leaves it in doubt. */
@@ -39,7 +43,9 @@ export function suspectTag(tag: string): (listing: Listing) => Suspicion | null 
     if (identity) return null;
     if (printed.length >= MAX_INGREDIENT_NAME_LENGTH)
       return 'This name is too long to check in full.';
-    if (OTHER_SCRIPT.test(folded)) return `“${printed}” is in a script that Dewprint cannot check.`;
+    if (OTHER_SCRIPT.test(folded) || OTHER_LANGUAGE.test(printed)) {
+      return `“${printed}” is in a language that Dewprint cannot check.`;
+    }
     return UNNAMED_MIXTURE.test(folded) ? `“${printed}” does not say what it is made of.` : null;
   }
 

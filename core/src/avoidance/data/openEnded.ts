@@ -10,7 +10,7 @@ import type { Listing } from '../listing.ts';
 type Test = (listing: Listing) => boolean;
 
 const CHEMICAL_ENDING =
-  /(ols?|al|[aeiouy]nes?|[ai]tes?|ides?|[oi]les?|[aio]n|yl|ether|ester|yde|oxime|acid|musk|\d)\b/;
+  /(ols?|al|[aeiouy]nes?|[ai]tes?|ides?|[oi]les?|[aio]n|yl|ether|ester|yde|oxime|acid|musk|essence|\d)\b/;
 /** Salts, polymers, proteins, sugars, fats and minerals, none of which evaporates. */
 const HEAVY = new RegExp(
   [

@@ -129,6 +129,11 @@ export const RELATIONS: readonly Relation[] = [
     'is a blend that usually contains it',
   ),
 
+  related(
+    named('Phenethyl Alcohol', 'Phenylpropanol'),
+    spelt(/^ fragrance $/),
+    'is there to preserve the product, but is also a scent compound',
+  ),
   related(named('Citric Acid'), spelt(/^ ahas/), 'is an AHA, but is usually there only to set pH'),
   related(spelt(/ium glycolate/), spelt(/^ ahas|glycolic/), 'is a salt of glycolic acid'),
   related(

@@ -41,11 +41,18 @@ const ACTIVES = [
 ];
 
 const BASE = [
-  unless(/tetrabutyl/, shownBy('paraben', /paraben|yl (p |para ?|4 )?hydroxybenzoate/)),
-  shownBy('isothiazolinone', /isothiazol/),
+  unless(
+    /tetrabutyl/,
+    shownBy(
+      'paraben',
+      /paraben|germaben|phenonip|nipa(gin|sol)|\be21[4-9]\b|yl (p |para ?|4 )?hydroxybenzoate/,
+    ),
+  ),
+  shownBy('isothiazolinone', /isothiazol|kathon|neolone/),
   shownBy(
     'formaldehydeReleaser',
     /formaldehyde|formalin|^methylene glycol|polyoxymethylene|hemiformal|methenamine/,
+    /germall|germaben|glydant|dowicil|suttocide/,
     /\b(dm|m|de)dm hydantoin|\bdmhf\b|azolidinyl urea|dimethylol (\w+ )?(thio)?urea/,
     /\bquaternium ?15\b|bromo \d nitro|hydroxymethylglycinate|(dimethyl |bicyclo)oxazolidine/,
   ),
@@ -54,7 +61,7 @@ const BASE = [
   shownBy(
     'sulfate',
     /(lauryl|coco|cet(ear)?yl|myristyl|stearyl|oleyl|decyl|alkyl|caprylyl|hexyl|glyceride) ?sulfate/,
-    /(eth|oxynol)( \d+)? ?sulfate|(coc[oa]|tallow|laur|palm).* sulfate/,
+    /(eth|oxynol)( \d+)? ?sulfate|\b(coco|tallow|cocamide|lauramide)( (?!\w+ium|zinc)\w+){0,2} sulfate/,
   ),
   shownBy('silicone', /meth?icon|silox|sesquiox|silicone|silane|silanol|\bquaternium 8[06]\b/),
   shownBy(

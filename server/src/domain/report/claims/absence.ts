@@ -1,9 +1,12 @@
 import { checkAvoidances, listingOf } from '@dewprint/core/avoidance';
 import { FAMILIES, type Family } from '@dewprint/core/ingredients';
+import { listOf } from '@dewprint/core/text';
 import {
+  belongsTo,
   holdersOf,
   inWords,
   isMostlyIdentified,
+  namesOf,
   unidentifiedIn,
   type Component,
   type Formula,
@@ -100,8 +103,12 @@ export const absenceOf =
   ({ families, only, noun, borderline, hiddenIn, lookAlikes }: Absence): Judge =>
   (formula) => {
     const members = holdersOf(formula, ...families).filter((it) => !only || isNamed(it, only));
-    const found = contradictedBy(members);
+    const found = contradictedBy(
+      members.filter((it) => !it.identity || belongsTo(it, ...families)),
+    );
     if (found) return found;
+    // A bracket may give what an item holds, or only its source: "Squalane (Olive Oil)".
+    if (members.length) return unclear(`The list mentions it in ${listOf(namesOf(members), 2)}.`);
 
     const stretched = borderline && leftOpenBy(formula, borderline);
     if (stretched) return stretched;

@@ -30,7 +30,7 @@ export const FRAGRANCE_FREE: Subject = {
     noun: 'perfume, scent ingredient or essential oil',
     borderline: [carriesScent, 'That is not perfume, but it carries scent compounds.'],
     lookAlikes: [
-      /^Benzyl Alcohol$/,
+      /^(Benzyl|Phenethyl) Alcohol$/,
       'as a preservative; it can still matter to a fragrance allergy',
     ],
   }),
