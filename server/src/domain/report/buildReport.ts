@@ -23,7 +23,7 @@ import { scoreSafety } from './scores/safety.ts';
 import { writeVerdict } from './verdict.ts';
 
 /** Raise it with any change that moves scores. */
-const MODEL_VERSION = 'dewprint-rules-2';
+const MODEL_VERSION = 'dewprint-rules-1';
 
 function describeIngredients(formula: Formula, person: Person): ReportIngredient[] {
   const keyIngredients = keyIngredientsOf(formula);
