@@ -1,7 +1,7 @@
 import type { SkinContext } from '../../context/index.ts';
 import { identify } from '../../ingredients/index.ts';
 import { plainName, reputationOf } from '../ingredientNames.ts';
-import { groupBy, sum } from '../lists.ts';
+import { sum } from '../lists.ts';
 import { trialsOf, type Trial, type Trials } from './evidence.ts';
 import { scoreIngredient, type Score } from './score.ts';
 
