@@ -1,9 +1,10 @@
 import { UNREADABLE_LABEL } from '@dewprint/core/records';
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { CameraView, useCameraPermissions } from 'expo-camera';
+import { useImperativeHandle } from 'react';
 import { cannedReport } from '../fake/cannedReport.ts';
 import { BLURRY } from '../fake/scans.ts';
-import { openApp, relaunch, tap } from './support/index.tsx';
+import { openApp, relaunch, tap, tapReminder, type } from './support/index.tsx';
 
 const { verdict } = cannedReport('');
 
@@ -67,6 +68,51 @@ it('stores no scan when the upload is cancelled, and keeps the photo', async () 
 
   expect(await screen.findByRole('button', { name: 'Read 1 photo' })).toBeOnTheScreen();
   expect(account.records.list('scans')).toEqual([]);
+});
+
+it('cancels an upload that is left some other way, and keeps the photo', async () => {
+  const { backend, account, services } = await openApp();
+  await chooseFromLibrary();
+  await act(async () => backend.mode.setState('slow'));
+  await tap('Confirm');
+  await screen.findByLabelText('Uploading');
+  await tapReminder(services);
+  await act(async () => backend.mode.setState('online'));
+
+  await tap('Scan');
+  expect(await screen.findByRole('button', { name: 'Read 1 photo' })).toBeOnTheScreen();
+  expect(account.records.list('scans')).toEqual([]);
+});
+
+it('holds back a tap on the shutter until the camera is ready', async () => {
+  const takePictureAsync = jest.fn(async () => ({ uri: 'file:///a.jpg', width: 3, height: 4 }));
+  function Camera({ ref }) {
+    useImperativeHandle(ref, () => ({ takePictureAsync }));
+    return null;
+  }
+  await CameraView.withImplementation(Camera, async () => {
+    await openApp();
+    await tap('Scan');
+    const layout = { width: 320, height: 400 };
+    await fireEventAsync(await screen.findByTestId('fitted-box'), 'layout', {
+      nativeEvent: { layout },
+    });
+    await tap('Take photo');
+    expect(takePictureAsync).not.toHaveBeenCalled();
+
+    await act(async () => CameraView.mock.lastCall[0].onCameraReady());
+    expect(await screen.findByText('Crop the photo')).toBeOnTheScreen();
+  });
+});
+
+it('opens the paywall when Pro lapses before a typed list is sent', async () => {
+  const { account } = await openApp();
+  await tap('Scan');
+  await tap('Type it');
+  await type('Ingredient list', 'Ingredients: Aqua, Glycerin, Niacinamide');
+  account.proUntil = null;
+  await tap('Get my report');
+  expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
 
 it('carries on with a photo that was being picked when the system closed the app', async () => {

@@ -95,7 +95,7 @@ export function createFakeBackend() {
     endSession: accounts.endSession,
     createAccount(options?: Parameters<typeof accounts.create>[0]) {
       const account = accounts.create(options);
-      return { ...account, token: accounts.startSession(account) };
+      return Object.assign(account, { token: accounts.startSession(account) });
     },
   };
 }

@@ -16,6 +16,9 @@ const THEME = {
   },
 };
 
+// From iOS 26 a swipe anywhere goes back by default, which would compete with sliders and photos.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface Props {
   areas: Area[];
   first: keyof Routes;
@@ -24,7 +27,7 @@ interface Props {
 export function AreaStack({ areas, first }: Props) {
   return (
     <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
-      <Stack.Navigator initialRouteName={first} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator initialRouteName={first} screenOptions={SCREEN_OPTIONS}>
         {areas
           .flatMap(({ screens }) => Object.entries(screens))
           .map(([name, screen]) => (

@@ -10,31 +10,38 @@ import { photoEditing } from './photoEditing.ts';
 import { photoFolder } from './photoFolder.ts';
 import { pickFromLibrary, recoverPick, takeWithSystemCamera } from './photoPicking.ts';
 import { createReminders } from './reminders.ts';
+import { clearScratch } from './scratch.ts';
 import { secrets } from './secrets.ts';
-import { createSharing } from './sharing.ts';
+import { sharing } from './sharing.ts';
 import { storage } from './storage.ts';
+
+/** Spares the photo that was being taken, or the file being shared, when Android closed the app. */
+const SCRATCH_LIFE_MS = 60 * 60 * 1000;
 
 /** React Native's FormData streams a file from its address, where the web's takes a Blob. */
 const attachPhoto = (form: FormData, field: string, uri: string) =>
   form.append(field, { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob);
 
-export const createDeviceServices = (baseUrl: string): Services => ({
-  connectApi: (credentials) => createHttpApi({ baseUrl, attachPhoto }, credentials),
-  secrets,
-  storage,
-  network: watchNetwork(),
-  photos: {
-    pickFromLibrary,
-    takeWithSystemCamera,
-    recoverPick,
-    ...photoEditing((uri) => new File(uri).size),
-  },
-  photoFolder,
-  reminders: createReminders(),
-  billing: createBilling(),
-  sharing: createSharing(),
-  MomentPicker,
-  openSettings: () => void Linking.openSettings(),
-  newId: randomUUID,
-  now: () => new Date(),
-});
+export function createDeviceServices(baseUrl: string): Services {
+  clearScratch(Date.now() - SCRATCH_LIFE_MS);
+  return {
+    connectApi: (credentials) => createHttpApi({ baseUrl, attachPhoto }, credentials),
+    secrets,
+    storage,
+    network: watchNetwork(),
+    photos: {
+      pickFromLibrary,
+      takeWithSystemCamera,
+      recoverPick,
+      ...photoEditing((uri) => new File(uri).size),
+    },
+    photoFolder,
+    reminders: createReminders(),
+    billing: createBilling(),
+    sharing,
+    MomentPicker,
+    openSettings: () => void Linking.openSettings(),
+    newId: randomUUID,
+    now: () => new Date(),
+  };
+}

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-manipulator';
 import { cropOf, shrinkOf, WHOLE_FRAME } from '#app/lib/frames.ts';
 import type { Photos } from '#app/services/photos.ts';
+import { failWith, PHOTO_NOT_OPENED, PHOTO_NOT_SAVED } from './failWith.ts';
 
 const JPEG_QUALITIES = [0.9, 0.75, 0.5];
 
@@ -15,7 +16,7 @@ async function withBitmap<Result>(
   context: ImageManipulatorContext,
   work: (bitmap: ImageRef) => Promise<Result>,
 ): Promise<Result> {
-  const bitmap = await context.renderAsync();
+  const bitmap = await context.renderAsync().catch(failWith(PHOTO_NOT_OPENED));
   try {
     return await work(bitmap);
   } finally {
@@ -25,7 +26,7 @@ async function withBitmap<Result>(
 }
 
 const saveJpeg = (bitmap: ImageRef, compress: number) =>
-  bitmap.saveAsync({ format: SaveFormat.JPEG, compress });
+  bitmap.saveAsync({ format: SaveFormat.JPEG, compress }).catch(failWith(PHOTO_NOT_SAVED));
 
 export function photoEditing(
   bytesOf: (uri: string) => Promise<number> | number,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoFolder } from '#app/services/photos.ts';
+import { failWith, PHOTO_NOT_SAVED } from './failWith.ts';
+import { clearScratch, scratchFile } from './scratch.ts';
 
 const EXTENSION = '.jpg';
 
@@ -12,13 +14,14 @@ export function photoFolder(folderName: string): PhotoFolder {
   /** Written aside and then moved, so that an interruption leaves no half photo under the name. */
   async function add(name: string, write: (file: File) => Promise<unknown>) {
     folder.create({ intermediates: true, idempotent: true });
-    const unfinished = new File(Paths.cache, randomUUID() + EXTENSION);
+    const unfinished = scratchFile(randomUUID() + EXTENSION);
     await write(unfinished);
     await unfinished.move(fileOf(name), { overwrite: true });
   }
 
   return {
-    keep: (name, uri) => add(name, (file) => new File(uri).copy(file)),
+    keep: (name, uri) =>
+      add(name, (file) => new File(uri).copy(file)).catch(failWith(PHOTO_NOT_SAVED)),
     download: (name, { uri, headers }) =>
       add(name, (file) => File.downloadFileAsync(uri, file, { headers })),
     uriOf: async (name) => (fileOf(name).exists ? fileOf(name).uri : null),
@@ -28,6 +31,7 @@ export function photoFolder(folderName: string): PhotoFolder {
       if (fileOf(name).exists) fileOf(name).delete();
     },
     async erase() {
+      clearScratch();
       if (folder.exists) folder.delete();
     },
   };

@@ -1,22 +1,18 @@
-import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { Sharing } from '#app/services/index.ts';
+import { scratchFile } from './scratch.ts';
 
-export function createSharing(): Sharing {
-  // The receiving app may read a file after the sheet closes, so it is removed at the next launch.
-  const outbox = new Directory(Paths.cache, 'shared');
-  if (outbox.exists) outbox.delete();
+export const sharing: Sharing = {
+  async text(message) {
+    await Share.share({ message });
+  },
 
-  return {
-    async text(message) {
-      await Share.share({ message });
-    },
-    async file({ name, mimeType, content }) {
-      const file = new File(outbox, name);
-      file.create({ intermediates: true, overwrite: true });
-      file.write(content);
-      await shareAsync(file.uri, { mimeType });
-    },
-  };
-}
+  // The receiving app may read the file after the sheet closes, so it is not removed here.
+  async file({ name, mimeType, content }) {
+    const file = scratchFile(name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+};

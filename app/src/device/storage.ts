@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomBytesAsync } from 'expo-crypto';
 import { createMMKV, deleteMMKV } from 'react-native-mmkv';
 import type { KeyValueStore, Storage } from '#app/services/storage.ts';
 import { secrets } from './secrets.ts';
@@ -12,7 +12,8 @@ async function encryptionKeyOf(name: string): Promise<string> {
   if (known !== null) return known;
   // A file that came back from a backup without its key can't be read.
   deleteMMKV(name);
-  const key = btoa(String.fromCharCode(...getRandomBytes(KEY_BYTES)));
+  // Not `getRandomBytes`, which falls back on Math.random in a development build.
+  const key = btoa(String.fromCharCode(...(await getRandomBytesAsync(KEY_BYTES))));
   await secrets.set(secret, key);
   return key;
 }

@@ -1,5 +1,5 @@
 import type { Slot } from '@dewprint/core/records';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useOnForeground } from '#app/hooks/useOnForeground.ts';
 import { useServices } from '#app/services/index.ts';
 import { PermissionSheet } from './PermissionSheet.tsx';
@@ -15,6 +15,7 @@ export function usePermissionGate(sampleSlot: Slot) {
   const { reminders } = useServices();
   const { readAgain } = usePermission();
   const [request, setRequest] = useState<Request | null>(null);
+  const isAsking = useRef(false);
 
   async function advance({ action, isRefused }: Request) {
     const permission = await readAgain();
@@ -24,13 +25,19 @@ export function usePermissionGate(sampleSlot: Slot) {
   }
 
   async function ask({ action }: Request) {
-    await reminders.requestPermission();
-    // Android would let us ask a second time, but the user has just given an answer.
-    await advance({ action, isRefused: true });
+    isAsking.current = true;
+    try {
+      await reminders.requestPermission();
+      // Android would let us ask a second time, but the user has just given an answer.
+      await advance({ action, isRefused: true });
+    } finally {
+      isAsking.current = false;
+    }
   }
 
+  // Closing the system's prompt counts as a return too, and must not race the prompt's answer.
   useOnForeground(() => {
-    if (request) void advance(request);
+    if (request && !isAsking.current) void advance(request);
   });
 
   return {

@@ -2,7 +2,7 @@ import { App } from '@dewprint/app/app/App.tsx';
 import type { Services } from '@dewprint/app/services/index.ts';
 import { restoreSession } from '@dewprint/app/store/session/session.ts';
 import { DEFAULT_PROFILE, PROFILE_KEY } from '@dewprint/core/records';
-import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../fake/api.ts';
 import { createTestServices } from './services.ts';
 
@@ -32,6 +32,9 @@ export const tap = async (name: string | RegExp, role = 'button') =>
 
 export const openTab = async (name: string) =>
   fireEventAsync.press((await screen.findAllByText(name)).at(-1));
+
+export const tapReminder = (services: Services) =>
+  act(async () => services.reminders.onTap.mock.lastCall[0]());
 
 export const type = async (label: string, text: string) =>
   fireEventAsync.changeText(await screen.findByLabelText(label), text);

@@ -48,10 +48,10 @@ export function createTestServices(backend: ReturnType<typeof createFakeBackend>
       erase: async () => shelf(folder).clear(),
     }),
     reminders: {
-      permission: async () => 'granted',
-      requestPermission: async () => 'granted',
+      permission: jest.fn(async () => 'granted'),
+      requestPermission: jest.fn(async () => 'granted'),
       schedule: jest.fn(async () => {}),
-      onTap: () => () => {},
+      onTap: jest.fn(() => () => {}),
     },
     billing: createTestBilling(),
     sharing: { text: jest.fn(async () => {}), file: jest.fn(async () => {}) },

@@ -9,6 +9,6 @@ jest.mock(
 jest.mock('expo-font', () => ({ loadAsync: async () => {}, isLoaded: () => true }));
 jest.mock('expo-splash-screen', () => ({ hide: () => {} }));
 jest.mock('expo-camera', () => ({
-  CameraView: () => null,
+  CameraView: jest.fn(() => null),
   useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),
 }));

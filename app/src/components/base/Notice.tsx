@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 import { corners, spacing, tones, type Tone } from '#app/theme/index.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { TONE_ICONS } from './StatusPill.tsx';
@@ -43,6 +44,7 @@ export function Notice({
 
 /** Shows why a save or a call failed, and nothing while there is no failure. */
 export function FailureNotice({ error }: { error: Error | null }) {
+  useAnnouncement(error?.message);
   return error && <Notice tone="poor" title={error.message} />;
 }
 

@@ -3,8 +3,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardCover } from '#app/hooks/useKeyboardCover.ts';
 import { colours, gradients, spacing } from '#app/theme/index.ts';
 import { FormScroller } from './FormScroller.tsx';
 import { ScreenHeader } from './ScreenHeader.tsx';
@@ -18,7 +19,6 @@ interface Props {
   ground?: 'page' | 'white' | 'dark';
   /** False for a screen that brings its own list or fills the space; it then has no gutter. */
   scrolls?: boolean;
-
   /** Pinned below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,40 +30,42 @@ export function Screen({
   back,
   ground = 'page',
   scrolls = true,
-
   footer,
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
-  const isTab = use(BottomTabBarHeightContext) !== undefined;
+  const keyboardCover = useKeyboardCover();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
+  const paddingBottom = isTab
+    ? Math.max(0, keyboardCover - tabBarHeight)
+    : Math.max(insets.bottom, keyboardCover);
   const hasBack = back ?? !isTab;
   const isDark = ground === 'dark';
   return (
     <View
+      testID="screen"
       style={[
         styles.fill,
-        { backgroundColor: colours[ground], paddingBottom: isTab ? 0 : insets.bottom },
+        { backgroundColor: colours[ground], paddingTop: insets.top, paddingBottom },
       ]}
     >
       {isDark && <LinearGradient {...gradients.dusk} style={StyleSheet.absoluteFill} />}
       <StatusBarWhileFocused onDark={isDark} />
-      {/* Android draws edge to edge and no longer resizes the window, so it needs padding too. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        {(hasBack || title !== undefined) && (
-          <ScreenHeader
-            title={title}
-            back={hasBack}
-            actions={actions}
-            ink={isDark ? 'onDark' : 'ink'}
-          />
-        )}
-        {scrolls ? (
-          <FormScroller contentStyle={styles.content}>{children}</FormScroller>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </KeyboardAvoidingView>
+      {(hasBack || title !== undefined) && (
+        <ScreenHeader
+          title={title}
+          back={hasBack}
+          actions={actions}
+          ink={isDark ? 'onDark' : 'ink'}
+        />
+      )}
+      {scrolls ? (
+        <FormScroller contentStyle={styles.content}>{children}</FormScroller>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
     </View>
   );
 }

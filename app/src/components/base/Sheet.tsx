@@ -1,23 +1,38 @@
-import { useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useSheetTurn } from '#app/store/overlays.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 import { IconButton } from './IconButton.tsx';
+import { Snackbar } from './Snackbar.tsx';
 import { Text } from './Text.tsx';
 
 interface Props {
   title: string;
-  /** The user dismissed it. */
+  /** The user dismissed it, or its screen has gone from view. */
   onClose: () => void;
   /** Stays in view while the content scrolls. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** Open for as long as it is mounted. iOS shows one at a time, so unmount one before the next. */
+/** Open for as long as it is mounted. */
 export function Sheet({ title, onClose, footer, children }: Props) {
   const sheet = useRef<ActionSheetRef>(null);
-  useEffect(() => sheet.current?.show(), []);
+  const screen = use(NavigationContext);
+  const hasTurn = useSheetTurn();
+
+  useEffect(() => {
+    if (!hasTurn) return;
+    // The library would not know of a keyboard that is already up, and would open behind it.
+    Keyboard.dismiss();
+    sheet.current?.show();
+  }, [hasTurn]);
+
+  const close = useEffectEvent(onClose);
+  useEffect(() => screen?.addListener('blur', () => close()), [screen]);
+
   return (
     <ActionSheet
       ref={sheet}
@@ -26,6 +41,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
       defaultOverlayOpacity={0.45}
       backdropProps={{ role: 'button', 'aria-label': 'Dismiss sheet' }}
       containerStyle={styles.sheet}
+      ExtraOverlayComponent={<Snackbar inSheet />}
     >
       <View style={styles.head}>
         <Text role="heading" variant="heading" style={styles.title}>

@@ -1,33 +1,33 @@
-import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useKeyboardCover } from '#app/hooks/useKeyboardCover.ts';
 import { hideSnackbar, useOverlays } from '#app/store/overlays.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 import { ActionButton } from './ActionButton.tsx';
 import { Text } from './Text.tsx';
 
-const READING_MS = 4000;
-const ACTING_MS = 8000;
 /** Clears the tab bar and a pinned button alike. */
 const LIFT = 92;
+/** Clears the title of a sheet that fills the screen. */
+const DROP = 64;
 
-/** Shows what `showSnackbar` says. */
-export function Snackbar() {
+/** Shows what `showSnackbar` says. A sheet covers the whole app, so it carries one of its own. */
+export function Snackbar({ inSheet = false }: { inSheet?: boolean }) {
   const snackbar = useOverlays((overlays) => overlays.snackbar);
+  const isCovered = useOverlays(({ sheets }) => !inSheet && sheets.length > 0);
   const insets = useSafeAreaInsets();
+  const keyboardCover = useKeyboardCover();
+  if (!snackbar || isCovered) return null;
 
-  useEffect(() => {
-    if (!snackbar) return;
-    const timer = setTimeout(hideSnackbar, snackbar.action ? ACTING_MS : READING_MS);
-    return () => clearTimeout(timer);
-  }, [snackbar]);
-
-  if (!snackbar) return null;
   const { message, action } = snackbar;
+  const place = inSheet
+    ? { top: insets.top + DROP }
+    : { bottom: Math.max(insets.bottom, keyboardCover) + LIFT };
   return (
     <View
       role="status"
-      style={[styles.bar, !action && styles.untouchable, { bottom: insets.bottom + LIFT }]}
+      testID="snackbar"
+      style={[styles.bar, !action && styles.untouchable, place]}
     >
       <Text ink="onDark" style={styles.message}>
         {message}

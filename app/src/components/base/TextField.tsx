@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 import { colours, corners, spacing, typeScale } from '#app/theme/index.ts';
 import { Text } from './Text.tsx';
 
@@ -23,6 +24,7 @@ export function TextField({
 }: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const footnote = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text aria-hidden variant="label" ink="secondary">
@@ -31,6 +33,7 @@ export function TextField({
       <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
+          accessibilityHint={error}
           placeholderTextColor={colours.secondary}
           maxFontSizeMultiplier={2}
           onFocus={(event) => {

@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { use } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -12,11 +14,14 @@ interface Props extends PressableProps {
 }
 
 /** The base of every control: large enough for a thumb, and dimmed when pressed or disabled. */
-export function Touchable({ role = 'button', disabled, style, ...rest }: Props) {
+export function Touchable({ role = 'button', disabled, style, onPress, ...rest }: Props) {
+  const screen = use(NavigationContext);
   return (
     <Pressable
       role={role}
       disabled={disabled}
+      // A screen takes taps until it has slid away, so a double tap would go on or back twice.
+      onPress={(event) => (!screen || screen.isFocused()) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -34,7 +34,7 @@ export function RefusedNotice({
           label="Discard change"
           kind="plain"
           compact
-          onPress={() => store.discardRefused(kind, recordKey)}
+          onPress={() => trySaving(() => store.discardRefused(kind, recordKey))}
         />
       </Wrap>
     </Notice>

@@ -12,7 +12,7 @@ export function AddressScreen({ navigation, route }: ScreenProps<'Address'>) {
   const { title, intro, mail } = CODE_PURPOSES[purpose];
   const form = useForm(signUpRequestSchema, { email: route.params.email }, async ({ email }) => {
     await api.auth[mail](email);
-    navigation.navigate('Code', { purpose, email });
+    if (navigation.isFocused()) navigation.navigate('Code', { purpose, email });
   });
 
   return (

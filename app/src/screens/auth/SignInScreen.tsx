@@ -34,6 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         {...EMAIL_FIELD}
         {...form.field('email')}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => passwordField.current?.focus()}
       />
       <PasswordField

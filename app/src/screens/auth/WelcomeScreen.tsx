@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
-import { Linking, StyleSheet, View } from 'react-native';
-import { useApi } from '#app/api/useApi.ts';
+import { StyleSheet, View } from 'react-native';
 import type { ScreenProps } from '#app/app/routes.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Notice } from '#app/components/base/Notice.tsx';
@@ -8,12 +7,12 @@ import { Screen } from '#app/components/base/Screen.tsx';
 import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { LegalLinks } from '#app/components/domain/LegalLinks.tsx';
 import { useSessionState } from '#app/store/session/hooks.ts';
 import { spacing } from '#app/theme/index.ts';
 import mark from '../../../assets/mark.png';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const api = useApi();
   const { farewell } = useSessionState();
   return (
     <Screen ground="white" back={false}>
@@ -48,18 +47,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           Guidance, not medical advice. Your skincare data is never sold for advertising.
         </Text>
         <Wrap style={styles.centred}>
-          <ActionButton
-            label="Privacy"
-            kind="plain"
-            compact
-            onPress={() => void Linking.openURL(api.pageAddress('privacy'))}
-          />
-          <ActionButton
-            label="Terms"
-            kind="plain"
-            compact
-            onPress={() => void Linking.openURL(api.pageAddress('terms'))}
-          />
+          <LegalLinks />
         </Wrap>
       </View>
     </Screen>

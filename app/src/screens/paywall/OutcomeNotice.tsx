@@ -1,6 +1,7 @@
 import type { ComponentProps } from 'react';
 import type { Outcome } from '#app/billing/createCashier.ts';
 import { Notice } from '#app/components/base/Notice.tsx';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 
 const NOTICES: Partial<Record<Outcome, ComponentProps<typeof Notice>>> = {
   refused: {
@@ -26,5 +27,6 @@ const NOTICES: Partial<Record<Outcome, ComponentProps<typeof Notice>>> = {
 
 export function OutcomeNotice({ outcome }: { outcome?: Outcome }) {
   const notice = outcome && NOTICES[outcome];
+  useAnnouncement(notice?.title);
   return notice && <Notice {...notice} />;
 }

@@ -1,13 +1,12 @@
-import { capitalise } from '@dewprint/core/text';
 import { useRoute } from '@react-navigation/native';
-import { Linking, StyleSheet, View } from 'react-native';
-import { useApi } from '#app/api/useApi.ts';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { describePlan } from '#app/billing/describePlan.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { LegalLinks } from '#app/components/domain/LegalLinks.tsx';
 import { useFreshUser, useIsPro, useUser } from '#app/store/session/hooks.ts';
 import { spacing } from '#app/theme/index.ts';
 import { ProPitch } from './ProPitch.tsx';
@@ -30,7 +29,6 @@ function Subscribed() {
 }
 
 function Checkout() {
-  const api = useApi();
   const navigation = useAppNavigation();
   const isOwnRoute = useRoute().name === 'Paywall';
   const checkout = useCheckout(() => isOwnRoute && navigation.isFocused() && navigation.goBack());
@@ -45,15 +43,7 @@ function Checkout() {
         </Text>
         <Wrap style={styles.links}>
           <ActionButton label="Restore" kind="plain" compact {...checkout.buttonFor('restore')} />
-          {(['privacy', 'terms'] as const).map((page) => (
-            <ActionButton
-              key={page}
-              label={capitalise(page)}
-              kind="plain"
-              compact
-              onPress={() => void Linking.openURL(api.pageAddress(page))}
-            />
-          ))}
+          <LegalLinks />
         </Wrap>
       </View>
     </Screen>

@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Notice } from '#app/components/base/Notice.tsx';
 import { Text } from '#app/components/base/Text.tsx';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 import { useIsConnected } from '#app/hooks/useIsConnected.ts';
 import { OutcomeNotice } from './OutcomeNotice.tsx';
 import type { useCheckout } from './useCheckout.ts';
@@ -10,6 +10,7 @@ type Checkout = ReturnType<typeof useCheckout>;
 
 function Status({ outcome, failure }: Checkout) {
   const isConnected = useIsConnected();
+  useAnnouncement(failure);
   if (!isConnected && outcome !== 'unconfirmed')
     return <Notice icon="cloud-offline-outline" title="Needs connection" />;
   return failure ? <Notice tone="poor" title={failure} /> : <OutcomeNotice outcome={outcome} />;
@@ -19,9 +20,7 @@ export function SubscribeBar(checkout: Checkout) {
   const { offer, buttonFor } = checkout;
   return (
     <>
-      <View aria-live="polite">
-        <Status {...checkout} />
-      </View>
+      <Status {...checkout} />
       {offer.data ? (
         <>
           <Text variant="title" centred>

@@ -1,19 +1,16 @@
-import { matchWords } from '@dewprint/core/insights';
 import type { Scan } from '@dewprint/core/records';
 import { CATEGORY_TITLES, formatDate } from '@dewprint/core/titles';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '#app/components/base/IconButton.tsx';
 import { ListRow } from '#app/components/base/ListRow.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
-import { SearchField } from '#app/components/base/SearchField.tsx';
 import { Sheet } from '#app/components/base/Sheet.tsx';
-import { Text } from '#app/components/base/Text.tsx';
+import { ProductSearch } from '#app/components/domain/ProductSearch.tsx';
 import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
-import { useRecords } from '#app/store/records/index.ts';
+import { useToday } from '#app/hooks/useToday.ts';
+import { useProductChoices } from '#app/journal/products.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
-
-const MOST_SHOWN = 30;
 
 const rowOf = (scan: Scan) => ({
   title: scan.productName,
@@ -28,14 +25,9 @@ interface Props {
 
 /** Links a step to a scanned product. It shows nothing to someone who has none. */
 export function StepProductField({ scan, onChange }: Props) {
-  const scans = useRecords('scans');
+  const choices = useProductChoices(useToday());
   const [isChoosing, setIsChoosing] = useState(false);
-  const products = useMemo(
-    () =>
-      scans.filter(({ summary }) => summary).sort((a, b) => (a.createdAt < b.createdAt ? 1 : -1)),
-    [scans],
-  );
-  if (!products.length) return null;
+  if (!choices.length) return null;
 
   function choose(product: Scan) {
     onChange(product);
@@ -66,37 +58,18 @@ export function StepProductField({ scan, onChange }: Props) {
       )}
       {isChoosing && (
         <Sheet title="Choose a product" onClose={() => setIsChoosing(false)}>
-          <ProductChoices products={products} onChoose={choose} />
+          <ProductSearch choices={choices}>
+            {(listed) => (
+              <RowList>
+                {listed.map(({ scan: product }) => (
+                  <ListRow key={product.id} {...rowOf(product)} onPress={() => choose(product)} />
+                ))}
+              </RowList>
+            )}
+          </ProductSearch>
         </Sheet>
       )}
     </View>
-  );
-}
-
-function ProductChoices({
-  products,
-  onChoose,
-}: {
-  products: Scan[];
-  onChoose: (scan: Scan) => void;
-}) {
-  const [query, setQuery] = useState('');
-  const isSought = matchWords(query);
-  const matches = products.filter(({ productName }) => isSought(productName));
-  return (
-    <>
-      <SearchField label="Search by name" value={query} onChangeText={setQuery} />
-      <RowList>
-        {matches.slice(0, MOST_SHOWN).map((product) => (
-          <ListRow key={product.id} {...rowOf(product)} onPress={() => onChoose(product)} />
-        ))}
-      </RowList>
-      {(matches.length === 0 || matches.length > MOST_SHOWN) && (
-        <Text ink="secondary" centred>
-          {matches.length ? 'Search to find older scans.' : 'No product has that name.'}
-        </Text>
-      )}
-    </>
   );
 }
 

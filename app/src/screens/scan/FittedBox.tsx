@@ -15,6 +15,7 @@ export function FittedBox({ shape, margin, children }: Props) {
   const size = space && fitInside(shape, space);
   return (
     <View
+      testID="fitted-box"
       style={[styles.space, { margin }]}
       onLayout={({ nativeEvent }) => setSpace(nativeEvent.layout)}
     >

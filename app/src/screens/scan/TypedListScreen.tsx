@@ -2,6 +2,7 @@ import { labelTextSchema } from '@dewprint/core/api';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
+import { failedWith } from '#app/api/ApiError.ts';
 import { useApi } from '#app/api/useApi.ts';
 import type { ScreenProps } from '#app/app/routes.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
@@ -11,8 +12,10 @@ import { Text } from '#app/components/base/Text.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
 import { useLocalValue } from '#app/hooks/useLocalValue.ts';
 import { useToday } from '#app/hooks/useToday.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
 import { useServices } from '#app/services/index.ts';
 import { useRecordStore } from '#app/store/records/index.ts';
+import { ScanLimitView } from './ScanLimitView.tsx';
 
 /** Each text has an id of its own, so that sending it twice makes one scan. */
 const draftSchema = z.object({ id: z.string(), text: z.string() });
@@ -33,8 +36,20 @@ export function TypedListScreen({ navigation }: ScreenProps<'TypedList'>) {
       setDraft(null);
       if (navigation.isFocused()) navigation.replace('Processing', { scanId: id });
     },
+    onError: (error) => {
+      if (failedWith(error, 'pro_required') && navigation.isFocused())
+        navigation.navigate('Paywall');
+    },
   });
   const problem = labelTextSchema.safeParse(text).error?.issues[0]?.message;
+
+  if (failedWith(sending.error, 'scan_limit')) {
+    return (
+      <Screen>
+        <ScanLimitView resetAt={sending.error.resetAt} />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Type or paste a list"
@@ -63,7 +78,7 @@ export function TypedListScreen({ navigation }: ScreenProps<'TypedList'>) {
         autoCorrect={false}
         spellCheck={false}
         value={text}
-        onChangeText={(typed) => setDraft({ id: newId(), text: typed })}
+        onChangeText={(typed) => trySaving(() => setDraft({ id: newId(), text: typed }))}
         error={text ? problem : undefined}
         style={styles.list}
       />

@@ -1,7 +1,9 @@
+import { MAX_SCAN_PHOTOS } from '@dewprint/core/records';
 import { z } from 'zod';
 import { useLocalValue } from '#app/hooks/useLocalValue.ts';
 import { usePhotoFolder } from '#app/hooks/usePhotoFolder.ts';
 import { useServices } from '#app/services/index.ts';
+import { useRecord } from '#app/store/records/index.ts';
 
 // The server ignores a repeat of an id, so a draft takes a new one whenever its content changes.
 const photoDraftSchema = z.object({ id: z.string(), names: z.array(z.string()) });
@@ -12,6 +14,7 @@ export function usePhotoDraft(addTo: string | undefined) {
   const folder = usePhotoFolder();
   const [draft, setDraft] = useLocalValue(`scanPhotos.${addTo ?? 'new'}`, photoDraftSchema);
   const names = draft?.names ?? [];
+  const alreadySent = useRecord('scans', addTo)?.photoCount ?? 0;
 
   function hold(kept: string[]): string {
     const id = addTo ?? newId();
@@ -22,6 +25,8 @@ export function usePhotoDraft(addTo: string | undefined) {
   return {
     scanId: draft?.id,
     names,
+    /** How many more photos the scan can take. */
+    room: MAX_SCAN_PHOTOS - alreadySent - names.length,
     /** Resolves to the id to send the draft under. */
     add: async (uri: string): Promise<string> => {
       const name = `waiting-${newId()}`;

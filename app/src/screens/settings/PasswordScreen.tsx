@@ -28,7 +28,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>) {
       await api.account.changePassword(request);
       refreshUser();
       showSnackbar('Password saved');
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   );
   const current = form.field('currentPassword');

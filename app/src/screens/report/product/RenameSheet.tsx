@@ -4,6 +4,7 @@ import { FailureNotice } from '#app/components/base/Notice.tsx';
 import { Sheet } from '#app/components/base/Sheet.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
 import { useForm } from '#app/hooks/useForm.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
 import { useRecordStore } from '#app/store/records/index.ts';
 
@@ -20,7 +21,10 @@ export function RenameSheet({ scan, onClose }: { scan: Scan; onClose: () => void
   function dismiss() {
     const typed = renameSchema.safeParse(form.values).data;
     if (typed && typed.productName !== scan.productName) {
-      showSnackbar('The new name was not saved', { label: 'Save it', onPress: () => save(typed) });
+      showSnackbar('The new name was not saved', {
+        label: 'Save it',
+        onPress: () => trySaving(() => save(typed)),
+      });
     }
     onClose();
   }

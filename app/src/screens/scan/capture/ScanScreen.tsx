@@ -1,4 +1,3 @@
-import { MAX_SCAN_PHOTOS } from '@dewprint/core/records';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import type { CameraView } from 'expo-camera';
@@ -10,6 +9,7 @@ import { FailureNotice } from '#app/components/base/Notice.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { NeedsConnectionView } from '#app/components/state/NeedsConnectionView.tsx';
 import { useIsConnected } from '#app/hooks/useIsConnected.ts';
+import { useOnForeground } from '#app/hooks/useOnForeground.ts';
 import { PaywallScreen } from '#app/screens/paywall/index.ts';
 import { useIsPro, useUser } from '#app/store/session/hooks.ts';
 import { usePhotoDraft } from '../usePhotoDraft.ts';
@@ -48,6 +48,8 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
   const camera = useRef<CameraView>(null);
   const [isBroken, setBroken] = useState(false);
   const picker = useLabelPicker(addTo);
+  // The app that held the camera may have let go of it.
+  useOnForeground(() => setBroken(false));
 
   const shutter = useMutation({
     mutationFn: async () => {
@@ -63,7 +65,7 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
 
   const hasCamera = access.state === 'granted' && !isBroken;
   const lacksCamera = access.state === 'refused' || isBroken;
-  const isFull = draft.names.length >= MAX_SCAN_PHOTOS;
+  const canAdd = draft.room > 0 && !shutter.isPending && !picker.isPending;
   const isFirstPhoto = addTo === undefined && draft.names.length === 0;
 
   return (
@@ -77,7 +79,7 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
             icon="aperture-outline"
             label="Use the phone’s own camera app"
             ink="onDark"
-            disabled={isFull}
+            disabled={!canAdd}
             onPress={() => picker.mutate('takeWithSystemCamera')}
           />
         )
@@ -97,8 +99,8 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
             }
           />
           <CaptureBar
-            canShoot={hasCamera && !isFull && !shutter.isPending}
-            canPick={!isFull}
+            canShoot={hasCamera && canAdd}
+            canPick={canAdd}
             onShoot={shutter.mutate}
             onPick={() => picker.mutate('pickFromLibrary')}
             onType={() =>
@@ -111,7 +113,7 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
       }
     >
       <View style={styles.stage}>
-        {hasCamera && isFocused && (
+        {hasCamera && isFocused && !picker.isPending && (
           <Viewfinder
             camera={camera}
             hint={
@@ -126,7 +128,7 @@ function Capture({ navigation, route }: ScreenProps<'Scan'>) {
           <NoCameraView
             isRefused={!isBroken}
             onAskAgain={access.askAgain}
-            onPick={() => picker.mutate('pickFromLibrary')}
+            onPick={() => canAdd && picker.mutate('pickFromLibrary')}
           />
         )}
       </View>

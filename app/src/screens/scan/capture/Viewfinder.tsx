@@ -17,12 +17,14 @@ const MOST_ZOOM = 0.5;
 const ZOOM_PER_PINCH = 0.25;
 
 interface Props {
+  /** Empty until the camera is ready: on Android, an earlier capture would never be answered. */
   camera: Ref<CameraView>;
   hint: string;
   onBroken: () => void;
 }
 
 export function Viewfinder({ camera, hint, onBroken }: Props) {
+  const [isReady, setReady] = useState(false);
   const [torch, setTorch] = useState(false);
   const [zoom, setZoom] = useState(0);
   const zoomBy = (change: number) => setZoom((current) => within(0, current + change, MOST_ZOOM));
@@ -36,11 +38,12 @@ export function Viewfinder({ camera, hint, onBroken }: Props) {
         <GestureDetector gesture={pinch}>
           <View style={styles.window}>
             <CameraView
-              ref={camera}
+              ref={isReady ? camera : null}
               facing="back"
               enableTorch={torch}
               zoom={zoom}
               responsiveOrientationWhenOrientationLocked
+              onCameraReady={() => setReady(true)}
               onMountError={onBroken}
               style={StyleSheet.absoluteFill}
             />

@@ -59,7 +59,8 @@ function Correction({ scan, report }: { scan: Scan; report: Report }) {
   const saving = useRebuild(scan.id, () => {
     allowLeaving();
     showSnackbar('Report rebuilt');
-    navigation.goBack();
+    // Past any ingredient's page, whose place in the list may now hold another.
+    if (navigation.isFocused()) navigation.popTo('Report', { scanId: scan.id });
   });
 
   function finishEditing(replacements: string[], next: typeof editing = null) {

@@ -1,4 +1,3 @@
-import { MAX_SCAN_PHOTOS } from '@dewprint/core/records';
 import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
@@ -11,7 +10,6 @@ import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { turnFrame, WHOLE_FRAME } from '#app/lib/frames.ts';
 import { useServices } from '#app/services/index.ts';
-import { useRecord } from '#app/store/records/index.ts';
 import { spacing } from '#app/theme/index.ts';
 import { usePhotoDraft } from '../usePhotoDraft.ts';
 import { FittedBox } from '../FittedBox.tsx';
@@ -21,7 +19,6 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
   const { addTo } = route.params;
   const { photos } = useServices();
   const draft = usePhotoDraft(addTo);
-  const photosBefore = draft.names.length + (useRecord('scans', addTo)?.photoCount ?? 0);
   const [photo, setPhoto] = useState(route.params.photo);
   const [frame, setFrame] = useState(WHOLE_FRAME);
 
@@ -39,10 +36,11 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
   const backToCamera = () => navigation.popTo('Scan', { addTo });
   const keeping = useMutation<string, Error, 'read' | 'another'>({
     mutationFn: async () => draft.add((await photos.prepare(photo, frame)).uri),
-    onSuccess: (scanId, next) =>
-      next === 'read'
-        ? navigation.replace('Processing', { scanId, start: addTo ? 'morePhotos' : 'photos' })
-        : backToCamera(),
+    onSuccess: (scanId, next) => {
+      if (!navigation.isFocused()) return;
+      if (next === 'another') return backToCamera();
+      navigation.replace('Processing', { scanId, start: addTo ? 'morePhotos' : 'photos' });
+    },
   });
   const isWorking = turning.isPending || keeping.isPending;
 
@@ -63,7 +61,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
       footer={
         <>
           <FailureNotice error={keeping.error ?? turning.error} />
-          {photosBefore + 1 < MAX_SCAN_PHOTOS && (
+          {draft.room > 1 && (
             <ActionButton
               label="Keep and add another side"
               icon="add"
@@ -98,7 +96,7 @@ export function CropScreen({ navigation, route }: ScreenProps<'Crop'>) {
               source={{ uri: photo.uri }}
               accessibilityLabel="Your photo"
               cachePolicy="none"
-              contentFit="fill"
+              contentFit="contain"
               style={size}
             />
             <CropFrame size={size} frame={frame} onChange={setFrame} />

@@ -7,16 +7,18 @@ import { RowList } from '#app/components/base/RowList.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
+import { trySaving } from '#app/lib/trySaving.ts';
 import { useRecordStore } from '#app/store/records/index.ts';
 
 export function FailedScanView({ scan, onRetry }: { scan: Scan; onRetry: () => void }) {
   const navigation = useAppNavigation();
   const store = useRecordStore();
   const isUnreadable = scan.failReason === UNREADABLE_LABEL;
+  useAnnouncement(scan.failReason);
 
   function startAgain() {
-    store.remove('scans', scan.id);
-    navigation.popTo('Scan');
+    if (trySaving(() => store.remove('scans', scan.id))) navigation.popTo('Scan');
   }
 
   return (

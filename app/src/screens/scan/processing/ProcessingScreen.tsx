@@ -13,11 +13,11 @@ import { ScanProgress } from './ScanProgress.tsx';
 import { useScanJob } from './useScanJob.ts';
 
 /** Going back from the report skips these. */
-const STEPS_TO_A_REPORT = ['Report', 'Scan', 'Processing'];
+const STEPS_TO_A_REPORT = ['Report', 'SubScore', 'Ingredient', 'Scan', 'Processing'];
 
 export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'>) {
   const { scanId } = route.params;
-  const { scan, uploaded, error, retry, cancel } = useScanJob(route.params);
+  const { scan, uploaded, isUploading, error, retry, cancel } = useScanJob(route.params);
   const refreshUser = useFreshUser();
   const isReady = scan?.status === 'ready';
   const needsPro = failedWith(error, 'pro_required');
@@ -40,10 +40,18 @@ export function ProcessingScreen({ navigation, route }: ScreenProps<'Processing'
     if (isReady || needsPro) moveOn();
   }, [isReady, needsPro]);
 
-  function cancelAndLeave() {
-    cancel().catch(
+  const stop = () =>
+    void cancel().catch(
       () => scan && showSnackbar('No connection, so the scan may still finish in History'),
     );
+
+  // Android's back button and the iOS swipe leave too. An upload that went on unseen would later
+  // empty the draft, with any photo added since.
+  const stopUploading = useEffectEvent(() => isUploading && stop());
+  useEffect(() => navigation.addListener('beforeRemove', () => stopUploading()), [navigation]);
+
+  function cancelAndLeave() {
+    stop();
     navigation.goBack();
   }
 

@@ -15,6 +15,7 @@ import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { TickMark } from '#app/components/base/TickMark.tsx';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 import { colours, spacing } from '#app/theme/index.ts';
 
 const STAGES = {
@@ -28,14 +29,10 @@ const RING_LINE = { cx: RING / 2, cy: RING / 2, r: RING / 2 - 6, strokeWidth: 10
 
 export function ScanProgress({ stage, uploaded }: { stage: ScanStage; uploaded: number }) {
   const current = SCAN_STAGES.indexOf(stage);
+  useAnnouncement(STAGES[stage].title);
   return (
     <View style={styles.progress}>
-      <View
-        role="progressbar"
-        aria-label={STAGES[stage].title}
-        aria-live="polite"
-        style={styles.ring}
-      >
+      <View accessible role="progressbar" aria-label={STAGES[stage].title} style={styles.ring}>
         <SpinningArc />
         <Icon name={STAGES[stage].icon} size={44} ink="accent" />
       </View>

@@ -55,9 +55,11 @@ export function useScanJob({ scanId, start }: ScanJob) {
       !state.error && !!state.data && isInProgress(state.data) && pollDelay(state.dataUpdateCount),
   });
 
+  const hasPhotos = start !== undefined && (sending.variables ?? start) !== 'retry';
   return {
     scan: following.data,
     uploaded,
+    isUploading: hasPhotos && (sending.isIdle || sending.isPending),
     error: sending.error ?? (following.isFetching ? null : following.error),
     retry: () => {
       if (sending.isError) send(sending.variables);
@@ -65,6 +67,7 @@ export function useScanJob({ scanId, start }: ScanJob) {
       else send('retry');
     },
     cancel: async () => {
+      if (aborter.signal.aborted) return;
       aborter.abort();
       // A cancelled id is spent, so what is left of a draft needs another.
       if (start === 'photos') photoDraft.renew();

@@ -1,1 +1,0 @@
-export * from '@dewprint/core/titles';
