@@ -115,6 +115,36 @@ it('opens the paywall when Pro lapses before a typed list is sent', async () => 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeOnTheScreen();
 });
 
+it('erases a photo that was waiting to join a deleted scan', async () => {
+  const { services, account } = await openApp();
+  const waiting = async () =>
+    (await services.photoFolder(account.id).names()).filter((name) => name.startsWith('waiting'));
+  await chooseFromLibrary();
+  await tap('Confirm');
+  await tap('Add a photo');
+  await tap('Library');
+  await tap('Keep and add another side');
+  await screen.findByRole('button', { name: 'Read 1 photo' });
+  await tap('Back');
+  expect(await waiting()).toHaveLength(1);
+
+  await tap('Delete');
+  await tap('Delete scan');
+  await waitFor(async () => expect(await waiting()).toEqual([]));
+});
+
+it('asks before a dismissed sheet loses a typed name', async () => {
+  await openApp();
+  await chooseFromLibrary();
+  await tap('Confirm');
+  await tap('Correct the list');
+  await tap('Add an ingredient');
+  await type('Name as printed', 'Linalool');
+  await tap('Close');
+  await tap('Keep it');
+  expect(await screen.findByRole('button', { name: /Linalool/ })).toBeOnTheScreen();
+});
+
 it('carries on with a photo that was being picked when the system closed the app', async () => {
   const { services } = await openApp();
   services.photos.pickFromLibrary.mockReturnValue(new Promise(() => {}));

@@ -4,6 +4,8 @@ import { create } from 'zustand';
 
 const READING_MS = 4000;
 const ACTING_MS = 8000;
+/** iOS dismisses a sheet some time after it unmounts, and tells nobody when it has finished. */
+const DISMISSAL_MS = 100;
 
 interface Question {
   title: string;
@@ -32,8 +34,9 @@ export function useSheetTurn(): boolean {
   const id = useId();
   useEffect(() => {
     useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, id] }));
-    return () =>
+    const leave = () =>
       useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((other) => other !== id) }));
+    return () => void setTimeout(leave, DISMISSAL_MS);
   }, [id]);
   return useOverlays(({ sheets }) => sheets[0] === id);
 }

@@ -5,7 +5,7 @@ import { CropScreen } from './crop/CropScreen.tsx';
 import { ProcessingScreen } from './processing/ProcessingScreen.tsx';
 import type { ScanJob } from './processing/useScanJob.ts';
 import { ScanScreen } from './capture/ScanScreen.tsx';
-import { ResumePick } from './capture/ResumePick.tsx';
+import { ScanUpkeep } from './ScanUpkeep.ts';
 import { TypedListScreen } from './TypedListScreen.tsx';
 
 export type ScanRoutes = {
@@ -25,5 +25,5 @@ export const scanArea: Area = {
     Processing: ProcessingScreen,
     Correction: CorrectionScreen,
   },
-  Upkeep: ResumePick,
+  Upkeep: ScanUpkeep,
 };

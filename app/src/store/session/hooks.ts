@@ -11,7 +11,12 @@ export const [UserContext, useUser] = requiredContext<User>('A signed-in user');
 
 export const useSessionState = (): SessionState => useStore(useSession().state);
 
-export const useIsPro = (): boolean => isPro(useUser().proUntil, useServices().now());
+/** The clock ends Pro while offline, but a clock that runs slow can't overrule the server. */
+export function useIsPro(): boolean {
+  const { plan, proUntil } = useUser();
+  const { now } = useServices();
+  return plan === 'pro' && isPro(proUntil, now());
+}
 
 /**
  * Reads the plan and the scans left again at mount, on foreground and on reconnecting.

@@ -17,7 +17,7 @@ import { ScanLimitView } from '../ScanLimitView.tsx';
 import { CaptureBar } from './CaptureBar.tsx';
 import { NoCameraView } from './NoCameraView.tsx';
 import { useCameraAccess } from './useCameraAccess.ts';
-import { useLabelPicker } from './ResumePick.tsx';
+import { useLabelPicker } from './useLabelPicker.ts';
 import { Viewfinder } from './Viewfinder.tsx';
 import { WaitingPhotos } from './WaitingPhotos.tsx';
 

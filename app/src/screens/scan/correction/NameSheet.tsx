@@ -8,6 +8,7 @@ import { ChoiceChip } from '#app/components/base/ChoiceChip.tsx';
 import { Sheet } from '#app/components/base/Sheet.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { askToConfirm } from '#app/store/overlays.ts';
 import { splitNames } from './splitNames.ts';
 
 const SUGGESTIONS = 4;
@@ -23,18 +24,45 @@ interface Props {
 }
 
 export function NameSheet(props: Props) {
+  const { position, name, onSave, onClose } = props;
+  const [edit, setEdit] = useState<{ position: number; text: string }>();
+  const typed = edit?.position === position ? edit.text : (name ?? '');
+
+  // A tap beside the sheet is also how people put the keyboard away.
+  async function dismiss() {
+    onClose();
+    const names = splitNames(typed);
+    if (!names.length || typed === name) return;
+    const isKept = await askToConfirm({
+      title: 'Keep what you typed?',
+      message: listOf(names),
+      confirmLabel: 'Keep it',
+      cancelLabel: 'Discard',
+    });
+    if (isKept) onSave(names);
+  }
+
   return (
     <Sheet
-      title={props.name === null ? 'Add an ingredient' : 'Fix this name'}
-      onClose={props.onClose}
+      title={name === null ? 'Add an ingredient' : 'Fix this name'}
+      onClose={() => void dismiss()}
     >
-      <NameForm key={props.position} {...props} />
+      <NameForm
+        key={position}
+        {...props}
+        typed={typed}
+        setTyped={(text) => setEdit({ position, text })}
+      />
     </Sheet>
   );
 }
 
-function NameForm({ name, onSave, onSaveAndAdd }: Props) {
-  const [typed, setTyped] = useState(name ?? '');
+interface FormProps extends Props {
+  typed: string;
+  setTyped: (text: string) => void;
+}
+
+function NameForm({ name, typed, setTyped, onSave, onSaveAndAdd }: FormProps) {
   const names = splitNames(typed);
   const unknown = names.filter((each) => !identify(each));
   const last = names.at(-1);

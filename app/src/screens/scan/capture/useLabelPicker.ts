@@ -24,12 +24,11 @@ export function useLabelPicker(addTo: string | undefined) {
 }
 
 /** Android may close the app while its picker or camera is open. This carries on at the next launch. */
-export function ResumePick() {
+export function useResumePick(): void {
   const [openPick] = useOpenPick();
   const picker = useLabelPicker(openPick?.addTo);
   const resume = useEffectEvent(() => {
     if (openPick) picker.mutate('recoverPick');
   });
   useEffect(() => resume(), []);
-  return null;
 }
