@@ -297,6 +297,14 @@ describe('any text', () => {
     expect(namesOf(filler + list).slice(-3)).toEqual(['Lanolin', 'Retinol', 'Linalool']);
   });
 
+  test('with far more undivided names than any list has is refused', () => {
+    expect(namesOf('aqua glycerin urea '.repeat(150))).toHaveLength(3);
+    expect(parseLabelText('aqua glycerin urea '.repeat(1000))).toEqual({
+      found: false,
+      tip: TIPS.typed,
+    });
+  });
+
   test('past the limit is refused', () => {
     const text = 'a'.repeat(MAX_LABEL_TEXT_LENGTH + 1);
     expect(parseLabelText(text)).toEqual({ found: false, tip: TIPS.tooLong });

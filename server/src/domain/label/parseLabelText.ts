@@ -2,6 +2,7 @@ import { MAX_LABEL_TEXT_LENGTH } from '@dewprint/core/records';
 import { GAPS, TIPS } from './advice.ts';
 import { assembleLabel } from './assemble.ts';
 import { findList, type FoundList } from './list/findList.ts';
+import { LONGEST_RUN_ON } from './list/joined.ts';
 import { namesIn } from './list/runs.ts';
 import { tidyText } from './list/tidyText.ts';
 import { findOtherGoods } from './pack/otherGoods.ts';
@@ -28,7 +29,8 @@ export function parseLabelText(typed: string): LabelOutcome {
     list.items.map((item) => item.text),
   );
   if (otherGoods) return { found: false, tip: TIPS[otherGoods] };
-  if (!isList(list, text)) return { found: false, tip: TIPS.typed };
+  const isUndivided = list.items.some(({ start, end }) => end - start > LONGEST_RUN_ON);
+  if (isUndivided || !isList(list, text)) return { found: false, tip: TIPS.typed };
 
   const gaps = [
     !list.isSeveral && list.skipped.length > 0 && GAPS.skipped,

@@ -96,8 +96,22 @@ describe('mending', () => {
     'Benzophenone-9',
     'Allium Sativum Extract',
     'Tambourissa Trichophylla Leaf Extract',
+    'Steareth-12',
+    'Dodoxynol-13',
+    'Sodium Chlorite',
+    'Actinidia Polygama Fruit Extract',
+    'Turbinaria Ornata Extract',
   ])('leaves a well-read %j alone', (name) => {
     expect(namesOf(amidList(name)).slice(2, -2)).toEqual([name]);
+  });
+
+  test('a plainly read new name is worth a glance, and no warning', () => {
+    const { ingredients, gaps } = amidList('Mangostin');
+    expect([ingredients[2].doubtful, gaps]).toEqual([true, []]);
+  });
+
+  test('names no allergen on a guess', () => {
+    expect(namesOf(amidList('L?N?O?L?'))[2]).toBe('LNOL');
   });
 
   test('marks a guess as doubtful', () => {
@@ -118,6 +132,10 @@ describe('mending', () => {
     'SANS PARFUM',
     'Fragrancefree',
     '0% parfum',
+    '0% Parabens, Colourants, Parfum',
+    'Fragrance & paraben free',
+    'FRAGRANCE,PARABENANDDYEFREE',
+    'Fara parabeni, parfum',
     'Made without alcohol, lanolin, fragrance, mineral oil',
   ])('takes %j under the list for a claim', (claim) => {
     const label = labelOf(pageOf(['Ingredients: Aqua, Glycerin, Urea, Carbomer', claim]));
@@ -126,12 +144,18 @@ describe('mending', () => {
     expect(label.gaps).toEqual([]);
   });
 
-  test.each(['P?ro?n?r', 'a?e?r', 'f?m', '      '])(
-    'never lets %j pass for a name or for nothing',
-    (print) => {
-      expect(amidList(print).gaps).toContain(GAPS.illegible);
-    },
-  );
+  test.each([
+    'P?ro?n?r',
+    'a?e?r',
+    'f?m',
+    '      ',
+    'G?um (Fragrance)',
+    'Limonene/Linalool',
+    'o?nene',
+    'Ethylparaben, ethylparaben',
+  ])('never lets %j pass for a name or for nothing', (print) => {
+    expect(amidList(print).gaps).toContain(GAPS.illegible);
+  });
 
   test('finds a list with no heading amid another script', () => {
     const label = labelOf(
@@ -173,6 +197,41 @@ describe('mending', () => {
   });
 });
 
+describe('print beside the list', () => {
+  const ENDED = [...ROWS.slice(0, 3), 'Citric Acid, Carbomer.'];
+
+  test.each([
+    'Retinol Night Cream',
+    'RETINOL',
+    'Lanolin may cause skin reactions',
+    'Fragrance|free',
+    'Enriched with shea butter, lanolin, aloe vera,|vitamin E, jojoba oil, argan oil and retinol.',
+  ])('%j is no part of it', (print) => {
+    const rows = print.split('|');
+    for (const page of [pageOf([...rows, ...ENDED]), pageOf([...ENDED, ...rows])]) {
+      const label = labelOf(page);
+      expect([namesOf(label), label.gaps]).toEqual([namesOf(labelOf(pageOf(ENDED))), []]);
+    }
+  });
+
+  test.each(['Parfum Made in France', 'Parfum|Paraben free', 'Parfum 12M', 'Parfum 80196.987'])(
+    'does not swallow the last name of %j when its comma is lost',
+    (print) => {
+      const label = labelOf(pageOf([ROWS[0], 'Urea, Carbomer', ...print.split('|')]));
+      expect([namesOf(label).at(-1), label.gaps]).toEqual(['Parfum', []]);
+    },
+  );
+
+  test.each([
+    [['Night Cream'], {}, 'Night Cream'],
+    [['Night Cream'], { end: 'edge' }, 'Moisturiser with Niacinamide'],
+    [['For best results use with', 'Night Cream'], {}, 'Moisturiser with Niacinamide'],
+  ])('%j, %j names the product %j', (rows, line, name) => {
+    const page = pageOf([...rows, ...ROWS], (index) => (index ? {} : line));
+    expect(labelOf(page).productName).toBe(name);
+  });
+});
+
 describe('a list that is not all there', () => {
   test.each([
     [
@@ -181,6 +240,19 @@ describe('a list that is not all there', () => {
       GAPS.keyOnly,
     ],
     ['a garbled last name', pageOf(ROWS.with(5, 'Limonene.Lw?nq?qol.')), GAPS.end],
+    ['a last name that passes for prose', pageOf(ROWS.with(5, 'Limonene.anA?LO?rL.')), GAPS.end],
+    ['half of its last name', pageOf(ROWS.with(5, 'Linalool (Natural) CYCLOHEXASI-')), GAPS.end],
+    [
+      'the form of its last plant',
+      pageOf([ROWS[0], 'Urea, Carbomer, Calendula Officinalis (Marigold) Flower']),
+      GAPS.end,
+    ],
+    [
+      'its first names, to noise',
+      pageOf(['Ingredients/CocTaB:AQx sovCiz-3PxRT', ...ROWS.slice(1)]),
+      GAPS.start,
+    ],
+    ['the row under its heading', pageOf(['Ingredients:', '', ...ROWS.slice(1)]), GAPS.start],
     ['its left side', strip(15), GAPS.side],
     ['its right side', strip(0, 45), GAPS.side],
     [
@@ -202,6 +274,20 @@ describe('a list that is not all there', () => {
     ],
   ])('admits the loss of %s', (_, page, gap) => {
     expect(labelOf(page).gaps).toContain(gap);
+  });
+
+  test('admits that a full row runs into print that could not be read', () => {
+    const rows = [...ROWS.slice(0, 3), ROWS[3].slice(0, -1), ROWS[4]];
+    const page = pageOf(rows, (index) => (index === 4 ? { read: 'none' } : {}));
+    expect(labelOf(page).gaps).toEqual([GAPS.end]);
+    expect(labelOf(pageOf(rows.slice(0, 4))).gaps).toEqual([]);
+  });
+
+  test('admits that the full stop of a full row may be a comma', () => {
+    const page = pageOf([...ROWS.slice(0, 3), ROWS[3].replace(/,$/, '.')]);
+    expect(labelOf(page).gaps).toEqual([]);
+    page.blocks[0].lines[3].glyphs.at(-1).alternatives = [{ char: ',', probability: 0.3 }];
+    expect(labelOf(page).gaps).toEqual([GAPS.end]);
   });
 
   test('a tight crop is no loss', () => {
@@ -242,6 +328,23 @@ describe('several photos', () => {
     expect(label.prose).toContain('Paraben free');
   });
 
+  test('two products that start alike are not merged', () => {
+    const other = pageOf([
+      ROWS[0],
+      'Stearic Acid, Dimethicone, Petrolatum, Panthenol, Allantoin,',
+      'Triethanolamine, Carbomer, Retinol, Lanolin, Chlorphenesin.',
+    ]);
+    expect(labelOf(pageOf(ROWS), other).gaps).toContain(GAPS.several);
+  });
+
+  test('a scented and an unscented version are not merged', () => {
+    const unscented = pageOf(
+      ROWS.with(4, 'Methylparaben, Urea, Caprylyl Glycol, Panthenol, Allantoin,'),
+    );
+    const label = labelOf(unscented, pageOf(ROWS));
+    expect([namesOf(label).includes('Parfum'), label.read]).toEqual([true, 'partial']);
+  });
+
   test('photos that do not overlap are put in order, with a warning', () => {
     const label = labelOf(pageOf(ROWS.slice(3)), pageOf(ROWS.slice(0, 3)));
     expect(namesOf(label)).toEqual(NAMES);
@@ -254,6 +357,8 @@ test.each([
   [{ ...pageOf(['mwn?v']), sharpness: 0.1 }, TIPS.blurred],
   [pageOf(['Clarifying Face Wash', 'Salicylic Acid + Niacinamide', '100 ml']), TIPS.front],
   [pageOf(['Ingredients: Aq?xw, Gx?vzk, Pq?wvzx']), TIPS.unclear],
+  [pageOf(['Renew Serum', 'Niacinamide, Hyaluronic Acid, Squalane, Retinol']), TIPS.front],
+  [pageOf(['Ingredients: Carbonated water, sucrose, citric acid, flavourings.']), TIPS.food],
   [pageOf(['Keep out of reach of children. Made in France.']), TIPS.noList],
   [pageOf(['Ingredients: wheat flour, palm oil, salt, sugar.', 'Nutrition: 450 kcal']), TIPS.food],
 ])('a photo with no list gets the tip that fits (%#)', (page, tip) => {

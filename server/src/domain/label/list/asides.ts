@@ -1,5 +1,5 @@
 import { hasTechnicalWord, judge } from './judge.ts';
-import { ENDS_IN_FREE } from './markers.ts';
+import { ENDS_IN_FREE, INTRODUCES_NAMES } from './markers.ts';
 import type { Piece } from './pieces.ts';
 
 /** A sentence with more names than this is the list itself, whatever opened it. */
@@ -8,7 +8,6 @@ const MOST_NAMES_IN_PROSE = 3;
 const ASIDE_LEADS: Piece['lead'][] = ['negation', 'absence', 'section'];
 const FREE_OF_SOMETHING = /(?:^| )\S+[ -]free$/i;
 const HAS_CONJUNCTION = /(?:^| )(?:and|or|nor|&) /i;
-const INTRODUCES_NAMES = /\b(?:with|avec|con|mit|such as|like|including)\b/i;
 const AWAITS_ITEMS = /\b(?:without|from|of|contains?|no)$/i;
 
 const countNames = (pieces: Piece[]) => pieces.filter(({ verdict }) => verdict === 'name').length;

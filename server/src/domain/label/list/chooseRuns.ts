@@ -1,6 +1,7 @@
 import { identify, ingredientKey } from '@dewprint/core/ingredients';
+import { INTRODUCES_NAMES } from './markers.ts';
 import type { Piece } from './pieces.ts';
-import { namesIn, opensWithWater, type Run } from './runs.ts';
+import { isBoast, namesIn, opensWithWater, type Run } from './runs.ts';
 
 const HEADING_WORTH_IN_NAMES = 3;
 /** Prose rarely strings this many names together. */
@@ -39,7 +40,19 @@ function adjoins(run: Run, neighbour: Run, pieces: Piece[]): boolean {
 
 /** "Other ingredients" are all but the key or active ones named before them. */
 const isPartOfList = (run: Run, main: Run) =>
-  main.heading === 'inactive' && run.to <= main.from && (run.heading === 'key' || (run.to === main.from && hasStrength(run)));
+  main.heading === 'inactive' &&
+  run.to <= main.from &&
+  (run.heading === 'key' || (run.to === main.from && hasStrength(run)));
+
+/** Names above the list's heading, or that a sentence leads to, are only talked about. */
+function isAdvertised(run: Run, main: Run, pieces: Piece[]): boolean {
+  const isAboveHeading = main.heading === 'full' && run.to <= main.from;
+  const opening = pieces.slice(Math.max(0, run.from - 1), run.from + 1);
+  const isInSentence = opening.some(
+    ({ lead, text }) => lead !== 'comma' && INTRODUCES_NAMES.test(text),
+  );
+  return (isAboveHeading || isInSentence) && !hasStrength(run) && isBoast(run);
+}
 
 /** The list, with its actives, its may-contain colours and any stretch that noise has cut off. */
 export function chooseRuns(runs: Run[], pieces: Piece[]): Run[] {
@@ -52,7 +65,12 @@ export function chooseRuns(runs: Run[], pieces: Piece[]): Run[] {
     for (const run of outwards) {
       if (run.heading === 'key' && !isPartOfList(run, main)) continue;
       const isLong = namesIn(run).length >= NAMES_THAT_MAKE_A_LIST;
-      if (isHeaded(run) || isPartOfList(run, main) || (isMostlyNames(run) && (isLong || adjoins(run, neighbour, pieces)))) {
+      if (isLong && !run.heading && isAdvertised(run, main, pieces)) continue;
+      if (
+        isHeaded(run) ||
+        isPartOfList(run, main) ||
+        (isMostlyNames(run) && (isLong || adjoins(run, neighbour, pieces)))
+      ) {
         chosen.add(run);
         neighbour = run;
       }

@@ -8,6 +8,8 @@ import { unwrap } from './wraps.ts';
 const CONJUNCTION = / (?:and|et|und|y|e|en|&|\+|[-–—]) |(?<=%\)?) (?=\p{L})/giu;
 const SLASHES = [/ [/\\] /g, /[/\\]/g];
 const NAMES_THAT_PROVE_A_LIST = 3;
+/** Room for about 150 names. Finding where they divide is slow, so a longer stretch stays whole. */
+export const LONGEST_RUN_ON = 3000;
 
 function splitAt(part: Part, gaps: Span[]): Part[] {
   const starts = [0, ...gaps.map(({ end }) => end)];
@@ -27,7 +29,7 @@ export function splitJoined(text: string, part: Part): Part[] {
   const textOf = ({ start, end }: Span) => unwrap(text.slice(start, end)).trim();
   const print = text.slice(part.start, part.end);
   const whole = textOf(part);
-  if (!/[ /]/.test(whole)) return [part];
+  if (!/[ /]/.test(whole) || print.length > LONGEST_RUN_ON) return [part];
 
   const joined = splitAt(part, spansOf(print, CONJUNCTION));
   if (

@@ -47,6 +47,12 @@ export function hasTechnicalWord(text: string): boolean {
   );
 }
 
+/** A plant as a list prints it, with its species and its form: Rosa Canina Fruit Oil. */
+export function isBotanicalName(text: string): boolean {
+  const classes = wordsOf(text).map((word) => lexicon().nameWords.get(word)?.class);
+  return classes.includes('species') && classes.includes('form');
+}
+
 /** A quick test of whether more than one name could be in it. */
 export const mayRunOn = memoised((text): boolean => {
   const words = wordsOf(outsideBrackets(text));

@@ -51,17 +51,27 @@ export const ABSENCE = new RegExp(
     anyOf(
       '(?:(?:formulated|made|created) )?without',
       'free (?:from|of)|(?:does not|doesn.t|do not|never) contains?|contains no',
+      'frei von|li[bv]re de',
     ),
   ),
   'giu',
 );
 
+export const NO =
+  'no|zero|sans|sin|sem|senza|ohne|zonder|uden|utan|uten|bez|f[aă]r[aă]|tanpa|bebas';
+
 /** "No parfum" and "sans alcool", but not "Yellow No. 5". */
 export const NEGATION = new RegExp(
-  String.raw`(?:${whole('(?:no|zero|sans|sin|sem|senza|ohne|zonder)')} |(?<![\d.,])0 ?% ?)(?=\p{L}{3})`,
+  String.raw`(?:${whole(NO)} |(?<![\d.,])0 ?%\s?)(?=\p{L}{3})`,
   'giu',
 );
 export const ENDS_IN_FREE = /[\p{L})][ -]{0,3}(?:free|frei)(?: formula)?[\s*!]{0,4}$/iu;
+/** From the start: "Fragrance-free", "Fragrance, dye & paraben free", or a badge on two lines. */
+export const FREE_CLAIM =
+  /^\p{L}{3,12}(?:[\p{L}, ]{0,30}(?:and|&)[\p{L} ]{3,20}?)?(?:[ -]{0,3}free(?! ?(?:from|of))|\s{1,3}free\s{0,2}\n)/iu;
+
+export const INTRODUCES_NAMES =
+  /\b(?:with|avec|con|mit|such as|like|including|blends|combines|rich in)\b/i;
 
 /** Other parts of a label, which often follow the list with no full stop between. */
 export const OTHER_SECTION = new RegExp(

@@ -1,5 +1,5 @@
-import { ingredientKey } from '@dewprint/core/ingredients';
-import { hasTechnicalWord } from './judge.ts';
+import { identify, ingredientKey, type Kind } from '@dewprint/core/ingredients';
+import { hasTechnicalWord, isBotanicalName } from './judge.ts';
 import type { Heading } from './markers.ts';
 import type { Piece } from './pieces.ts';
 
@@ -26,6 +26,44 @@ export const namesIn = ({ items }: Pick<Run, 'items'>): Item[] =>
 
 export const opensWithWater = ({ items }: Run): boolean =>
   items.length > 1 && ingredientKey(items[0]?.text ?? '') === ingredientKey('Aqua');
+
+/** What holds a formula together, and no advertisement boasts of. */
+const WORKING_KINDS: Kind[] = [
+  'water',
+  'solvent',
+  'volatileAlcohol',
+  'propellant',
+  'glycol',
+  'fattyAlcohol',
+  'silicone',
+  'emulsifier',
+  'surfactant',
+  'mildSurfactant',
+  'harshSurfactant',
+  'soap',
+  'conditioner',
+  'thickener',
+  'polymer',
+  'filmFormer',
+  'powder',
+  'phAdjuster',
+  'chelator',
+  'preservative',
+  'booster',
+  'perfume',
+  'aromaChemical',
+  'pigment',
+  'dye',
+];
+const LONGEST_BOAST = 8;
+
+/** "Shea butter, retinol, vitamin E and aloe": a few choice ingredients, by their everyday names. */
+export const isBoast = ({ items }: Pick<Run, 'items'>): boolean =>
+  items.length <= LONGEST_BOAST &&
+  !items.some(({ text }) => {
+    const kind = identify(text)?.kind;
+    return (kind && WORKING_KINDS.includes(kind)) || isBotanicalName(text);
+  });
 
 /** A run goes on through commas, and through full stops or new lines where those divide it. */
 function continues(run: Run, piece: Piece, next?: Piece): boolean {

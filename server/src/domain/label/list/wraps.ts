@@ -2,7 +2,7 @@ import { lexicon } from '../vocabulary/lexicon.ts';
 import { canOpenName, wordsOf } from '../vocabulary/words.ts';
 import { isKnownName, judge } from './judge.ts';
 
-const DANGLES = /(?:[-/\\([&]|\b(?:and|or|nor|of|from|with|without|no))$/i;
+const DANGLES = /(?:[-/\\([&]|\b(?:and|or|nor|of|from|with|without|no)|(?<![\d.,])0 ?%)$/i;
 const OPEN_BRACKET = /\([^()]*$/;
 
 const isWord = (letters: string) => lexicon().nameWords.has(letters.toLowerCase());
@@ -28,7 +28,7 @@ export function unwrap(text: string): string {
  * the rule; where each name has its own line it is the exception.
  */
 export function isWrap(left: string, right: string, amongCommas: boolean): boolean {
-  if (DANGLES.test(left) || /^[/\\()]/.test(right)) return true;
+  if (DANGLES.test(left) || /^(?:[/\\()]|free$)/i.test(right)) return true;
   if (OPEN_BRACKET.test(left) && /^[^(]*\)/.test(right)) return true;
   if (isKnownName(left) && isKnownName(right) && !amongCommas) return false;
   if (isKnownName(`${left} ${right}`)) return true;

@@ -4,7 +4,8 @@ import { wordsOf, type Word } from '../vocabulary/words.ts';
 import { isDigit } from './alphabet.ts';
 import { Chart, cheapest, type Opening, type Path } from './Chart.ts';
 import type { Letter } from './letters.ts';
-import type { Match } from './matchWords.ts';
+import { isFarFetched, type Match } from './matchWords.ts';
+import { canBeNumber } from './numbers.ts';
 import { costOfStrangeLetter } from './strangeWords.ts';
 import { Stretch } from './Stretch.ts';
 import { isHeadingWord, tokenOf, type Token } from './tokens.ts';
@@ -34,8 +35,7 @@ const LONGEST_GLOSS = 50;
 const ANY_NUMBER: Word = { text: '', spelling: '', class: 'number', weight: 400 };
 const FUNCTION = new Set(wordsOf(FUNCTION_WORDS));
 
-const isShortColourIndex = (previous: Word | null, word: Word) =>
-  previous?.text === 'ci' && word.class === 'number' && !/^\d{5}$/.test(word.text);
+const followsComma = ({ gap, code }: Letter) => gap.includes(',') && !isDigit(code);
 
 const unparted = ({ withinWord }: Letter) => (withinWord ? 0 : COST.strangeWordUnparted);
 
@@ -64,7 +64,7 @@ class Decoder {
       if (!this.finder.isInsideWord(at)) {
         this.chart.offer(this.grammar.afterStranger, this.strange.endingAt(at, unparted(letter)));
         this.chart.offer(null, this.noise.endingAt(at));
-        this.strange.cost += letter.withinWord;
+        this.strange.cost += followsComma(letter) ? Infinity : letter.withinWord;
         if (at < end) this.startTokens(letter, at);
       }
       this.strange.cost += this.strangeLetterCost(at);
@@ -146,10 +146,12 @@ class Decoder {
 
   private addNameWords(start: number, match: Match, openings: Opening[]): void {
     const { end, cost: mending } = match;
+    const needsKnownName = isFarFetched(this.letters, start, match);
     for (const word of match.spelling.nameWords ?? []) {
-      if (word.class === 'number' && !this.fitsNumber(word, start, end)) continue;
+      const digits = word.class === 'number' && this.letters.slice(start, end);
       for (const { path, cost, context, opensName } of openings) {
-        if (isShortColourIndex(context.last, word)) continue;
+        if (digits && !canBeNumber(digits, word, context)) continue;
+        if (needsKnownName && (opensName || !context.longer.has(word))) continue;
         const isConjunction = opensName && word.text === 'and';
         const next = isConjunction ? context : this.grammar.advance(context, word);
         const total =
@@ -161,12 +163,6 @@ class Decoder {
         this.chart.offer(next, { cost: total, token, previous: path });
       }
     }
-  }
-
-  /** A lost mark may be restored within a number, but one that was read is never ignored. */
-  private fitsNumber(word: Word, start: number, end: number): boolean {
-    const marks = this.letters.slice(start + 1, end).filter(({ gap }) => gap.trim()).length;
-    return marks < word.text.split(/\D/).length;
   }
 
   /** Any number may stand in a name, and a strength anywhere in it. */

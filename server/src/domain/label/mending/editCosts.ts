@@ -21,9 +21,17 @@ export const SURE = 0.9;
 const CERTAIN = 0.98;
 /** The reader's second choice is right less often than its figure says. */
 const RIVAL_DISTRUST = 1.5;
-const LOOK_ALIKES = 'dq0o il1 it lt ij ft s5 b8 g6 z2 ce cg uv vy'.split(' ');
+const LOOK_ALIKES = 'dq0o il1 it lt ij ft s5 b8 g6 z2 ce cg hn uv vy'.split(' ');
 /** Letters that the reader makes of two characters printed close together. */
-const FUSED_PAIRS: Record<string, string> = { m: 'rn', U: 'li', O: 'ci', d: 'cl', N: '/v' };
+const FUSED_PAIRS: Record<string, string> = {
+  m: 'rn',
+  n: 'ri',
+  K: 'ic',
+  U: 'li',
+  O: 'ci',
+  d: 'cl',
+  N: '/v',
+};
 const THIN_LETTERS = [...'ilt'].map(codeOf);
 const COST = {
   lookAlike: 4.5,

@@ -2,7 +2,7 @@ import type { Guess, Line } from '#server/domain/reader/types.ts';
 import { lazy } from '@dewprint/core/ingredients';
 import { codeOf } from './alphabet.ts';
 import { editCostsAt, SURE, type EditCosts } from './editCosts.ts';
-import { gapCosts, NO_TYPED_GAP, TYPED_GAP, type GapCosts } from './gaps.ts';
+import { gapCosts, NO_TYPED_GAP, TYPED_GAP, type GapCosts } from './gapCosts.ts';
 
 /**
  * A letter or digit of the print, with the spaces and marks that stand before it. An empty one
@@ -21,9 +21,10 @@ export interface Letter extends GapCosts {
 
 /** Cyrillic comes out with capitals and digits in the middle of words. */
 export const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
-const ZEROS_READ_AS_LETTERS = /(?<=\do{0,3}\.?)o+(?![a-z\d])/gi;
-
+const ZEROS_READ_AS_LETTERS = /(?<=\do{0,3}\.?)o+(?=m?(?![a-z\d]))/gi;
 const I_OF_COLOUR_INDEX = /(?<=C)1(?= ?[1-7]\d{4}(?!\d))/g;
+/** The mean probability of letters that the reader could only guess at. */
+const BLURRED = 0.72;
 
 const letterOf = (char: string, gap: string, place: number, costs: GapCosts): Letter => ({
   char,
@@ -88,8 +89,11 @@ export function lettersOfText(text: string): Letter[] {
   return letters;
 }
 
-export const isReadClearly = (letters: Letter[], start: number, end: number): boolean =>
+export const isReadClearly = (letters: Letter[], start = 0, end = letters.length): boolean =>
   letters.slice(start, end).every(({ probability }) => probability >= SURE);
+
+export const isBlurred = (letters: Letter[]): boolean =>
+  letters.reduce((sum, { probability }) => sum + probability, 0) < BLURRED * letters.length;
 
 /** The letters from `start` up to `end`, as they were read. */
 export const printOf = (letters: Letter[], start: number, end: number): string =>

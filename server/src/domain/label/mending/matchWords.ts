@@ -1,6 +1,6 @@
 import { isDigit } from './alphabet.ts';
 import { isReadClearly, type Letter } from './letters.ts';
-import { follow, isCommon, spellingTree, type Spelling } from './spellingTree.ts';
+import { follow, isCommon, isRare, spellingTree, type Spelling } from './spellingTree.ts';
 
 export interface Match {
   spelling: Spelling;
@@ -33,6 +33,8 @@ const ACCEPTED = { perLetter: 1.5, longWord: 2, commonWord: 4 };
 const MOST_LETTERS_SUPPLIED = 3;
 const SHORTEST_PROTECTED_WORD = 4;
 const COST_OF_CROSSING_A_COMMA = 6;
+/** A look-alike, or a lost double or thin letter: what the reader gets wrong even when sure. */
+const DEAREST_USUAL_SLIP = 5;
 
 /** Short, rare words would otherwise be found in any noise. */
 function acceptedCost(spelling: Spelling, lettersRead: number): number {
@@ -91,6 +93,14 @@ class Search {
     else if (cost < same.cost) Object.assign(same, match);
   }
 }
+
+/** Plain print that is near a rare word is more likely a word that the vocabulary lacks. */
+export const isFarFetched = (
+  letters: Letter[],
+  start: number,
+  { spelling, end, cost, edits }: Match,
+): boolean =>
+  edits > 0 && cost > DEAREST_USUAL_SLIP && isRare(spelling) && isReadClearly(letters, start, end);
 
 /** Every word that the letters from `start` could spell, allowing for misreadings. */
 export function matchWords(letters: Letter[], start: number, effort: Effort): Match[] {

@@ -1,10 +1,13 @@
 import type { Line } from '#server/domain/reader/types.ts';
 import type { Span } from '../list/cuts.ts';
+import { NO } from '../list/markers.ts';
+import { settleBorders } from './borders.ts';
 import { decode } from './decode.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 import { lettersOfLines, printOf, type Letter } from './letters.ts';
 import { passagesOf, type Passage } from './passages.ts';
 import { rescue } from './rescue.ts';
+import { withdrawGuesses } from './withdraw.ts';
 import { isInCapitals, writeName } from './writeName.ts';
 
 /** The reader's lines as someone would have typed them, with the source of every part. */
@@ -20,8 +23,10 @@ const MOST_LETTERS_AFTER_HEADING = 40;
 const SHORTEST_WORD_AMID_NOISE = 4;
 const PARAGRAPH = '\n\n';
 /** Names after these words belong to the sentence: "made without parabens, silicones, dyes". */
-const LEADS_TO_NAMES =
-  /(?:\b(?:no|without|from|of|with|and|or|contains?|sans|sin|ohne|senza|avec)|\b0)$/i;
+const LEADS_TO_NAMES = new RegExp(
+  String.raw`\b(?:${NO}|0|without|from|of|with|avec|and|or|contains?)$`,
+  'i',
+);
 
 /** A short word next to noise is more likely a part of it: the "Be" of a brand's name. */
 function lostSpace(...pair: (Token | undefined)[]): string {
@@ -33,13 +38,17 @@ function lostSpace(...pair: (Token | undefined)[]): string {
 
 function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: boolean): string {
   const heading = tokens.findLast(isHeadingWord);
-  const headsList = isBeforeList && heading && to - heading.end <= MOST_LETTERS_AFTER_HEADING;
+  const lacksColon =
+    isBeforeList &&
+    heading &&
+    !letters[heading.end]?.gap.includes(':') &&
+    to - heading.end <= MOST_LETTERS_AFTER_HEADING;
   return tokens
     .map((token, index) => {
       const print = printOf(letters, token.start, token.end);
       const mended = isInCapitals(print) ? token.proseWord?.toUpperCase() : token.proseWord;
       const gap = index ? letters[token.start]?.gap || lostSpace(tokens[index - 1], token) : '';
-      return gap + (token.mending ? mended : print) + (headsList && token === heading ? ':' : '');
+      return gap + (token.mending ? mended : print) + (lacksColon && token === heading ? ':' : '');
     })
     .join('')
     .replace(/[([][^)\]]*$/, (unclosed) => unclosed.replace(/[([]/g, ' '));
@@ -48,7 +57,9 @@ function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: bo
 /** Restores spaces, commas and misread letters, so that a photo can be parsed like typed text. */
 export function mendLines(lines: Line[]): Transcript {
   const letters = lettersOfLines(lines);
-  const found = passagesOf(decode(letters), letters).map((passage) => rescue(passage, letters));
+  const found = passagesOf(settleBorders(decode(letters), letters, lines), letters).map((passage) =>
+    withdrawGuesses(rescue(passage, letters), letters),
+  );
   const isRow = (from: number) =>
     from >= 0 &&
     found.slice(from, from + NAMES_IN_A_ROW).filter(({ isName }) => isName).length ===

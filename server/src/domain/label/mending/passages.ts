@@ -1,5 +1,5 @@
-import { tokenOf, type Token } from './tokens.ts';
-import { DIVIDES_NAMES } from './gaps.ts';
+import { isInName, tokenOf, type Token } from './tokens.ts';
+import { DIVIDES_NAMES } from './gapCosts.ts';
 import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
 
 /** One ingredient with all its synonyms, or everything that lies between two ingredients. */
@@ -13,9 +13,8 @@ export interface Passage {
 
 const LINKS_SYNONYMS = /[/\\([]/;
 const MOST_TOKENS_IN_BRACKETS = 10;
+const MOST_TOKENS_AFTER_LOST_BRACKET = 4;
 const LONGEST_UNPLACED_NAME = 40;
-
-const isInName = ({ kind }: Token) => kind !== 'prose' && kind !== 'noise';
 
 /** The "PEG-8 Esters" of "Avocado Oil PEG-8 Esters" never stands alone. */
 const isEsterOfOil = (tokens: Token[], index: number) =>
@@ -67,7 +66,7 @@ export function passagesOf(tokens: Token[], letters: Letter[]): Passage[] {
     if (gap.includes('+')) return false;
     if (isBracketed(gaps, index, passage.tokens.length) && !gap.includes('(')) return true;
     if (!gap.trim() && isEsterOfOil(tokens, index)) return true;
-    const ahead = gaps.slice(index + 1, index + 1 + MOST_TOKENS_IN_BRACKETS).join('');
+    const ahead = gaps.slice(index + 1, index + 1 + MOST_TOKENS_AFTER_LOST_BRACKET).join('');
     if (!gap.trim() && /^[^(,.•·\n]*\)/.test(ahead)) return true;
     const isAfterOpeningBracket = gap.includes(')') && letters[passage.from]?.gap.includes('(');
     return !DIVIDES_NAMES.test(gap) && (LINKS_SYNONYMS.test(gap) || Boolean(isAfterOpeningBracket));

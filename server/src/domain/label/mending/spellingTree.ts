@@ -22,6 +22,15 @@ const newSpelling = (code: number, length: number): Spelling => ({
 });
 
 const COMMON_WORD_WEIGHT = 100;
+const RARE_WORD_WEIGHT = 20;
+
+/** Any species counts as rare, since it is common only after its own genus. */
+export const isRare = ({ nameWords, proseWord }: Spelling): boolean =>
+  !proseWord &&
+  (nameWords ?? []).every(
+    (word) =>
+      word.class === 'species' || (word.weight < RARE_WORD_WEIGHT && word.class !== 'number'),
+  );
 
 export const isCommon = ({ nameWords }: Spelling): boolean =>
   nameWords?.some((word) => word.weight >= COMMON_WORD_WEIGHT && word.class !== 'number') ?? false;

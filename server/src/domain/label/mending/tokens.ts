@@ -17,11 +17,24 @@ export interface Token {
   mending: number;
 }
 
-export const tokenOf = (kind: Token['kind'], start: number, end: number, opensName = false): Token => ({
-  kind, start, end, opensName, word: null, proseWord: null, mending: 0 });
+export const tokenOf = (
+  kind: Token['kind'],
+  start: number,
+  end: number,
+  opensName = false,
+): Token => ({
+  kind,
+  start,
+  end,
+  opensName,
+  word: null,
+  proseWord: null,
+  mending: 0,
+});
+
+export const isInName = ({ kind }: Token): boolean => kind !== 'prose' && kind !== 'noise';
 
 const HEADINGS = new Set(wordsOf(HEADING_WORDS));
 
 export const isHeadingWord = (token: Token | null | undefined): boolean =>
   HEADINGS.has(token?.proseWord ?? '');
-

@@ -2,7 +2,7 @@ import { lazy } from '@dewprint/core/ingredients';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { WORD, type Word } from '../vocabulary/words.ts';
 import type { Token } from './tokens.ts';
-import { DIVIDES_NAMES } from './gaps.ts';
+import { DIVIDES_NAMES } from './gapCosts.ts';
 import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
 import type { Passage } from './passages.ts';
 
@@ -22,7 +22,7 @@ const usualJoints = lazy(() => {
       .slice(1, -1)
       .forEach((joint, index) => {
         const key = pairKey(words[index], words[index + 1]);
-        if (!joints.has(key)) joints.set(key, /^[-/'&]?$/.test(joint) ? joint : ' ');
+        if (!joints.has(key)) joints.set(key, /^[-/'&.]?$/.test(joint) ? joint : ' ');
       });
   }
   return joints;

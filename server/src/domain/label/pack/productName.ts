@@ -9,7 +9,7 @@ export const LONGEST_TITLE = 70;
 const MOST_TITLE_WORDS = 10;
 const TITLE_LINES = 3;
 const SENTENCE_OPENER =
-  /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains)\b/i;
+  /^(?:this|our|an?|it|helps?|apply|use|do|for|with|leaves?|suitable|purpose|massage|contains|try|also|follow|then|after|before|step|discover|pair)\b/i;
 const BARE_CLAIM = /(?:comedogenic|tested|hypoallergenic|unscented|vegan|recommended)$|^o ?%/i;
 
 const NOTABLE_FAMILIES: Family[] = [

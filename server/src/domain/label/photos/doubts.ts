@@ -1,10 +1,13 @@
 import { identify } from '@dewprint/core/ingredients';
+import { distance } from 'fastest-levenshtein';
 import type { Span } from '../list/cuts.ts';
 import { isKnownName, judge } from '../list/judge.ts';
-import { isReadClearly } from '../mending/letters.ts';
-import type { Token } from '../mending/tokens.ts';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
-import { overlaps, type Reading } from './reading.ts';
+import { isBlurred, isReadClearly } from '../mending/letters.ts';
+import { avoidedNamesIn, resemblesAvoidedName } from '../vocabulary/avoided.ts';
+import { canCloseName, canOpenName, lettersOf } from '../vocabulary/words.ts';
+import { evidenceFor, spell, type Evidence } from './evidence.ts';
+import { intersects, type Reading } from './reading.ts';
+import { mayHideAvoidedName, repeatMayHideAvoidedName } from './rivals.ts';
 
 /**
  * `sure`: read as it stands, or nearly. `check`: probably right, and worth a glance.
@@ -12,58 +15,75 @@ import { overlaps, type Reading } from './reading.ts';
  */
 type Certainty = 'sure' | 'check' | 'illegible';
 
-/** Mending costs: about two blind guesses, and about one in every four letters. */
+/** Mending costs: about one blind guess, about two, and about one in every four letters. */
+const LIGHT_MENDING = 5.5;
 const HEAVY_MENDING = 10;
 const GUESSWORK_PER_LETTER = 1.1;
 const CLEAR_LETTER = 0.8;
-const BLURRED_NAME = 0.72;
-const SHORTEST_NEW_WORD = 7;
+const SHORTEST_NEW_WORD = 4;
+const UNPRONOUNCEABLE = /[^aeiouy]{5}|\d/i;
 
-export function certaintyOf(
-  name: Span & { text: string },
-  { passages, letters }: Reading,
-): Certainty {
-  const tokens = passages
-    .filter((passage) => passage.isName && overlaps(passage, name))
-    .flatMap((passage) => passage.tokens)
-    .filter(({ kind }) => kind !== 'gloss');
-  const lettersIn = ({ start, end }: Token) => letters.slice(start, end);
-  const read = tokens.flatMap(lettersIn);
-  const mending = tokens.reduce((sum, token) => sum + token.mending, 0);
-  const isBlurred =
-    read.reduce((sum, { probability }) => sum + probability, 0) < BLURRED_NAME * read.length;
-  const isKnown = isKnownName(name.text);
-  if (mending > GUESSWORK_PER_LETTER * read.length + (isKnown ? vouchedFor(tokens) : 0))
-    return 'illegible';
-  if (isBlurred && (!isKnown || (mending > 0 && !vouchedFor(tokens)))) return 'illegible';
-  if (isKnown) return mending > HEAVY_MENDING ? 'check' : 'sure';
+/** Even light mending is worth a glance where it overrules plain print. */
+const isWorthAGlance = ({ mending, read }: Evidence) =>
+  mending > (isReadClearly(read) ? LIGHT_MENDING : HEAVY_MENDING);
 
-  const isNewPartClear = tokens
-    .filter(({ word }) => !word)
-    .flatMap(lettersIn)
-    .every(({ probability }) => probability >= CLEAR_LETTER);
-  if (identify(name.text)) return isNewPartClear && mending <= HEAVY_MENDING ? 'sure' : 'check';
-  const isOfPlant = tokens.at(-1)?.word?.text === 'extract';
-  const isPlausible = (isOfPlant || isNewPartClear) && mending <= HEAVY_MENDING / 2;
-  const isNewName =
-    !mending &&
-    tokens.some(({ word, start, end }) => !word && end - start >= SHORTEST_NEW_WORD) &&
-    tokens.every(({ start, end }) => isReadClearly(letters, start, end)) &&
-    guide.listLikeness(name.text) >= LIKELY;
-  return isNewName || (isPlausible && judge(name.text) === 'name') ? 'check' : 'illegible';
+function certaintyOfKnown(evidence: Evidence): Certainty {
+  const { text, tokens, read, mending } = evidence;
+  // Well-read words make a guess at the name's other words safer.
+  const vouching = tokens.flatMap((token) => (token.mending ? [] : token.read)).length;
+  if (mending > 0 && !vouching && isBlurred(read)) return 'illegible';
+  if (mending <= GUESSWORK_PER_LETTER * read.length + vouching) {
+    return isWorthAGlance(evidence) ? 'check' : 'sure';
+  }
+  const isNear = mending <= LIGHT_MENDING || distance(spell(read), lettersOf(text)) <= 1;
+  return isNear ? 'check' : 'illegible';
 }
 
-/** The letters of a name's well-read words, which make a guess at its other words safer. */
-const vouchedFor = (tokens: Token[]) =>
-  tokens.reduce((sum, { mending, start, end }) => sum + (mending ? 0 : end - start), 0);
+/** Every letter is plain, and the words have the shape of a whole name that we merely don't know. */
+function isNewName({ text, tokens, read, mending }: Evidence): boolean {
+  const [first, last] = [tokens[0]?.word, tokens.at(-1)?.word];
+  const newWords = tokens
+    .filter(({ kind }) => kind === 'strange')
+    .map((token) => spell(token.read));
+  return (
+    !mending &&
+    isReadClearly(read) &&
+    (!first || canOpenName(first)) &&
+    (!last || canCloseName(last, tokens.length)) &&
+    newWords.some(({ length }) => length >= SHORTEST_NEW_WORD) &&
+    !newWords.some((word) => UNPRONOUNCEABLE.test(word)) &&
+    !avoidedNamesIn(text).length &&
+    ![text, ...newWords].some(resemblesAvoidedName)
+  );
+}
+
+function certaintyOfUnknown(evidence: Evidence): Certainty {
+  const { text, tokens, read, mending } = evidence;
+  if (mending > GUESSWORK_PER_LETTER * read.length || isBlurred(read)) return 'illegible';
+  const isNewPartClear = tokens
+    .flatMap((token) => (token.word ? [] : token.read))
+    .every(({ probability }) => probability >= CLEAR_LETTER);
+  if (identify(text)) return isNewPartClear && !isWorthAGlance(evidence) ? 'sure' : 'check';
+  const isOfPlant = tokens.at(-1)?.word?.text === 'extract';
+  const isPlausible =
+    (isOfPlant || isNewPartClear) && mending <= LIGHT_MENDING && judge(text) === 'name';
+  return isPlausible || isNewName(evidence) ? 'check' : 'illegible';
+}
+
+export function certaintyOf(name: Span & { text: string }, reading: Reading): Certainty {
+  const evidence = evidenceFor(name, reading);
+  if (mayHideAvoidedName(evidence, reading.list)) return 'illegible';
+  return isKnownName(name.text) ? certaintyOfKnown(evidence) : certaintyOfUnknown(evidence);
+}
 
 /** Looks at the print and not at the items, since a wrong guess may have repeated a name. */
 export function hasIllegibleName(reading: Reading): boolean {
   const { list, listed, passages, text } = reading;
   const whole = { start: listed[0]?.start ?? 0, end: list.end };
   const unlisted = passages
-    .filter((passage) => passage.isName && overlaps(passage, whole) && !listed.includes(passage))
+    .filter((passage) => passage.isName && intersects(passage, whole) && !listed.includes(passage))
     .map(({ start, end }) => ({ start, end, text: text.slice(start, end) }))
     .filter(({ start }) => text.endsWith(', ', start));
+  if (unlisted.some((name) => repeatMayHideAvoidedName(name.text, list))) return true;
   return [...list.items, ...unlisted].some((name) => certaintyOf(name, reading) === 'illegible');
 }

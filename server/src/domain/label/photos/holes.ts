@@ -13,6 +13,11 @@ function stepBetween(upper: Line, lower: Line): number {
   return heightAt(lower) - heightAt(upper);
 }
 
+/** Whether a row would fit between the upper two, to judge by the step between the lower two. */
+export const hasRoomForRow = (upper: Line, middle: Line, lower: Line): boolean =>
+  stepBetween(upper, middle) >
+  ROOM_FOR_A_ROW * Math.max(stepBetween(middle, lower), middle.height / 2);
+
 /** Glare can hide a whole row, which leaves no text to doubt, only a double step. */
 export function lacksRow(reading: Reading, sheet: Line[]): boolean {
   const { lines, letters, listed, list } = reading;

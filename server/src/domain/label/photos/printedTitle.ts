@@ -22,6 +22,9 @@ const STRAY_MARKS = /[^-&+%'./ ]/g;
 const BRAND_WORD = /^(?:\p{Lu}\p{Ll}+(?:\p{Lu}\p{Ll}+)?|\p{Lu}+|\p{Lu}?\d{1,3}(?:ml|g)?)$/u;
 /** The reader turns Cyrillic and Greek into the Latin letters that they resemble. */
 const MAY_BE_ANOTHER_SCRIPT = /^[ABCEHKMNOPRTUWXYabcegmnoprtuwxy]+$/;
+const SAYS_WHOM_IT_SUITS = /(?:for .*skin|skin types)$/i;
+const LEADS_TO_PRODUCT =
+  /(?:with|your|after|before|\b(?:use|try|apply|our|of|and|by|an?)|,)[ :]*$|best ?results|also ?(?:try|available)/i;
 
 const isKnown = ({ word, proseWord, mending }: Token) =>
   Boolean(word ?? proseWord) && mending <= SLIGHT_MENDING;
@@ -84,6 +87,15 @@ const areNeighbours = (a: Line, b: Line, reach: number) =>
   b.box.left < a.box.right &&
   Math.max(a.box.top, b.box.top) - Math.min(a.box.bottom, b.box.bottom) < reach;
 
+/** A pack beside this one, cut by the photo's edge; a run of translations; the end of a sentence. */
+function belongsToOtherText(line: Line, lines: Line[]): boolean {
+  if (line.start === 'edge' || line.end === 'edge' || /[-/] ?$/.test(line.text)) return true;
+  const above = lines[lines.indexOf(line) - 1];
+  return Boolean(
+    above && areNeighbours(above, line, line.height) && LEADS_TO_PRODUCT.test(above.text),
+  );
+}
+
 /** The largest line that names a kind of product, with the large lines next to it. */
 export function findPrintedTitle(lines: Line[]): string | null {
   const titles = lines
@@ -106,12 +118,14 @@ export function findPrintedTitle(lines: Line[]): string | null {
     const next = titles.find(
       (title) =>
         !chosen.includes(title) &&
+        !SAYS_WHOM_IT_SUITS.test(title.text) &&
         title.line.height >= smallestFor(title.line) &&
         chosen.some(({ line }) => areNeighbours(line, title.line, NEIGHBOUR.farthest * height)),
     );
     if (!next || [...chosen, next].map(({ text }) => text).join(' ').length > LONGEST_TITLE) break;
     chosen.push(next);
   }
+  if (chosen.some(({ line }) => belongsToOtherText(line, lines))) return null;
   const name = chosen
     .sort((a, b) => a.line.box.top - b.line.box.top)
     .map(({ text }) => text)

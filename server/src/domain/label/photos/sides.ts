@@ -1,6 +1,6 @@
 import type { LineEnd } from '#server/domain/reader/types.ts';
 import { identify } from '@dewprint/core/ingredients';
-import { DIVIDES_NAMES } from '../mending/gaps.ts';
+import { DIVIDES_NAMES } from '../mending/gapCosts.ts';
 import { lettersOf } from '../vocabulary/words.ts';
 import { rowsOf, type Reading } from './reading.ts';
 
@@ -56,4 +56,3 @@ export function findLostSide(reading: Reading): Exclude<LineEnd, 'clear'> | null
   const share = ending('curled') > 1 ? BROKEN_SHARE : BROKEN_SHARE_WITHOUT_CAUSE;
   return broken > 1 && broken >= share * joins.length ? 'curled' : null;
 }
-

@@ -1,17 +1,14 @@
 import type { Glyph, Line } from '#server/domain/reader/types.ts';
 import type { Overlap, Spot } from './overlaps.ts';
-import { findSeam, oneEach, type Seam } from './seam.ts';
+import { findSeam, nearest, nearestOverlap, oneEach, placeInFirst, type Seam } from './seam.ts';
 
 /** In line heights: how near two glyphs must fall to count as the same place. */
 const SAME_PLACE = { down: 0.45, sideways: 1.5 };
 
-const nearest = <Item>(items: Item[], distanceTo: (item: Item) => number): Item | undefined =>
-  items.toSorted((a, b) => distanceTo(a) - distanceTo(b))[0];
-
 /** Moves a line of the second photo to where the first would show it. */
-function moveLine(line: Line, { first, second }: Overlap, scale: number): Line {
-  const x = (value: number) => first.glyph.x + scale * (value - second.glyph.x);
-  const y = (value: number) => first.glyph.y + scale * (value - second.glyph.y);
+function moveLine(line: Line, anchor: Overlap, scale: number): Line {
+  const x = (place: number) => placeInFirst(anchor, scale, 'x', place);
+  const y = (place: number) => placeInFirst(anchor, scale, 'y', place);
   const { left, top, right, bottom } = line.box;
   return {
     ...line,
@@ -63,8 +60,11 @@ function overlapByPlace(moved: Line, seamX: number, lines: Line[]): Overlap[] {
     const first = spotNear(line, crossing.glyph.x);
     const second = first && spotNear(moved, first.glyph.x);
     if (!first || !second) return [];
-    const apart = (axis: 'x' | 'y') => Math.abs(first.glyph[axis] - second.glyph[axis]) / line.height;
-    return apart('y') < SAME_PLACE.down && apart('x') < SAME_PLACE.sideways ? { first, second, strength: 0 } : [];
+    const apart = (axis: 'x' | 'y') =>
+      Math.abs(first.glyph[axis] - second.glyph[axis]) / line.height;
+    return apart('y') < SAME_PLACE.down && apart('x') < SAME_PLACE.sideways
+      ? { first, second, strength: 0 }
+      : [];
   });
 }
 
@@ -73,7 +73,7 @@ function stitchTwo(first: Line[], second: Line[], { overlaps, scale }: Seam): Li
   const byPlace: Overlap[] = [];
   const moved = second.map((line) => {
     const own = overlaps.find((overlap) => overlap.second.line === line);
-    const anchor = own ?? nearest(overlaps, (overlap) => Math.abs(overlap.second.line.box.top - line.box.top));
+    const anchor = own ?? nearestOverlap(overlaps, line.box);
     if (!anchor) return line;
     const movedLine = moveLine(line, anchor, scale);
     if (own) byText.push({ ...own, second: { ...own.second, line: movedLine } });

@@ -134,16 +134,39 @@ Methylundecanal Muscone Myrcene Nootkatone Ocimene Oxacyclohexadecenone Phelland
 Phenylacetaldehyde Phenylethanol Pulegone Sabinene Tetrahydrogeraniol Tetrahydrolinalool Verbenone
 `;
 
+/** Real words a letter or two from a common one, which would otherwise be mended into it. */
+const NEAR_TWINS = `
+Acrylonitrile Methacrylonitrile Betainamide Chlorate Chlorite Perchlorate Chromanyl Citryl Cystinate
+Diaminopyridine Ethylmethacrylate Polyethylacrylate Polyethylmethacrylate Ethers Hexenoate Octenoate
+Ketene Lactyl Leucinate Pentanediyl Piperidine Phosphates Phosphite Hypophosphite Polypeptides
+Resveratryl Undecenoyl Cocoates Succinates Silicates Trilinolenin Metasilicate Imidazolinium
+Aluminometasilicate Aluminosilicate Myrtrimonium Stearmonium Distearmonium Cocomonium Ricinoleth
+Avocadoate Cyclopentanone Cyclohexanone Retinoxy Safranal PEI
+`;
+
+const STONES_AND_METALS = `
+Agate Alunite Amazonite Amethyst Apatite Aquamarine Barite Basalt Cerium Citrine Cobalt Feldspar
+Fluorite Garnet Germanium Granite Gypsum Hematite Jadeite Lapis Lazuli Lanthanum Malachite Molybdenum
+Nephrite Obsidian Olivine Onyx Palladium Peridot Pyrophyllite Rhodochrosite Rhodolite Rhyolite Ruby
+Sapphire Sepiolite Sericite Shungite Smithsonite Turquoise Vermiculite Wollastonite
+`;
+
+const ENZYMES_AND_CELL_PRODUCTS = `
+Cellulase Collagenase Dehydrogenase Dismutase Esterase Exosomes Fibroblast Ficin Glucoamylase
+Hyaluronidase Keratinase Lactase Lactoferrin Lactoperoxidase NADH Neoruscogenin Oxidase Oxido
+Pectinase Peroxidase Photolyase Reductase Reductases Transglutaminase Urease
+`;
+
 const MICROBES = `
 Acetobacter Aspergillus Aureobasidium Bifidobacterium Candida Enterococcus Gluconacetobacter
-Kluyveromyces Monascus Pediococcus Pichia Pseudomonas Pseudozyma Rhizopus Schizosaccharomyces
-Sphingomonas Streptococcus Vitreoscilla Yarrowia Zymomonas
+Kluyveromyces Monascus Pediococcus Pichia Pseudomonas Pseudozyma Rhizopus Saccharomycopsis
+Schizosaccharomyces Sphingomonas Streptococcus Vitreoscilla Yarrowia Zymomonas
 `;
 
 const SHORT_FORMS_AND_QUALIFIERS = `
 AHA AMPD ATP BP EDDS GMO IP IPDI IU MEK NF NMF RH USP mg ppb ppm Omega Cis Trans Tri Mono Nano Co
 And Derived Flavour Colorant Pigment Preservative Emulsifier Fatty Vit Medical Concentrated Enzymes
-Polymer
+Polymer Flavouring Flavourings Flavoring Flavorings
 `;
 
 export const NAME_WORDS = [
@@ -152,6 +175,9 @@ export const NAME_WORDS = [
   SMALL_PARTS,
   SUBSTANCES,
   SCENTS,
+  NEAR_TWINS,
+  STONES_AND_METALS,
+  ENZYMES_AND_CELL_PRODUCTS,
   MICROBES,
   SHORT_FORMS_AND_QUALIFIERS,
 ].join('');

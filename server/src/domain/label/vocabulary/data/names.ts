@@ -107,6 +107,7 @@ Ceteth-2; Ceteth-10; Coceth-7; PPG-1-PEG-9 Lauryl Glycol Ether; Poloxamer 101; P
 Poloxamer 182; Poloxamer 234; Polysorbate 21; Polysorbate 65; Paraffinum Liquidum (Mineral Oil)
 Mineral Oil (Paraffinum Liquidum); Cera Alba (Beeswax); Beeswax (Cera Alba); Olus (Vegetable) Oil
 Faex (Yeast) Extract; Mel (Honey); Maris Sal (Sea Salt); Aroma (Flavor); Parfum (Perfume)
+Sodium Ethylparaben; Sodium Butylparaben; Sodium Isobutylparaben; Potassium Methylparaben
 `;
 
 const ORAL_CARE = `
@@ -149,7 +150,7 @@ Demineralised Water; Heavy Liquid Paraffin; Ethylene Glycol Monostearate; Ethyle
 Sodium Lauryl Ether Sulphate; Sodium Lauryl Sulphate; Sodium Laureth Sulphate; Coco Diethanolamide
 Coco Monoethanolamide; Ethylhexyl Glycerine; Yashad Bhasma; Tankana; Sphatika; Kumkumadi Taila
 Til Taila; Cow Ghee; Gulab Jal; Base Q.S.; Excipients Q.S.; Permitted Colours; Hydrolysed Collagen
-Hydrolysed Keratin; Hydrolysed Wheat Protein; Aluminium Hydroxide
+Hydrolysed Keratin; Hydrolysed Wheat Protein; Aluminium Hydroxide; Perfume Q.S.; Fragrance Q.S.
 `;
 
 const TRANSLATED = `

@@ -18,10 +18,10 @@ const CLAIMS = `
 absorbing absorbs acne acnegenic action active actives added additives advanced against age ageing
 aging alcohol alcohols allergen allergens allergy aluminium aluminum animal animals anti antioxidant
 antioxidants appearance approved artificial ayurvedic balance balanced balancing barrier based
-beautiful beauty benefits biodegradable blackheads blemish blemishes boost boosting boosts breakouts
+beautiful beauty benefits biodegradable blackheads blemish blemishes blends boost boosting boosts breakouts
 bright brighten brightening brightens brighter broad calm calming calms care certified chemical
 chemicals circles clarifying clean cleans clear clearer clears clinical clinically clog clogged
-clogging color colorants colors colour colourants colours combination comedogenic comfort
+clogging color colorants colors colour colourants colours combination combines comedogenic comfort
 comfortable complex complexion control controls cooling correcting corrects cruelty damage damaged
 dandruff dark deep deeply defence defense dehydrated delicate delivers derived dermatological
 dermatologically dermatologist dermatologists designed developed dirt discoloration dry drying
@@ -102,16 +102,16 @@ usa vary visit vol volume website weight wt www york
 `;
 
 const OTHER_LANGUAGES = `
-aanbrengen alcance anwendung aplicar aplicati applicare appliquer auf auftragen augen aux avec bei
-cabello cabelo capelli cara champu cheveux cilt como con conseils contacto contour corps crema
+aanbrengen alcance anwendung aplicar aplicati applicare appliquer auf auftragen augen aux avec bebas
+bei bez cabello cabelo capelli cara champu cheveux cilt como con conseils contacto contour corps crema
 criancas cuerpo dan dans das del della dem den dengan der des die dla douche doux ducha dusche een
-empleo emploi enfants enjuagar espana est evitar eviter externo fabricado fabrique fuera fur gebruik
+empleo emploi enfants enjuagar espana est evitar eviter externo fabricado fabrique fara frei fuera fur gebruik
 gesicht gunakan haar haut hautvertraglichkeit hecho hergestellt het huid hydratant hydrate icin ile
-ist kindern kulit kullanim las les los mantener matin met mit mode modo nao nettoyant nicht niet
+ist kindern kulit kullanim las les libre livre los mantener matin met mit mode modo nao nettoyant nicht niet
 ninos occhi oder ogen ohne ojos oleh olhos oraz pada par para pas peau peaux pele pelle pentru
 pflege pflegt piel piele por portee pour precauciones precautions prodotto produs produto que rincer
 risciacquare rosto rostro sans sem sensibles senza sin skora skory sobre soin soir sous sposob
-stosowac sulla sur tenir teste una und une untuk usar uso utilisation utiliser utilizare uzycia van
+stosowac sulla sur tanpa tenir teste uden una und une untuk usar uso utan uten utilisation utiliser utilizare uzycia van
 vermeiden visage viso von voor votre vous wajah wlosy yang yeux zonder zur
 `;
 

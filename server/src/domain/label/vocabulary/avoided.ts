@@ -1,0 +1,58 @@
+import { catalogue, identify, lazy, type Family } from '@dewprint/core/ingredients';
+import { distance } from 'fastest-levenshtein';
+import { lettersOf } from './words.ts';
+
+/** Missing or inventing one of these does the most harm, so they get the benefit of no doubt. */
+const OFTEN_AVOIDED: Family[] = [
+  'fragrance',
+  'fragranceAllergen',
+  'preservative',
+  'lanolin',
+  'retinoid',
+  'sulfate',
+];
+const USUAL_LAST: Family[] = [
+  'preservative',
+  'fragrance',
+  'fragranceAllergen',
+  'colourant',
+  'vitaminE',
+];
+const COMMON = 0.002;
+const MOST_MISREAD = 6;
+
+/** The names of perfume that are also words of ordinary prose. */
+export const PERFUME_WORDS = ['parfum', 'fragrance', 'perfume'];
+
+const isIn = (families: Family[], name: string) =>
+  identify(name)?.families.some((family) => families.includes(family)) ?? false;
+
+export const isOftenAvoided = (name: string): boolean => isIn(OFTEN_AVOIDED, name);
+
+/** Scents, preservatives and colours are used sparingly, so they close most lists. */
+export const isUsualLast = (name: string): boolean => isIn(USUAL_LAST, name);
+
+/** The letters of each common one. Plant oils are left out, since they all resemble each other. */
+const avoidedNames = lazy(() => [
+  ...PERFUME_WORDS,
+  ...catalogue()
+    .filter(
+      ({ inci, commonness }) =>
+        commonness >= COMMON && !/\d| Oil$| Extract$/.test(inci) && isOftenAvoided(inci),
+    )
+    .map(({ inci }) => lettersOf(inci)),
+]);
+
+export const isAvoidedWord = (word: string): boolean => avoidedNames().includes(word);
+
+export function avoidedNamesIn(text: string): string[] {
+  const letters = lettersOf(text);
+  return avoidedNames().filter((name) => letters.includes(name));
+}
+
+export const avoidedNamesNear = (letters: string, slips: number): string[] =>
+  avoidedNames().filter((name) => distance(name, letters) <= Math.min(name.length / 2, slips));
+
+/** Whether the text could be one of them with up to half of its letters misread. */
+export const resemblesAvoidedName = (text: string): boolean =>
+  avoidedNamesNear(lettersOf(text), MOST_MISREAD).length > 0;
