@@ -2,7 +2,7 @@ import { createServer, type Server } from '@dewprint/server/createServer.ts';
 import { createServices, type Services } from '@dewprint/server/global/services.ts';
 import { readSettings } from '@dewprint/server/global/settings.ts';
 import { sweep } from '@dewprint/server/worker.ts';
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { createAccount } from './support/accounts.ts';
 import {
   blankPhoto,
@@ -22,6 +22,8 @@ let server: Server;
 let user: TestAccount;
 
 beforeAll(async () => {
+  // The job queue prints a trace of its own when it loses the database while shutting down.
+  vi.spyOn(console, 'trace').mockImplementation(() => {});
   surroundings = await createSurroundings();
   const { environment } = surroundings;
   database = await startRelay(environment.DATABASE_URL);
