@@ -74,6 +74,8 @@ describe('mending', () => {
     ],
     ['Ceteareth-201.2-Hexanediol', 'Ceteareth-20|1,2-Hexanediol'],
     ['ButyrospermumParkiShea)Butter', 'Butyrospermum Parkii (Shea) Butter'],
+    ['COCAMIDEMIPALAURETH4', 'COCAMIDE MIPA|LAURETH-4'],
+    ['CIO-4O Isoalkyl Acid', 'C10-40 Isoalkyl Acid'],
     ['Zea Mays (Com Starch', 'Zea Mays (Corn) Starch'],
     ['Persea Gratissima Oil (Macno aBokaAo)', 'Persea Gratissima Oil'],
     ['Octocrylene 1o.o%', 'Octocrylene 10.0%'],
@@ -152,6 +154,7 @@ describe('mending', () => {
     'G?um (Fragrance)',
     'Limonene/Linalool',
     'o?nene',
+    'Methylp?a?',
     'Ethylparaben, ethylparaben',
   ])('never lets %j pass for a name or for nothing', (print) => {
     expect(amidList(print).gaps).toContain(GAPS.illegible);

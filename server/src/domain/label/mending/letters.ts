@@ -22,6 +22,7 @@ export interface Letter extends GapCosts {
 /** Cyrillic comes out with capitals and digits in the middle of words. */
 export const ANOTHER_SCRIPT = /\p{Ll}[\p{Lu}\d]\p{L}/u;
 const ZEROS_READ_AS_LETTERS = /(?<=\do{0,3}\.?)o+(?=m?(?![a-z\d]))/gi;
+const CHAIN_LENGTHS = /(?<=C)[1Iil][\dOoIil]-[\dIil][\dOo]/g;
 const I_OF_COLOUR_INDEX = /(?<=C)1(?= ?[1-7]\d{4}(?!\d))/g;
 /** The mean probability of letters that the reader could only guess at. */
 const BLURRED = 0.72;
@@ -42,6 +43,7 @@ const withDigitsMended = (line: Line): Line => ({
   ...line,
   text: line.text
     .replace(ZEROS_READ_AS_LETTERS, (zeros) => '0'.repeat(zeros.length))
+    .replace(CHAIN_LENGTHS, (range) => range.replace(/[il]/gi, '1').replace(/o/gi, '0'))
     .replace(I_OF_COLOUR_INDEX, 'I'),
 });
 

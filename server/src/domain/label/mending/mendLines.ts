@@ -3,6 +3,7 @@ import type { Span } from '../list/cuts.ts';
 import { NO } from '../list/markers.ts';
 import { settleBorders } from './borders.ts';
 import { decode } from './decode.ts';
+import { divide } from './divide.ts';
 import { isHeadingWord, type Token } from './tokens.ts';
 import { lettersOfLines, printOf, type Letter } from './letters.ts';
 import { passagesOf, type Passage } from './passages.ts';
@@ -57,9 +58,9 @@ function writeProse({ tokens, to }: Passage, letters: Letter[], isBeforeList: bo
 /** Restores spaces, commas and misread letters, so that a photo can be parsed like typed text. */
 export function mendLines(lines: Line[]): Transcript {
   const letters = lettersOfLines(lines);
-  const found = passagesOf(settleBorders(decode(letters), letters, lines), letters).map((passage) =>
-    withdrawGuesses(rescue(passage, letters), letters),
-  );
+  const found = passagesOf(settleBorders(decode(letters), letters, lines), letters)
+    .flatMap((passage) => divide(passage, letters))
+    .map((passage) => withdrawGuesses(rescue(passage, letters), letters));
   const isRow = (from: number) =>
     from >= 0 &&
     found.slice(from, from + NAMES_IN_A_ROW).filter(({ isName }) => isName).length ===

@@ -1,4 +1,5 @@
 import { HEADING_WORDS } from '../vocabulary/data/prose.ts';
+import { lexicon } from '../vocabulary/lexicon.ts';
 import { wordsOf, type Word } from '../vocabulary/words.ts';
 
 /**
@@ -33,6 +34,10 @@ export const tokenOf = (
 });
 
 export const isInName = ({ kind }: Token): boolean => kind !== 'prose' && kind !== 'noise';
+
+export const spellKnownName = (tokens: Token[]): boolean =>
+  tokens.every(({ word }) => word) &&
+  lexicon().names.has(tokens.map(({ word }) => word?.text).join(''));
 
 const HEADINGS = new Set(wordsOf(HEADING_WORDS));
 

@@ -3,7 +3,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Span } from '../list/cuts.ts';
 import { isKnownName, judge } from '../list/judge.ts';
 import { isBlurred, isReadClearly } from '../mending/letters.ts';
-import { avoidedNamesIn, resemblesAvoidedName } from '../vocabulary/avoided.ts';
+import { avoidedNamesIn, isOftenAvoided, resemblesAvoidedName } from '../vocabulary/avoided.ts';
 import { canCloseName, canOpenName, lettersOf } from '../vocabulary/words.ts';
 import { evidenceFor, spell, type Evidence } from './evidence.ts';
 import { intersects, type Reading } from './reading.ts';
@@ -60,6 +60,7 @@ function isNewName({ text, tokens, read, mending }: Evidence): boolean {
 function certaintyOfUnknown(evidence: Evidence): Certainty {
   const { text, tokens, read, mending } = evidence;
   if (mending > GUESSWORK_PER_LETTER * read.length || isBlurred(read)) return 'illegible';
+  if (mending > HEAVY_MENDING && isOftenAvoided(text)) return 'illegible';
   const isNewPartClear = tokens
     .flatMap((token) => (token.word ? [] : token.read))
     .every(({ probability }) => probability >= CLEAR_LETTER);
@@ -80,10 +81,13 @@ export function certaintyOf(name: Span & { text: string }, reading: Reading): Ce
 export function hasIllegibleName(reading: Reading): boolean {
   const { list, listed, passages, text } = reading;
   const whole = { start: listed[0]?.start ?? 0, end: list.end };
-  const unlisted = passages
+  const repeats = passages
     .filter((passage) => passage.isName && intersects(passage, whole) && !listed.includes(passage))
     .map(({ start, end }) => ({ start, end, text: text.slice(start, end) }))
     .filter(({ start }) => text.endsWith(', ', start));
-  if (unlisted.some((name) => repeatMayHideAvoidedName(name.text, list))) return true;
-  return [...list.items, ...unlisted].some((name) => certaintyOf(name, reading) === 'illegible');
+  const isSuspect = (repeat: Span & { text: string }) =>
+    repeatMayHideAvoidedName(repeat.text, list) ||
+    (isOftenAvoided(repeat.text) && certaintyOf(repeat, reading) !== 'sure');
+  if (repeats.some(isSuspect)) return true;
+  return [...list.items, ...repeats].some((name) => certaintyOf(name, reading) === 'illegible');
 }

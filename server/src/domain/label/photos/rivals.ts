@@ -3,7 +3,12 @@ import { distance } from 'fastest-levenshtein';
 import type { FoundList } from '../list/findList.ts';
 import { isKnownName } from '../list/judge.ts';
 import { isReadClearly } from '../mending/letters.ts';
-import { avoidedNamesIn, avoidedNamesNear, isOftenAvoided } from '../vocabulary/avoided.ts';
+import {
+  avoidedNamesIn,
+  avoidedNamesNear,
+  isOftenAvoided,
+  isPartOfAvoidedName,
+} from '../vocabulary/avoided.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { lettersOf, wordsOf } from '../vocabulary/words.ts';
 import { spell, type Evidence } from './evidence.ts';
@@ -37,6 +42,7 @@ export function mayHideAvoidedName({ text, read, mending }: Evidence, list: Foun
   if (buriesAvoidedName(text)) return true;
   const isKnown = lexicon().names.has(lettersOf(text));
   if (!mending && (isKnown || isReadClearly(read))) return false;
+  if (!isKnown && isPartOfAvoidedName(spell(read))) return true;
   const further = isKnown ? FURTHER_SLIPS.thanKnownName : FURTHER_SLIPS.thanNewName;
   return hasRival(text, spell(read), distance(spell(read), lettersOf(text)) + further, list);
 }

@@ -2,7 +2,7 @@ import { catalogue, identify, lazy, type Family } from '@dewprint/core/ingredien
 import { distance } from 'fastest-levenshtein';
 import { lettersOf } from './words.ts';
 
-/** Missing or inventing one of these does the most harm, so they get the benefit of no doubt. */
+/** Missing or inventing one of these does the most harm, so they are held to stricter rules. */
 const OFTEN_AVOIDED: Family[] = [
   'fragrance',
   'fragranceAllergen',
@@ -20,6 +20,7 @@ const USUAL_LAST: Family[] = [
 ];
 const COMMON = 0.002;
 const MOST_MISREAD = 6;
+const SHORTEST_PART = 5;
 
 /** The names of perfume that are also words of ordinary prose. */
 export const PERFUME_WORDS = ['parfum', 'fragrance', 'perfume'];
@@ -49,6 +50,13 @@ export function avoidedNamesIn(text: string): string[] {
   const letters = lettersOf(text);
   return avoidedNames().filter((name) => letters.includes(name));
 }
+
+/** Whether the letters are a good part of one. The last is ignored, as the first to be misread. */
+export const isPartOfAvoidedName = (letters: string): boolean =>
+  letters.length >= SHORTEST_PART &&
+  avoidedNames().some(
+    (name) => name.length > letters.length && name.includes(letters.slice(0, -1)),
+  );
 
 export const avoidedNamesNear = (letters: string, slips: number): string[] =>
   avoidedNames().filter((name) => distance(name, letters) <= Math.min(name.length / 2, slips));

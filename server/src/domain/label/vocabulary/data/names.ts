@@ -132,7 +132,8 @@ Hydrogenated Polycyclopentadiene; Hydrogenated Styrene/Methyl Styrene/Indene Cop
 Acrylates/Polytrimethylsiloxymethacrylate Copolymer; Trimethylsiloxyphenyl Dimethicone
 Trimethyl Pentaphenyl Trisiloxane; Perfluorooctyl Triethoxysilane
 Bis-Behenyl/Isostearyl/Phytosteryl Dimer Dilinoleyl Dimer Dilinoleate; Polyvinyl Laurate
-Shellac Cera
+Shellac Cera; Quaternium-18 Bentonite; Quaternium-18 Hectorite
+Silica Cetyl Silylate; Silica Caprylyl Silylate; C12-20 Acid PEG-8 Ester; C18-36 Acid Glycol Ester
 `;
 
 const KOREAN_AND_JAPANESE = `
