@@ -2,6 +2,15 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './browser/support/chromium.ts';
 import { PHONE } from './browser/support/phone.ts';
 
+// The tests, the server and the browser share a time zone in which the run starts around noon, so
+// that none meets midnight or the small hours. Workers load this file again, and keep the choice.
+process.env.TZ = process.env.NOON_ZONE ??= zoneAtNoon();
+
+function zoneAtNoon() {
+  const hoursPastNoon = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+}
+
 export default defineConfig({
   testDir: 'browser',
   testMatch: '*.spec.ts',
@@ -14,6 +23,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    timezoneId: process.env.TZ,
     launchOptions: launchOptions(),
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

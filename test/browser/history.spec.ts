@@ -114,11 +114,7 @@ test('search, filters and sorts work offline', async ({ page, server }) => {
     .map(({ createdAt }) => createdAt)
     .sort()
     .at(-1);
-  const month = new Date(newest).toLocaleString('en-GB', {
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
+  const month = new Date(newest).toLocaleString('en-GB', { month: 'long', year: 'numeric' });
   await expectListToStart(page, [`# ${month}`, 'Stillwater Barrier Cream']);
   await expect(row(page, 'Vitamin C')).toContainText(
     /Provisional.*Can’t rule out.*Partial read.*Want/,

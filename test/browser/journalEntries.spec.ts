@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@dewprint/core/calendar';
+import { addDays, localDay } from '@dewprint/core/calendar';
 import { renderFace } from '@dewprint/dev/samples/renderFace.ts';
 import type { Locator, Page } from '@playwright/test';
 import sharp from 'sharp';
@@ -128,7 +128,7 @@ test('a draft outlasts the app, and a first reaction gets advice and what change
 }) => {
   const account = await createMember(server);
   const updatedAt = new Date().toISOString();
-  const date = addDays(updatedAt.slice(0, 10), -3);
+  const date = addDays(localDay(new Date()), -3);
   const scanOf = async (productName: string, list: string) => {
     const { id } = await typedScan(account, `Ingredients: Aqua, Glycerin, ${list}.`);
     await account.put(`/scans/${id}`, { productName, updatedAt: new Date().toISOString() });

@@ -123,7 +123,7 @@ test('a partial read gives no all-clear, and offers ways to complete it', async 
   server,
 }) => {
   const text =
-    'Night Cream\nParaben-free\nKey ingredients: Niacinamide, Glycerin, Squalane, Hydroquinone';
+    'Night Cream\nSans paraben\nKey ingredients: NIACINAMIDE, Glycerin, Squalane, Hydroquinone';
   await openReport({ page, server }, text, { avoidances: ['lanolin'] });
 
   for (const words of [
@@ -131,9 +131,12 @@ test('a partial read gives no all-clear, and offers ways to complete it', async 
     'Provisional score',
     /^Unclear$/,
     'Before you use this',
+    /^Paraben-free$/,
+    'The label says “sans paraben”.',
   ]) {
     await expect(shown(page, words)).toBeVisible();
   }
+  await expect(button(page, /^1 Niacinamide/)).toBeVisible();
   await expect(button(page, 'Add a photo')).toBeVisible();
   await checkScreen(page, 'report-partial');
   await tap(page, 'Correct the list');

@@ -1,3 +1,4 @@
+import { compareText } from '@dewprint/core/insights';
 import { SLOT_TITLES } from '@dewprint/core/routine';
 import { formatDate } from '@dewprint/core/titles';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
@@ -34,7 +35,7 @@ export function ProductUseCard({ scanId }: { scanId: string }) {
       {entries.length > 0 && (
         <Section title="In your journal">
           <ShortList
-            items={[...entries].sort((a, b) => b.date.localeCompare(a.date))}
+            items={[...entries].sort((a, b) => compareText(b.date, a.date))}
             renderRow={(entry) => <EntryRow key={entry.id} entry={entry} />}
           />
         </Section>

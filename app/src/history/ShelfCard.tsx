@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH, SHELF_STATUSES, type Scan } from '@dewprint/core/records';
 import { SHELF_TITLES } from '@dewprint/core/titles';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { ChoiceChip } from '#app/components/base/ChoiceChip.tsx';
 import { Icon } from '#app/components/base/Icon.tsx';
@@ -32,13 +32,14 @@ export function ShelfCard({ scanId }: { scanId: string }) {
       <Panel>
         <Wrap role="group" aria-label="Shelf status">
           {SHELF_STATUSES.map((status) => (
-            <ChoiceChip
-              key={status}
-              label={SHELF_TITLES[status]}
-              icon={SHELF_ICONS[status]}
-              selected={scan.shelf === status}
-              onPress={() => shelve(scan.shelf === status ? null : status)}
-            />
+            <View key={status} style={styles.status}>
+              <ChoiceChip
+                label={SHELF_TITLES[status]}
+                icon={SHELF_ICONS[status]}
+                selected={scan.shelf === status}
+                onPress={() => shelve(scan.shelf === status ? null : status)}
+              />
+            </View>
           ))}
         </Wrap>
         <Touchable
@@ -96,6 +97,7 @@ function NoteSheet({ scan, onClose }: { scan: Scan; onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
+  status: { flexGrow: 1, minWidth: '45%' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

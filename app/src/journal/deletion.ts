@@ -31,7 +31,7 @@ export function useDeleteEntry(): (entryId: string) => void {
   const [heldId, hold] = useHeldDeletion();
   return (entryId) => {
     if (heldId && heldId !== entryId) store.remove('journal', heldId);
-    showSnackbar(DELETED, { label: 'Undo', onPress: () => hold(null) });
+    showSnackbar(DELETED, { label: 'Undo', onPress: () => trySaving(() => hold(null)) });
     hold(entryId);
   };
 }
@@ -43,8 +43,11 @@ export function useFinishDeletion(): void {
   const [, setDraft] = useDraft(heldId ?? undefined);
   const canUndo = useOverlays(({ snackbar }) => snackbar?.message === DELETED);
   const finish = useEffectEvent((entryId: string) => {
-    if (trySaving(() => store.remove('journal', entryId))) setDraft(null);
-    hold(null);
+    trySaving(() => {
+      store.remove('journal', entryId);
+      setDraft(null);
+    });
+    trySaving(() => hold(null));
   });
   useEffect(() => {
     if (heldId && !canUndo) finish(heldId);

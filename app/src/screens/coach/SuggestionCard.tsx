@@ -30,17 +30,17 @@ export function SuggestionCard({ suggestion, busy, onAnswer }: Props) {
   return (
     <Panel>
       <View style={styles.head}>
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.texts}>
-          <Text variant="label" ink={tones[tone].ink}>
-            {title} · {SLOT_TITLES[slot]}
-          </Text>
-          <Text role="heading" variant="strong">
-            {text}
-          </Text>
-        </View>
+        <IconTile icon={icon} tone={tone} size={32} />
+        <Text variant="label" ink={tones[tone].ink} style={styles.kind}>
+          {title} · {SLOT_TITLES[slot]}
+        </Text>
       </View>
-      <Text ink="secondary">{reason}</Text>
+      <View style={styles.texts}>
+        <Text role="heading" variant="strong">
+          {text}
+        </Text>
+        <Text ink="secondary">{reason}</Text>
+      </View>
       {status === 'open' ? (
         <Wrap>
           <ActionButton
@@ -75,8 +75,9 @@ export function SuggestionCard({ suggestion, busy, onAnswer }: Props) {
 }
 
 const styles = StyleSheet.create({
-  head: { flexDirection: 'row', gap: spacing.md },
-  texts: { flex: 1, gap: 2 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  kind: { flex: 1 },
+  texts: { gap: spacing.xs },
   answer: { flexGrow: 1 },
   answered: { minHeight: MIN_TOUCH, alignItems: 'flex-end', justifyContent: 'center' },
 });

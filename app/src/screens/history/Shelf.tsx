@@ -103,17 +103,17 @@ const ShelfActions = memo(function ShelfActions({ onSelect }: { onSelect: () => 
   const exportHistory = useExportHistory();
   return (
     <>
-      <ActionButton
-        label="Select"
-        spokenLabel="Select to compare or delete"
-        kind="plain"
-        compact
+      <IconButton
+        icon="checkmark-circle-outline"
+        label="Select to compare or delete"
+        ink="accent"
         onPress={onSelect}
       />
-      <IconButton icon="share-outline" label="Export as CSV" onPress={exportHistory} />
+      <IconButton icon="share-outline" label="Export as CSV" ink="accent" onPress={exportHistory} />
       <IconButton
-        icon="camera-outline"
+        icon="scan-outline"
         label="Scan a label"
+        ink="accent"
         onPress={() => navigation.navigate('Scan')}
       />
     </>

@@ -44,7 +44,7 @@ export function SummaryScreen() {
 
   return (
     <Screen
-      title="Summary for a dermatologist"
+      title="Summary"
       footer={
         <Wrap>
           <ActionButton
@@ -61,6 +61,7 @@ export function SummaryScreen() {
         </Wrap>
       }
     >
+      <Text ink="secondary">Choose the dates to show a dermatologist.</Text>
       <RangeChips
         isChosen={(range) => from === startOf(range) && to === today}
         onChoose={(range) => setRange({ from: startOf(range), to: today })}

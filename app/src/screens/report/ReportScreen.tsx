@@ -39,7 +39,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   return (
     <Screen
       title="Report"
-      actions={<IconButton icon="share-outline" label="Share" onPress={share} />}
+      actions={<IconButton icon="share-outline" label="Share" ink="accent" onPress={share} />}
       footer={<ActionButton label="Add to routine" icon="add" onPress={() => setSheet('add')} />}
     >
       <ProductHeader {...open} />

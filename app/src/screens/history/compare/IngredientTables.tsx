@@ -13,6 +13,7 @@ import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { ShortList } from '#app/history/ShortList.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { LetterBadge } from './LetterBadge.tsx';
 
 const DIFFERENCES_AT_FIRST = 24;
@@ -53,7 +54,11 @@ export function IngredientTables({ candidates }: { candidates: readonly Candidat
           <Panel>
             <Wrap>
               {shared.map(({ key, name, avoided }) => (
-                <StatusPill key={key} label={name} tone={avoided ? 'poor' : 'neutral'} />
+                <StatusPill
+                  key={key}
+                  label={inMixedCase(name)}
+                  tone={avoided ? 'poor' : 'neutral'}
+                />
               ))}
             </Wrap>
           </Panel>
@@ -81,7 +86,7 @@ function Difference(props: { line: IngredientLine; candidates: readonly Candidat
     >
       {avoided && <Icon name="warning" size={16} ink="poor" />}
       <Text ink={avoided ? 'poor' : 'ink'} style={styles.name}>
-        {name}
+        {inMixedCase(name)}
       </Text>
       {cells.map((cell) => (
         <LetterBadge key={cell.letter} {...cell} />

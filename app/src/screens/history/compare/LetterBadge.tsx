@@ -18,7 +18,7 @@ export function LetterBadge({ letter, presence = 'listed' }: Props) {
   const { ink, fill } = LOOKS[presence];
   return (
     <View aria-hidden style={[styles.badge, { backgroundColor: fill }]}>
-      <Text variant="label" ink={ink}>
+      <Text variant="label" ink={ink} maxFontSizeMultiplier={1.3}>
         {{ listed: letter, absent: '–', unknown: '?' }[presence]}
       </Text>
     </View>

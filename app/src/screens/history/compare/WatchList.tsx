@@ -7,6 +7,7 @@ import { RowList } from '#app/components/base/RowList.tsx';
 import { Section } from '#app/components/base/Section.tsx';
 import { TONE_ICONS } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { spacing, tones, type Tone } from '#app/theme/index.ts';
 import { LetterBadge } from './LetterBadge.tsx';
 
@@ -19,7 +20,7 @@ function remarksOn(candidate: Candidate, hasAvoidances: boolean): Remark[] {
   const { found, unsure } = avoided;
   const badDays = describeBadDays(entries);
   const remarks: (Remark | false)[] = [
-    found.length > 0 && ['poor', `Contains ${listOf(found)}, which you avoid`],
+    found.length > 0 && ['poor', `Contains ${listOf(found.map(inMixedCase))}, which you avoid`],
     unsure.length > 0 && ['mixed', `Can’t rule out ${listOf(unsure)}`],
     hasAvoidances && !found.length && !unsure.length && ['good', 'No avoided ingredients found'],
     !hasAvoidances && ['neutral', 'You have no avoidances to check for'],

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { Text } from '#app/components/base/Text.tsx';
 import { useAvoidances, useLinks } from '#app/history/hooks.ts';
+import { useScrollEdges } from '#app/hooks/useScrollEdges.ts';
 import { spacing } from '#app/theme/index.ts';
 import { ScanRow } from './ScanRow.tsx';
 
@@ -35,6 +36,7 @@ export function ScanList(props: Props) {
   const navigation = useAppNavigation();
   const avoidances = useAvoidances();
   const linksOf = useLinks();
+  const edges = useScrollEdges();
   const list = useRef<FlashListRef<Item>>(null);
   const items = useMemo(
     () => groups.reduce<Item[]>((above, group) => above.concat(group, group.hits), []),
@@ -70,6 +72,7 @@ export function ScanList(props: Props) {
 
   return (
     <FlashList
+      {...edges}
       ref={list}
       testID="scan-list"
       data={items}
@@ -79,6 +82,7 @@ export function ScanList(props: Props) {
       maintainVisibleContentPosition={FREE_POSITION}
       drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={styles.content}

@@ -9,12 +9,14 @@ import { TickMark } from '#app/components/base/TickMark.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
 import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { useIsCramped } from '#app/hooks/useIsCramped.ts';
 import { colours, spacing } from '#app/theme/index.ts';
 import { FailedScanActions } from './FailedScanActions.tsx';
 import { marksOf } from './marks.ts';
 import { ScoreTile } from './ScoreTile.tsx';
 
 const THUMBNAIL = 56;
+const SMALL_THUMBNAIL = 44;
 const NO_BREAK_SPACE = '\u00a0';
 const STAGE_LINES = { uploading: 'Uploading…', reading: 'Reading label…', analysing: 'Analysing…' };
 
@@ -27,17 +29,19 @@ interface Props extends Hit {
   onLongPress?: (scan: Scan) => void;
 }
 
-function subtitleOf(scan: Scan): string {
+function subtitleOf(scan: Scan, separator: string): string {
   if (isInProgress(scan)) return STAGE_LINES[scan.stage ?? 'uploading'];
   const what = scan.status === 'failed' ? 'Failed' : CATEGORY_TITLES[scan.category];
-  return `${what} · ${formatDate(scan.createdAt).replaceAll(' ', NO_BREAK_SPACE)}`;
+  return `${what}${separator}${formatDate(scan.createdAt).replaceAll(' ', NO_BREAK_SPACE)}`;
 }
 
 export const ScanRow = memo(function ScanRow(props: Props) {
   const { scan, why, links, avoidances, selected, onPress, onLongPress } = props;
   const { productName, summary } = scan;
   const hasFailed = scan.status === 'failed';
-  const subtitle = subtitleOf(scan);
+  const isCramped = useIsCramped();
+  const subtitle = subtitleOf(scan, isCramped ? ', ' : ' · ');
+  const indent = !isCramped && styles.indented;
   const caution = hasFailed ? scan.failReason : props.doubt;
   const marks = isScored(scan) ? marksOf(scan, links, avoidances) : [];
   const score = summary && `score ${summary.overall}, ${bandTitleOf(summary)}`;
@@ -54,54 +58,52 @@ export const ScanRow = memo(function ScanRow(props: Props) {
         onLongPress={onLongPress && (() => onLongPress(scan))}
         style={styles.row}
       >
-        <View>
-          <ScanThumbnail scan={scan} size={THUMBNAIL} />
-          <View style={styles.corner}>
-            {selected === undefined ? (
-              <UnsentMark kind="scans" recordKey={scan.id} />
-            ) : (
-              <TickMark ticked={selected} />
-            )}
-          </View>
-        </View>
-        <View style={styles.body}>
-          <View style={styles.head}>
-            <View style={styles.titles}>
-              <Text variant="strong" numberOfLines={3}>
-                {productName}
-              </Text>
-              <Text variant="caption" ink="secondary">
-                {subtitle}
-              </Text>
+        <View style={styles.head}>
+          <View>
+            <ScanThumbnail scan={scan} size={isCramped ? SMALL_THUMBNAIL : THUMBNAIL} />
+            <View style={styles.corner}>
+              {selected === undefined ? (
+                <UnsentMark kind="scans" recordKey={scan.id} />
+              ) : (
+                <TickMark ticked={selected} />
+              )}
             </View>
-            {isInProgress(scan) ? (
-              <ActivityIndicator aria-hidden color={colours.violet} />
-            ) : (
-              summary && <ScoreTile summary={summary} />
-            )}
           </View>
-          {why ? (
-            <Text variant="label" ink="accent" numberOfLines={3}>
-              {why}
+          <View style={styles.titles}>
+            <Text variant="strong" numberOfLines={3}>
+              {productName}
             </Text>
-          ) : null}
-          {caution ? (
-            <Text variant="caption" ink="mixed">
-              {caution}
+            <Text variant="caption" ink="secondary">
+              {subtitle}
             </Text>
-          ) : null}
-          {marks.length > 0 && (
-            <View style={styles.marks}>
-              {/* Keyed by place, so that a recycled row reuses its pills. */}
-              {marks.map((mark, place) => (
-                <StatusPill key={place} {...mark} />
-              ))}
-            </View>
+          </View>
+          {isInProgress(scan) ? (
+            <ActivityIndicator aria-hidden color={colours.violet} />
+          ) : (
+            summary && <ScoreTile summary={summary} />
           )}
         </View>
+        {why ? (
+          <Text variant="label" ink="accent" numberOfLines={3} style={indent}>
+            {why}
+          </Text>
+        ) : null}
+        {caution ? (
+          <Text variant="caption" ink="mixed" style={indent}>
+            {caution}
+          </Text>
+        ) : null}
+        {marks.length > 0 && (
+          <View style={[styles.marks, indent]}>
+            {/* Keyed by place, so that a recycled row reuses its pills. */}
+            {marks.map((mark, place) => (
+              <StatusPill key={place} {...mark} />
+            ))}
+          </View>
+        )}
       </Touchable>
       {hasFailed && selected === undefined && (
-        <View style={styles.actions}>
+        <View style={[styles.actions, indent]}>
           <FailedScanActions key={scan.id} scanId={scan.id} />
         </View>
       )}
@@ -115,12 +117,7 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colours.divider,
   },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-  },
+  row: { gap: 6, paddingVertical: spacing.md },
   corner: {
     position: 'absolute',
     right: -spacing.xs,
@@ -128,9 +125,9 @@ const styles = StyleSheet.create({
     borderRadius: THUMBNAIL,
     backgroundColor: colours.white,
   },
-  body: { flex: 1, gap: 6 },
-  head: { minHeight: THUMBNAIL, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  titles: { flex: 1 },
+  head: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flex: 1, marginLeft: spacing.xs },
+  indented: { marginLeft: THUMBNAIL + spacing.md },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  actions: { paddingLeft: THUMBNAIL + spacing.md, paddingBottom: spacing.md },
+  actions: { paddingBottom: spacing.md },
 });

@@ -18,7 +18,7 @@ export function ScoreTile({ summary }: { summary: ScanSummary }) {
       </Text>
       <View style={styles.band}>
         {isFirm && <Icon name={TONE_ICONS[tone]} size={11} ink={ink} />}
-        <Text variant="tiny" ink={ink}>
+        <Text variant="tiny" ink={ink} maxFontSizeMultiplier={1.4}>
           {bandTitleOf(summary)}
         </Text>
       </View>

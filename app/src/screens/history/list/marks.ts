@@ -2,6 +2,7 @@ import { avoidedIn, describeBadDays, type Links, type ScoredScan } from '@dewpri
 import { SHELF_TITLES } from '@dewprint/core/titles';
 import type { IconName } from '#app/components/base/Icon.tsx';
 import { SHELF_ICONS } from '#app/history/shelf.ts';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import type { Tone } from '#app/theme/index.ts';
 
 export interface Mark {
@@ -14,7 +15,8 @@ const firstOf = ([first, ...rest]: string[]) => (rest.length ? `${first} +${rest
 
 function avoidanceMark({ summary }: ScoredScan, avoidances: readonly string[]): Mark | null {
   const { found, unsure } = avoidedIn(summary, avoidances);
-  if (found.length) return { label: `You avoid ${firstOf(found)}`, tone: 'poor', icon: 'warning' };
+  if (found.length)
+    return { label: `You avoid ${firstOf(found.map(inMixedCase))}`, tone: 'poor', icon: 'warning' };
   if (!unsure.length) return null;
   const what = unsure.length > 1 ? 'avoidances' : firstOf(unsure);
   return { label: `Can’t rule out ${what}`, tone: 'mixed', icon: 'help-circle' };

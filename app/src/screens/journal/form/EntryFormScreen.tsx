@@ -5,6 +5,7 @@ import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { Notice } from '#app/components/base/Notice.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { TextField } from '#app/components/base/TextField.tsx';
+import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
 import { useToday } from '#app/hooks/useToday.ts';
 import type { EntryFields } from '#app/journal/drafts.ts';
 import { showSnackbar } from '#app/store/overlays.ts';
@@ -96,5 +97,7 @@ export function EntryFormScreen({ route, navigation }: ScreenProps<'EntryForm'>)
 /** Urgent advice does not wait for Save: it appears beneath the field that calls for it. */
 function UrgentAdvice({ fields }: { fields: EntryFields }) {
   const advice = careFor(fields, []);
-  return advice?.level === 'urgent' && <CareNotice advice={advice} />;
+  const urgent = advice?.level === 'urgent' ? advice : null;
+  useAnnouncement(urgent && `${urgent.title}. ${urgent.detail}`);
+  return <CareNotice advice={urgent} />;
 }

@@ -34,7 +34,7 @@ export function PhotosField({ form }: { form: EntryForm }) {
   return (
     <Section
       title="Photos"
-      hint={`Up to ${MAX_ENTRY_PHOTOS} here and ${MAX_JOURNAL_PHOTOS} in all. They are private, and their location is removed.`}
+      hint={`Private, with their location removed. Up to ${MAX_ENTRY_PHOTOS} an entry, and ${MAX_JOURNAL_PHOTOS} in your journal.`}
     >
       {photoIds.length > 0 && (
         <Wrap>

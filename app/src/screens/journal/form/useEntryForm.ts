@@ -51,7 +51,7 @@ export function useEntryForm({ entryId, kind, date, scanId }: JournalRoutes['Ent
       trySaving(() => setDraft(isUntouched ? null : next));
     },
     discard: () => {
-      setDraft(null);
+      if (!trySaving(() => setDraft(null))) return;
       setValues(startFrom(saved));
       setResumed(false);
     },

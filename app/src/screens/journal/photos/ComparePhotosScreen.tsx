@@ -88,7 +88,10 @@ function Pane({ entry: { id, kind, date, severity }, photoId }: DatedPhoto) {
       </Text>
       <Text variant="label" ink={tones[KIND_LOOKS[kind].tone].ink} centred numberOfLines={1}>
         {ENTRY_KIND_TITLES[kind]}
-        {severity !== null && ` · ${SEVERITY_TITLES[severity - 1]}`}
+      </Text>
+      <Text variant="caption" ink="secondary" centred numberOfLines={1}>
+        {/* A blank line keeps the two photos the same height. */}
+        {severity === null ? ' ' : SEVERITY_TITLES[severity - 1]}
       </Text>
     </View>
   );

@@ -38,7 +38,7 @@ export function FilmStrip({ photos, chosenId, onChoose }: Props) {
             <View style={[styles.frame, photoId === chosenId && styles.chosen]}>
               <PhotoTile entryId={entry.id} photoId={photoId} size={64} />
             </View>
-            <Text variant="tiny" ink="secondary" centred>
+            <Text variant="tiny" ink="secondary" centred maxFontSizeMultiplier={1.5}>
               {dayjs(entry.date).format('D MMM')}
             </Text>
           </Touchable>

@@ -13,6 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
 import { EmptyView } from '#app/components/state/EmptyView.tsx';
+import { useScrollEdges } from '#app/hooks/useScrollEdges.ts';
 import { useEntries } from '#app/journal/deletion.ts';
 import { useProductNames } from '#app/journal/products.ts';
 import { useSkinContext } from '#app/store/records/index.ts';
@@ -20,6 +21,7 @@ import { spacing } from '#app/theme/index.ts';
 import { CareNotice } from '../CareNotice.tsx';
 import { DraftNotice } from '../DraftNotice.tsx';
 import { FilterBar, type FilterProps } from '../FilterBar.tsx';
+import { ViewScroller } from '../ViewScroller.tsx';
 import { TimelineItem } from './TimelineItem.tsx';
 
 /** The list lays out every row that it is given, so years of them are handed over as needed. */
@@ -46,9 +48,30 @@ export function TimelineView({ filter, onFilter }: FilterProps) {
     ({ item }: { item: TimelineRow }) => <TimelineItem row={item} today={today} names={names} />,
     [today, names],
   );
+  const edges = useScrollEdges();
+
+  const isBlank = entries.length === 0 && filter === NO_FILTER;
+  const header = (
+    <>
+      <SyncNotice />
+      <CareNotice advice={advice} />
+      <DraftNotice />
+      {isBlank ? (
+        <EmptyView
+          icon="book-outline"
+          title="Start your skin journal"
+          detail="Log good days and bad ones in seconds. Dewprint sets them beside your products and their ingredients."
+        />
+      ) : (
+        <FilterBar filter={filter} onFilter={onFilter} />
+      )}
+    </>
+  );
+  if (isBlank && rows.length === 0) return <ViewScroller>{header}</ViewScroller>;
 
   return (
     <FlashList
+      {...edges}
       data={reached}
       onEndReached={() => rows.length > rowCount && setRowCount(rowCount * 2)}
       onEndReachedThreshold={4}
@@ -60,22 +83,7 @@ export function TimelineView({ filter, onFilter }: FilterProps) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <SyncNotice />
-          <CareNotice advice={advice} />
-          <DraftNotice />
-          {entries.length || filter !== NO_FILTER ? (
-            <FilterBar filter={filter} onFilter={onFilter} />
-          ) : (
-            <EmptyView
-              icon="book-outline"
-              title="Start your skin journal"
-              detail="Log good days and bad ones in seconds. Dewprint sets them beside your products and their ingredients."
-            />
-          )}
-        </View>
-      }
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={
         applied === NO_FILTER ? null : (
           <EmptyView icon="search-outline" title="No entries match" detail="Try fewer words.">

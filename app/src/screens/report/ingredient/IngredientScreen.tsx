@@ -15,6 +15,7 @@ import { Wrap } from '#app/components/base/Wrap.tsx';
 import { AvoidButton } from '#app/components/domain/AvoidButton.tsx';
 import { Disclaimer } from '#app/components/domain/Disclaimer.tsx';
 import { OtherProductsCard } from '#app/history/index.ts';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { spacing } from '#app/theme/index.ts';
 import { ListActions } from '../ListActions.tsx';
 import { NoReportScreen } from '../NoReportScreen.tsx';
@@ -28,7 +29,7 @@ function Topic({ icon, title, text }: { icon: IconName; title: string; text: str
     <View style={styles.topic}>
       <View style={styles.topicHead}>
         <Icon name={icon} size={20} ink="accent" />
-        <Text role="heading" variant="strong">
+        <Text role="heading" variant="strong" style={styles.topicTitle}>
           {title}
         </Text>
       </View>
@@ -52,7 +53,7 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
     <Screen title="Ingredient">
       <View style={styles.head}>
         <Text role="heading" variant="title">
-          {name}
+          {inMixedCase(name)}
         </Text>
         {inci !== null && !foldText(name).includes(foldText(inci)) && (
           <Text ink="secondary">Standard name: {inci}</Text>
@@ -103,11 +104,11 @@ export function IngredientScreen({ route, navigation }: ScreenProps<'Ingredient'
         <Section title="Its part in the score" hint="Points can be shared with other ingredients.">
           <Panel tight>
             <RowList>
-              {factors.map(({ key, label, points, because }, place) => (
+              {factors.map(({ key, label, points }, place) => (
                 <ListRow
                   key={place}
-                  title={SUB_SCORE_TITLES[key]}
-                  detail={because ? `${label}. ${because}.` : label}
+                  title={label}
+                  detail={SUB_SCORE_TITLES[key]}
                   trailing={<PointsPill points={points} />}
                   onPress={() => navigation.push('SubScore', { scanId, key })}
                 />
@@ -126,4 +127,5 @@ const styles = StyleSheet.create({
   head: { gap: spacing.sm },
   topic: { gap: spacing.xs, paddingVertical: spacing.lg },
   topicHead: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  topicTitle: { flex: 1 },
 });

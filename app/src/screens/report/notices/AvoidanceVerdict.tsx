@@ -7,6 +7,7 @@ import { Notice } from '#app/components/base/Notice.tsx';
 import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Text } from '#app/components/base/Text.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 
@@ -27,7 +28,7 @@ function FlaggedRows({ report, flags }: Pick<OpenReport, 'report'> & { flags: re
   const navigation = useAppNavigation();
   const rows = [...new Set(flags.flatMap(({ index }) => index ?? []))].map((index) => ({
     index,
-    name: report.ingredients[index]?.name ?? '',
+    name: inMixedCase(report.ingredients[index]?.name ?? ''),
     reason: flags.find((flag) => flag.index === index)?.reason,
   }));
   const others = rows.slice(MOST_ROWS).map(({ name }) => name);

@@ -8,6 +8,7 @@ import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { ScanThumbnail } from '#app/components/domain/ScanThumbnail.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { useIsCramped } from '#app/hooks/useIsCramped.ts';
 import { spacing } from '#app/theme/index.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 import { CategorySheet, ContainerSheet } from './RebuildSheets.tsx';
@@ -15,11 +16,12 @@ import { RenameSheet } from './RenameSheet.tsx';
 
 export function ProductHeader({ scan, report }: OpenReport) {
   const [editing, setEditing] = useState<'name' | 'category' | 'container' | null>(null);
+  const isCramped = useIsCramped();
   const close = () => setEditing(null);
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <ScanThumbnail scan={scan} />
+        {!isCramped && <ScanThumbnail scan={scan} />}
         <View style={styles.texts}>
           <Text role="heading" variant="heading" numberOfLines={3}>
             {scan.productName}

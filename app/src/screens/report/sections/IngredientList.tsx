@@ -7,6 +7,7 @@ import { Section } from '#app/components/base/Section.tsx';
 import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { corners, spacing, tones } from '#app/theme/index.ts';
 import { markOf } from '../ingredient/marks.ts';
 import { ListActions } from '../ListActions.tsx';
@@ -34,7 +35,7 @@ export function IngredientList(open: OpenReport) {
               </Text>
               <View style={styles.body}>
                 <View style={styles.texts}>
-                  <Text variant="strong">{name}</Text>
+                  <Text variant="strong">{inMixedCase(name)}</Text>
                   <Text variant="caption" ink="secondary">
                     {mayContain ? `${role} · may contain` : role}
                   </Text>

@@ -1,17 +1,19 @@
 import { factorsNaming, type Report, type ReportIngredient } from '@dewprint/core/report';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { Panel } from '#app/components/base/Panel.tsx';
 import { Section } from '#app/components/base/Section.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { spacing } from '#app/theme/index.ts';
 import { PersonalFact } from '../PersonalFact.tsx';
 import { EVIDENCE_TITLES } from '../titles.ts';
 import type { OpenReport } from '../useOpenReport.ts';
 
-/** Narrow enough for the next card to show on the smallest phone. */
-const CARD_WIDTH = 248;
+const WIDEST_CARD = 300;
+/** The gutter, the gap and a glimpse of the next card. */
+const BESIDE_CARD = 72;
 
 const pointsMovedBy = (report: Report, name: string): number =>
   factorsNaming(report, name).reduce((sum, { points }) => sum + Math.abs(points), 0);
@@ -19,13 +21,13 @@ const pointsMovedBy = (report: Report, name: string): number =>
 function Card({ name, role, evidence, whyItMatters, forYou }: Omit<ReportIngredient, 'key'>) {
   return (
     <Panel style={styles.card}>
-      <Text variant="label" ink="accent">
-        {evidence ? `${role} · ${EVIDENCE_TITLES[evidence]}` : role}
-      </Text>
-      <Text variant="heading">{name}</Text>
-      <Text variant="caption" ink="secondary">
-        {whyItMatters}
-      </Text>
+      <View>
+        <Text variant="heading">{inMixedCase(name)}</Text>
+        <Text variant="caption" ink="secondary">
+          {evidence ? `${role} · ${EVIDENCE_TITLES[evidence]}` : role}
+        </Text>
+      </View>
+      <Text variant="caption">{whyItMatters}</Text>
       {forYou !== null && <PersonalFact fact={forYou} />}
     </Panel>
   );
@@ -33,6 +35,8 @@ function Card({ name, role, evidence, whyItMatters, forYou }: Omit<ReportIngredi
 
 export function KeyIngredients({ report }: OpenReport) {
   const navigation = useAppNavigation();
+  const screen = useWindowDimensions();
+  const width = Math.min(WIDEST_CARD * screen.fontScale, screen.width - BESIDE_CARD);
   const cards = report.ingredients
     .flatMap(({ key, ...ingredient }, index) => (key ? { ingredient, index } : []))
     .sort(
@@ -44,7 +48,7 @@ export function KeyIngredients({ report }: OpenReport) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        snapToInterval={CARD_WIDTH + spacing.md}
+        snapToInterval={width + spacing.md}
         decelerationRate="fast"
         style={styles.strip}
         contentContainerStyle={styles.cards}
@@ -52,6 +56,7 @@ export function KeyIngredients({ report }: OpenReport) {
         {cards.map(({ ingredient, index }) => (
           <Touchable
             key={index}
+            style={{ width }}
             onPress={() => navigation.push('Ingredient', { scanId: report.scanId, index })}
           >
             <Card {...ingredient} />
@@ -66,5 +71,5 @@ const styles = StyleSheet.create({
   // The strip runs to the screen's edges, and has room below for the cards' shadows.
   strip: { marginHorizontal: -spacing.gutter, marginBottom: -spacing.gutter },
   cards: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
-  card: { flexGrow: 1, width: CARD_WIDTH, gap: spacing.xs, padding: spacing.lg },
+  card: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg },
 });

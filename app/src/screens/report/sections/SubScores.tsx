@@ -9,6 +9,7 @@ import { Section } from '#app/components/base/Section.tsx';
 import { StatusPill } from '#app/components/base/StatusPill.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
+import { Wrap } from '#app/components/base/Wrap.tsx';
 import { ScorePill } from '#app/components/domain/ScorePill.tsx';
 import { spacing } from '#app/theme/index.ts';
 import { SUB_SCORE_ICONS } from '../titles.ts';
@@ -19,17 +20,19 @@ function SubScoreRow({ scanId, subScore }: { scanId: string; subScore: SubScore 
   const { key, score, reason } = subScore;
   return (
     <Touchable style={styles.row} onPress={() => navigation.push('SubScore', { scanId, key })}>
-      <View style={styles.line}>
-        <Icon name={SUB_SCORE_ICONS[key]} size={20} ink="accent" />
-        <Text variant="strong" style={styles.fill}>
-          {SUB_SCORE_TITLES[key]}
-        </Text>
+      <Wrap style={styles.head}>
+        <View style={[styles.line, styles.shrinks]}>
+          <Icon name={SUB_SCORE_ICONS[key]} size={20} ink="accent" />
+          <Text variant="strong" style={styles.shrinks}>
+            {SUB_SCORE_TITLES[key]}
+          </Text>
+        </View>
         {score === null ? (
           <StatusPill tone="neutral" label="Not assessed" />
         ) : (
           <ScorePill score={score} />
         )}
-      </View>
+      </Wrap>
       {score !== null && <Meter share={score / 100} tone={bandOf(score)} />}
       <View style={styles.line}>
         <Text variant="caption" ink="secondary" style={styles.fill}>
@@ -43,7 +46,7 @@ function SubScoreRow({ scanId, subScore }: { scanId: string; subScore: SubScore 
 
 export function SubScores({ report }: OpenReport) {
   return (
-    <Section title="How it scored" hint="Higher is always better. Tap one to see every point.">
+    <Section title="How it scored" hint="Higher is better. Tap one to see why.">
       <Panel tight>
         <RowList>
           {report.subScores.map((subScore) => (
@@ -58,5 +61,7 @@ export function SubScores({ report }: OpenReport) {
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  head: { justifyContent: 'space-between' },
+  shrinks: { flexShrink: 1 },
   fill: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Text } from '#app/components/base/Text.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
+import { inMixedCase } from '#app/lib/inMixedCase.ts';
 import { spacing } from '#app/theme/index.ts';
 import { PersonalFact } from '../PersonalFact.tsx';
 import { PointsPill } from '../PointsPill.tsx';
@@ -47,7 +48,7 @@ function FactorRow({ report, factor }: { report: Report; factor: ScoreFactor }) 
             <ChoiceChip
               key={name}
               role="button"
-              label={name}
+              label={inMixedCase(name)}
               onPress={() => openIngredient(name)}
             />
           ))}
