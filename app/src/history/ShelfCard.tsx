@@ -97,7 +97,7 @@ function NoteSheet({ scan, onClose }: { scan: Scan; onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  status: { flexGrow: 1, minWidth: '45%' },
+  status: { flexGrow: 1, minWidth: '48%' },
   note: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, TextInput, View, type ViewStyle } from 'react-native';
+import { useScrollEdges } from '#app/hooks/useScrollEdges.ts';
 
 /** Room for a field's label above it, and for its error or suggestions below. */
 const ROOM_ABOVE = 32;
 const ROOM_BELOW = 160;
 
-/** Scrolls, and brings the field being typed in into view once the keyboard has taken its space. */
-export function FormScroller({
-  contentStyle,
-  children,
-}: {
+interface Props {
   contentStyle: ViewStyle;
+  edgeColour: string;
   children: ReactNode;
-}) {
+}
+
+/** Scrolls, and brings the field being typed in into view once the keyboard has taken its space. */
+export function FormScroller({ contentStyle, edgeColour, children }: Props) {
   const navigation = useNavigation();
+  const edges = useScrollEdges(edgeColour);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const visibleHeight = useRef(0);
@@ -38,12 +40,14 @@ export function FormScroller({
 
   return (
     <ScrollView
+      {...edges}
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grows}
-      onLayout={({ nativeEvent }) => {
-        visibleHeight.current = nativeEvent.layout.height;
+      onLayout={(event) => {
+        edges.onLayout(event);
+        visibleHeight.current = event.nativeEvent.layout.height;
         revealField();
       }}
     >

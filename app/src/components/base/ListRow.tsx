@@ -8,6 +8,8 @@ import { Touchable } from './Touchable.tsx';
 
 interface Props {
   title: string;
+  /** Cuts a long title short, where it is a name that is given whole elsewhere. */
+  titleLines?: number;
   detail?: string;
   icon?: IconName;
   tone?: Tone;
@@ -17,12 +19,15 @@ interface Props {
   onPress?: () => void;
 }
 
-export function ListRow({ title, detail, icon, tone, leading, trailing, onPress }: Props) {
+export function ListRow(props: Props) {
+  const { title, titleLines, detail, icon, tone, leading, trailing, onPress } = props;
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} size={40} /> : leading}
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <Text variant="strong" numberOfLines={titleLines}>
+          {title}
+        </Text>
         {detail ? (
           <Text variant="caption" ink="secondary">
             {detail}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '#app/hooks/useAnnouncement.ts';
-import { corners, spacing, tones, type Tone } from '#app/theme/index.ts';
+import { colours, corners, spacing, tones, type Tone } from '#app/theme/index.ts';
 import { Icon, type IconName } from './Icon.tsx';
 import { TONE_ICONS } from './StatusPill.tsx';
 import { Text } from './Text.tsx';
@@ -23,10 +23,15 @@ export function Notice({
   children,
 }: Props) {
   const { ink, fill } = tones[tone];
+  // These fills are close to the page's own lavender.
+  const isPale = tone === 'accent' || tone === 'neutral';
   return (
     <View
       role={tone === 'poor' ? 'alert' : undefined}
-      style={[styles.notice, { backgroundColor: fill }]}
+      style={[
+        styles.notice,
+        { backgroundColor: fill, borderColor: isPale ? colours.divider : fill },
+      ]}
     >
       <View style={styles.head}>
         <Icon name={icon} size={22} ink={ink} />
@@ -49,7 +54,7 @@ export function FailureNotice({ error }: { error: Error | null }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: corners.tile },
+  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: corners.tile, borderWidth: 1 },
   head: { flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
 });

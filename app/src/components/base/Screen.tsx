@@ -61,7 +61,12 @@ export function Screen({
         />
       )}
       {scrolls ? (
-        <FormScroller contentStyle={styles.content}>{children}</FormScroller>
+        <FormScroller
+          contentStyle={styles.content}
+          edgeColour={isDark ? colours.glass : colours.divider}
+        >
+          {children}
+        </FormScroller>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   topLevel: { paddingLeft: spacing.gutter, paddingTop: spacing.md },
   title: { flex: 1 },

@@ -22,7 +22,12 @@ export function Segments<Value extends string>({ label, titles, value, onChange 
           onPress={() => onChange(option)}
           style={[styles.segment, option === value && styles.chosen]}
         >
-          <Text variant="label" ink={option === value ? 'accent' : 'secondary'} centred>
+          <Text
+            variant="label"
+            ink={option === value ? 'accent' : 'secondary'}
+            centred
+            maxFontSizeMultiplier={1.4}
+          >
             {titles[option]}
           </Text>
         </Touchable>

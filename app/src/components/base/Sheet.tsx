@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
+import { useScrollEdges } from '#app/hooks/useScrollEdges.ts';
 import { useSheetTurn } from '#app/store/overlays.ts';
 import { colours, corners, spacing } from '#app/theme/index.ts';
 import { IconButton } from './IconButton.tsx';
@@ -22,6 +23,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
   const sheet = useRef<ActionSheetRef>(null);
   const screen = use(NavigationContext);
   const hasTurn = useSheetTurn();
+  const edges = useScrollEdges();
 
   useEffect(() => {
     if (!hasTurn) return;
@@ -55,14 +57,15 @@ export function Sheet({ title, onClose, footer, children }: Props) {
         />
       </View>
       <ScrollView
+        {...edges}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.content}
+        style={[styles.scroller, edges.style]}
+        contentContainerStyle={[styles.content, footer ? styles.aboveFooter : null]}
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.content}>{footer}</View> : null}
+      {footer ? <View style={[styles.content, styles.footer]}>{footer}</View> : null}
     </ActionSheet>
   );
 }
@@ -83,4 +86,6 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   scroller: { flexGrow: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
 });

@@ -56,6 +56,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: 6,
     borderRadius: corners.button,
+    // Sets it off from the dark screens.
+    borderWidth: 1,
+    borderColor: colours.secondary,
     backgroundColor: colours.ink,
   },
   untouchable: { pointerEvents: 'none' },

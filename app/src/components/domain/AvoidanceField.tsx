@@ -60,7 +60,7 @@ export function AvoidanceField({ tags, onChange }: Props) {
       <AvoidanceSuggestions typed={draft.text} added={added} onPick={(tag) => add([tag])} />
       <TextField
         label="Ingredient to avoid"
-        placeholder="A name, a family or an allergen"
+        placeholder="A name or a family"
         hint="Separate several with commas."
         value={draft.text}
         error={draft.error}

@@ -7,6 +7,7 @@ import { IconTile } from '#app/components/base/IconTile.tsx';
 import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Text } from '#app/components/base/Text.tsx';
+import { Wrap } from '#app/components/base/Wrap.tsx';
 import { spacing } from '#app/theme/index.ts';
 
 export const SLOT_ICONS: Record<Slot, IconName> = {
@@ -29,17 +30,19 @@ export function SlotPanel({ slot, detail, trailing, children }: Props) {
       <RowList>
         <View style={styles.head}>
           <IconTile icon={SLOT_ICONS[slot]} size={40} />
-          <View style={styles.titles}>
-            <Text role="heading" variant="heading">
-              {SLOT_TITLES[slot]}
-            </Text>
-            {detail !== undefined && (
-              <Text variant="caption" ink="secondary">
-                {detail}
+          <Wrap style={styles.titles}>
+            <View>
+              <Text role="heading" variant="heading">
+                {SLOT_TITLES[slot]}
               </Text>
-            )}
-          </View>
-          {trailing}
+              {detail !== undefined && (
+                <Text variant="caption" ink="secondary">
+                  {detail}
+                </Text>
+              )}
+            </View>
+            {trailing}
+          </Wrap>
         </View>
         {children}
       </RowList>
@@ -54,5 +57,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
 });

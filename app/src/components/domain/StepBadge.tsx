@@ -6,7 +6,7 @@ import { colours, corners } from '#app/theme/index.ts';
 export function StepBadge({ place }: { place: number }) {
   return (
     <View aria-hidden style={styles.badge}>
-      <Text variant="label" ink="accent">
+      <Text variant="label" ink="accent" maxFontSizeMultiplier={1.5}>
         {place}
       </Text>
     </View>

@@ -111,7 +111,7 @@ const ShelfActions = memo(function ShelfActions({ onSelect }: { onSelect: () => 
       />
       <IconButton icon="share-outline" label="Export as CSV" ink="accent" onPress={exportHistory} />
       <IconButton
-        icon="scan-outline"
+        icon="camera-outline"
         label="Scan a label"
         ink="accent"
         onPress={() => navigation.navigate('Scan')}

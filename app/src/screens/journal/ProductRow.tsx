@@ -19,6 +19,7 @@ export function ProductRow({ scanId, name = 'A deleted product', detail }: Props
     <ListRow
       leading={<ScanThumbnail scan={scan} size={40} />}
       title={scan.productName}
+      titleLines={3}
       detail={detail}
       onPress={() => navigation.push('Report', { scanId: scan.id })}
     />

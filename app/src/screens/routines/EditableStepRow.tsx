@@ -5,6 +5,7 @@ import { ListRow } from '#app/components/base/ListRow.tsx';
 import { Touchable } from '#app/components/base/Touchable.tsx';
 import { StepBadge } from '#app/components/domain/StepBadge.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { useIsCramped } from '#app/hooks/useIsCramped.ts';
 import { spacing } from '#app/theme/index.ts';
 
 interface Props {
@@ -16,6 +17,7 @@ interface Props {
 }
 
 export function EditableStepRow({ step, place, onEdit, onMoveUp, onMoveDown }: Props) {
+  const isCramped = useIsCramped();
   const arrow = (direction: 'up' | 'down', onMove: Props['onMoveUp']) => (
     <IconButton
       icon={`chevron-${direction}`}
@@ -30,8 +32,9 @@ export function EditableStepRow({ step, place, onEdit, onMoveUp, onMoveDown }: P
       <Touchable aria-label={`Edit ${step.name}`} onPress={onEdit} style={styles.step}>
         <ListRow
           title={step.name}
+          titleLines={3}
           detail={step.note}
-          leading={<StepBadge place={place} />}
+          leading={!isCramped && <StepBadge place={place} />}
           trailing={<UnsentMark kind="steps" recordKey={step.id} />}
         />
       </Touchable>

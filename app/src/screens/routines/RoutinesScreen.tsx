@@ -11,6 +11,7 @@ import { SlotPanel } from '#app/components/domain/SlotPanel.tsx';
 import { StepBadge } from '#app/components/domain/StepBadge.tsx';
 import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
 import { UnsentMark } from '#app/components/domain/UnsentMark.tsx';
+import { useIsCramped } from '#app/hooks/useIsCramped.ts';
 import { useRoutine } from '#app/hooks/useRoutine.ts';
 import { useRecord } from '#app/store/records/index.ts';
 import { useIsPro } from '#app/store/session/hooks.ts';
@@ -25,7 +26,7 @@ export function RoutinesScreen() {
         <ListRow
           icon="sparkles-outline"
           title="Routine coach"
-          detail="Suggestions from your profile, scans and journal"
+          detail="Ideas from your scans and journal"
           trailing={!isPro && <StatusPill label="Pro" />}
           onPress={() => navigation.navigate('Coach')}
         />
@@ -68,15 +69,17 @@ function SlotOverview({ slot }: { slot: Slot }) {
 function StepOverview({ step, place }: { step: RoutineStep; place: number }) {
   const navigation = useAppNavigation();
   const scan = useRecord('scans', step.scanId);
+  const isCramped = useIsCramped();
   return (
     <ListRow
       title={step.name}
+      titleLines={3}
       detail={step.note}
       leading={<StepBadge place={place} />}
       trailing={
         <>
           <UnsentMark kind="steps" recordKey={step.id} />
-          {scan && <ScanThumbnail scan={scan} size={32} />}
+          {scan && !isCramped && <ScanThumbnail scan={scan} size={32} />}
         </>
       }
       onPress={scan && (() => navigation.navigate('Report', { scanId: scan.id }))}

@@ -14,6 +14,7 @@ import { colours, corners, spacing } from '#app/theme/index.ts';
 
 const rowOf = (scan: Scan) => ({
   title: scan.productName,
+  titleLines: 3,
   detail: `${CATEGORY_TITLES[scan.category]} · ${formatDate(scan.createdAt)}`,
   leading: <ScanThumbnail scan={scan} size={40} />,
 });

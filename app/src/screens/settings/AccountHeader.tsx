@@ -15,7 +15,9 @@ export function AccountHeader() {
         </Text>
       </LinearGradient>
       <View style={styles.texts}>
-        <Text variant="strong">{email}</Text>
+        <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
         <Text variant="caption" ink="secondary">
           Joined {formatDate(createdAt)}
         </Text>

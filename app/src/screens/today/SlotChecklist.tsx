@@ -49,6 +49,7 @@ function StepCheckbox({ step, day, place }: { step: RoutineStep; day: Day; place
     >
       <ListRow
         title={step.name}
+        titleLines={3}
         detail={step.note}
         leading={<StepBadge place={place} />}
         trailing={

@@ -9,6 +9,7 @@ import { IconButton } from '#app/components/base/IconButton.tsx';
 import { Screen } from '#app/components/base/Screen.tsx';
 import { Wrap } from '#app/components/base/Wrap.tsx';
 import { SyncNotice } from '#app/components/domain/SyncNotice.tsx';
+import { useIsCramped } from '#app/hooks/useIsCramped.ts';
 import { useRoutine } from '#app/hooks/useRoutine.ts';
 import { BlockedRemindersNotice } from '#app/reminders/index.ts';
 import { DayCheckIn } from '#app/screens/journal/index.ts';
@@ -72,18 +73,20 @@ export function TodayScreen() {
 
 function QuickButtons({ isNight }: { isNight: boolean }) {
   const navigation = useAppNavigation();
+  // Without icons, the two share a line for longer.
+  const isCramped = useIsCramped();
   return (
     <Wrap style={styles.buttons}>
       <ActionButton
         label="Log journal"
-        icon="create-outline"
+        icon={isCramped ? undefined : 'create-outline'}
         kind={isNight ? 'onDark' : 'secondary'}
         onPress={() => navigation.navigate('EntryForm')}
         style={styles.button}
       />
       <ActionButton
         label="Scan"
-        icon="scan-outline"
+        icon={isCramped ? undefined : 'scan-outline'}
         onPress={() => navigation.navigate('Scan')}
         style={styles.button}
       />
@@ -93,5 +96,5 @@ function QuickButtons({ isNight }: { isNight: boolean }) {
 
 const styles = StyleSheet.create({
   buttons: { gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '40%' },
+  button: { flexGrow: 1 },
 });

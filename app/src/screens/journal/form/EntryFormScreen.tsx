@@ -76,7 +76,7 @@ export function EntryFormScreen({ route, navigation }: ScreenProps<'EntryForm'>)
           />
           <UrgentAdvice fields={{ ...fields, note: '' }} />
           <ChipsField
-            title="Where"
+            title="Areas"
             titles={AREA_TITLES}
             chosen={fields.areas}
             onChange={(areas) => change({ areas })}
