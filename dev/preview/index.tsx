@@ -5,7 +5,7 @@ import type { Services } from '@dewprint/app/services/index.ts';
 import { createTestBilling } from '@dewprint/test/fake/billing.ts';
 import { registerRootComponent } from 'expo';
 import { randomUUID } from 'expo-crypto';
-import './coveredScreens.css';
+import './phoneLayout.css';
 import { MomentPicker } from './MomentPicker.tsx';
 import { photoFolder } from './photoFolder.ts';
 import { attachPhoto, photos } from './photos.ts';

@@ -79,8 +79,9 @@ test('large text and long names stay within a small phone', async ({ page, serve
     await expectToFit(shown(page, 'What changed?'));
     await visit('Edit entry', button(page, 'Save entry'));
     await tap(page, 'Back');
+    await tap(page, 'Clear search');
     for (const [view, words] of [
-      ['Calendar', 'Product started or stopped'],
+      ['Calendar', 'Add entry for'],
       ['Trends', 'Days logged'],
       ['Insights', 'Strong lead'],
     ]) {

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { button, checkScreen, expect, shown, tab, tap, test } from './support/index.ts';
 
+test.use({ timezoneId: 'UTC' });
+
 const toggle = (page: Page, name: string) => page.getByRole('switch', { name, exact: true });
 const notification = (page: Page) => page.getByRole('dialog', { name: 'Evening routine' });
 

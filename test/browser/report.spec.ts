@@ -47,7 +47,7 @@ test('an avoided ingredient is highlighted, and every point is explained', async
   await expect(shown(page, 'a frequent trigger for dry, highly sensitive skin')).toBeVisible();
   await checkScreen(page, 'ingredient');
 
-  await tap(page, /^Irritation risk/);
+  await tap(page, /^Fragrance Irritation risk/);
   await expect(shown(page, 'Your sensitivity is high')).toBeVisible();
   await expect(button(page, 'Linalool')).toBeVisible();
   await checkScreen(page, 'sub-score');

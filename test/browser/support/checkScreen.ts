@@ -17,7 +17,9 @@ const smallControls = (page: Page) =>
     );
 
 async function seriousFaults(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Loading axe takes longer than running it, so a page that has it gets an empty script.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'])

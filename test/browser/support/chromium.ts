@@ -20,6 +20,8 @@ export function launchOptions() {
     executablePath,
     args: [
       '--disable-gpu',
+      // Each new window would spend a second drawing an address bar that nobody sees.
+      '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${CAMERA_FEED}`,

@@ -11,8 +11,12 @@ import { Touchable } from '#app/components/base/Touchable.tsx';
 import { spacing } from '#app/theme/index.ts';
 
 export function SubScoreTable({ candidates }: { candidates: readonly Candidate[] }) {
+  const hasGaps = candidates.some(({ report }) =>
+    report.subScores.some(({ score }) => score === null),
+  );
+  const meaning = hasGaps ? 'Higher is better, and a dash is not assessed.' : 'Higher is better.';
   return (
-    <Section title="Sub-scores" hint="Higher is better. Tap one to see why.">
+    <Section title="Sub-scores" hint={`${meaning} Tap one to see why.`}>
       <Panel tight>
         <RowList>
           {SUB_SCORE_KEYS.map((key) => (
@@ -47,13 +51,7 @@ function Cell({ candidate, subScore }: { candidate: Candidate; subScore: SubScor
         <Text variant="label" ink="secondary">
           {letter}
         </Text>
-        {score === null ? (
-          <Text variant="tiny" ink="secondary" style={styles.missing}>
-            Not assessed
-          </Text>
-        ) : (
-          <Text variant="strong">{score}</Text>
-        )}
+        <Text variant="strong">{score ?? '—'}</Text>
       </View>
       <Meter share={(score ?? 0) / 100} tone={isFirm ? bandOf(score ?? 0) : 'neutral'} />
     </Touchable>
@@ -69,5 +67,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  missing: { flexShrink: 1 },
 });

@@ -6,3 +6,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone breaks a word that is wider than its row allows. A browser would let it stick out. */
+[dir='auto'] {
+  min-width: 0;
+}
