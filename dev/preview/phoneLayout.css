@@ -8,6 +8,6 @@
 }
 
 /* A phone breaks a word that is wider than its row allows. A browser would let it stick out. */
-[dir='auto'] {
+:where([dir='auto']) {
   min-width: 0;
 }

@@ -54,7 +54,7 @@ export function FailureNotice({ error }: { error: Error | null }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { gap: spacing.md, padding: spacing.lg, borderRadius: corners.tile, borderWidth: 1 },
+  notice: { gap: spacing.md, padding: spacing.lg - 1, borderRadius: corners.tile, borderWidth: 1 },
   head: { flexDirection: 'row', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
 });

@@ -41,7 +41,7 @@ export function SlotPanel({ slot, detail, trailing, children }: Props) {
                 </Text>
               )}
             </View>
-            {trailing}
+            <View style={styles.trailing}>{trailing}</View>
           </Wrap>
         </View>
         {children}
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
-  titles: { flex: 1, justifyContent: 'space-between', rowGap: 0 },
+  titles: { flex: 1, rowGap: 0 },
+  trailing: { marginLeft: 'auto' },
 });

@@ -41,7 +41,7 @@ export function IngredientList(open: OpenReport) {
                   </Text>
                 </View>
                 {mark && (
-                  <View style={[styles.mark, mark.highlights && styles.flush]}>
+                  <View style={mark.highlights && styles.flush}>
                     <StatusPill tone={mark.tone} icon={mark.icon} label={mark.label} />
                   </View>
                 )}
@@ -71,10 +71,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  mark: { marginLeft: 'auto' },
   // The pill has the row's own tint, so its padding would look like an indent.
-  flush: { marginRight: -spacing.sm },
+  flush: { marginHorizontal: -spacing.sm },
   texts: { flexShrink: 1 },
 });

@@ -47,7 +47,13 @@ export function Viewfinder({ camera, hint, onBroken }: Props) {
               onMountError={onBroken}
               style={StyleSheet.absoluteFill}
             />
-            <Text variant="caption" ink="onDark" centred style={styles.hint}>
+            <Text
+              variant="caption"
+              ink="onDark"
+              centred
+              style={styles.hint}
+              maxFontSizeMultiplier={1.3}
+            >
               {hint}
             </Text>
             <View style={styles.target}>
