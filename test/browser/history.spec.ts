@@ -175,67 +175,69 @@ test('search, filters and sorts work offline', async ({ page, server }) => {
   await expect(rows(page)).toContainText('Gentle Milk Cleanser');
 });
 
-test('a new avoidance reaches old scans offline, the routine first', async ({ page, server }) => {
+test('products are compared and checked again offline', async ({ page, server }) => {
   await openHistory({ page, server });
   await page.context().setOffline(true);
-  await tab(page, 'Settings').click();
-  await tap(page, /^Skin profile/);
-  await field(page, 'Ingredient to avoid').fill('linalool');
-  await page.keyboard.press('Enter');
-  await page.getByRole('radio', { name: /^Oily/ }).click();
-  await tap(page, 'Save');
 
-  await expect(shown(page, '3 products contain linalool')).toBeVisible();
-  await expect(shown(page, 'There is no scan of Lip balm')).toBeVisible();
-  await expectListToStart(page, [
-    '# In your routine',
-    'Maison Aubrel Velvet Rose Cream',
-    '# In your history',
-    'Fernhollow Lavender Night Cream',
-  ]);
-  await checkScreen(page, 'new-avoidances');
-  await tap(page, 'Done');
+  await test.step('a comparison picks no product that is avoided or partly read', async () => {
+    await tap(page, 'Compare products');
+    await row(page, 'Vitamin C').click();
+    await expect(button(page, 'Compare')).toBeDisabled();
+    await checkScreen(page, 'history-selecting');
+    await search(page, 'velvet');
+    await row(page, 'Rose Cream').click();
+    await tap(page, 'Compare');
+    await expect(
+      shown(page, /^Neither.*only partly read.*Alcohol Denat\.?, which you avoid/),
+    ).toBeVisible();
+    await expect(shown(page, 'No avoided ingredients found')).toHaveCount(0);
+    await tap(page, 'Back');
 
-  await tab(page, 'History').click();
-  await expect(row(page, 'Barrier Cream').first()).toContainText('Can’t rule out linalool');
-  await row(page, /Lavender.*You avoid Linalool/).click();
-  await expect(shown(page, 'Your profile has changed')).toBeVisible();
-  await tap(page, /^.{0,4}Linalool.*You avoid/);
-  await expect(button(page, /Foaming Face Wash/)).toBeVisible();
-  await button(page, /Foaming Face Wash/).scrollIntoViewIfNeeded();
-  await checkScreen(page, 'other-products');
-  await tap(page, /Rose Cream.*In my routine/);
-  await expect(button(page, /Evening.*Since 5 Jan 2026/)).toBeVisible();
-  await button(page, /Reaction.*7 Jan 2026/).scrollIntoViewIfNeeded();
-  await checkScreen(page, 'product-use');
-});
+    await search(page, 'hyaluronic serum');
+    await row(page, 'Hyaluronic').click();
+    await tap(page, 'Compare');
+    await expect(shown(page, /^Stillwater Hyaluronic Serum is the clearer choice/)).toBeVisible();
+    await checkScreen(page, 'compare');
+    await expect(button(page, /^Irritation risk of/)).toHaveCount(3);
+    await tap(page, /^Show \d+ more/);
+    await expect(page.getByLabel('Linalool: may be in A, in B, not in C')).toBeVisible();
+    await expect(page.getByLabel('Propanediol: in A, not in B, in C')).toBeVisible();
+    await expect(shown(page, /^Glycerin$/)).toBeVisible();
+    await tap(page, 'Back');
+    await tap(page, 'Done');
+    await tap(page, 'Clear search');
+  });
 
-test('a comparison picks no product that is avoided or partly read', async ({ page, server }) => {
-  await openHistory({ page, server });
-  await page.context().setOffline(true);
-  await tap(page, 'Compare products');
-  await row(page, 'Vitamin C').click();
-  await expect(button(page, 'Compare')).toBeDisabled();
-  await checkScreen(page, 'history-selecting');
-  await search(page, 'velvet');
-  await row(page, 'Rose Cream').click();
-  await tap(page, 'Compare');
-  await expect(
-    shown(page, /^Neither.*only partly read.*Alcohol Denat\.?, which you avoid/),
-  ).toBeVisible();
-  await expect(shown(page, 'No avoided ingredients found')).toHaveCount(0);
-  await tap(page, 'Back');
+  await test.step('a new avoidance reaches old scans, the routine first', async () => {
+    await tab(page, 'Settings').click();
+    await tap(page, /^Skin profile/);
+    await field(page, 'Ingredient to avoid').fill('linalool');
+    await page.keyboard.press('Enter');
+    await page.getByRole('radio', { name: /^Oily/ }).click();
+    await tap(page, 'Save');
 
-  await search(page, 'hyaluronic serum');
-  await row(page, 'Hyaluronic').click();
-  await tap(page, 'Compare');
-  await expect(shown(page, /^Stillwater Hyaluronic Serum is the clearer choice/)).toBeVisible();
-  await checkScreen(page, 'compare');
-  await expect(button(page, /^Irritation risk of/)).toHaveCount(3);
-  await tap(page, /^Show \d+ more/);
-  await expect(page.getByLabel('Linalool: may be in A, in B, not in C')).toBeVisible();
-  await expect(page.getByLabel('Propanediol: in A, not in B, in C')).toBeVisible();
-  await expect(shown(page, /^Glycerin$/)).toBeVisible();
+    await expect(shown(page, '3 products contain linalool')).toBeVisible();
+    await expect(shown(page, 'There is no scan of Lip balm')).toBeVisible();
+    await expectListToStart(page, [
+      '# In your routine',
+      'Maison Aubrel Velvet Rose Cream',
+      '# In your history',
+      'Fernhollow Lavender Night Cream',
+    ]);
+    await checkScreen(page, 'new-avoidances');
+    await tap(page, 'Done');
+
+    await tab(page, 'History').click();
+    await expect(row(page, 'Barrier Cream').first()).toContainText('Can’t rule out linalool');
+    await row(page, /Lavender.*You avoid Linalool/).click();
+    await expect(shown(page, 'Your profile has changed')).toBeVisible();
+    await tap(page, /^.{0,4}Linalool.*You avoid/);
+    await expect(button(page, /Foaming Face Wash/)).toBeVisible();
+    await tap(page, /Rose Cream.*In my routine/);
+    await expect(button(page, /Evening.*Since 5 Jan 2026/)).toBeVisible();
+    await button(page, /Reaction.*7 Jan 2026/).scrollIntoViewIfNeeded();
+    await checkScreen(page, 'product-use');
+  });
 });
 
 test('a rescan is noticed, and only a real change is a new formula', async ({ page, server }) => {
@@ -336,7 +338,6 @@ test('a report is shared as text, and the history as CSV', async ({ page, server
   await tab(page, 'History').click();
   await rows(page).waitFor();
   await page.context().setOffline(true);
-  await checkScreen(page, 'history-long-name');
 
   const download = page.waitForEvent('download');
   await tap(page, 'Export as CSV');

@@ -1,4 +1,4 @@
-import { addTags, matchTag } from '@dewprint/core/avoidance';
+import { addTags, isAvoided } from '@dewprint/core/avoidance';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ActionButton } from '#app/components/base/ActionButton.tsx';
 import { StatusPill } from '#app/components/base/StatusPill.tsx';
@@ -14,7 +14,7 @@ export function AvoidButton({ name }: { name: string }) {
   const profile = useProfile();
   if (!profile) return null;
 
-  if (profile.avoidances.some((tag) => matchTag(tag)(name))) {
+  if (isAvoided(name, profile.avoidances)) {
     return (
       <Wrap>
         <StatusPill icon="shield-checkmark" label="You avoid this" />

@@ -25,7 +25,8 @@ export function NextStep({ scan, report, subScore }: OpenReport & { subScore: Su
         </>
       );
     case 'marketing':
-      return subScore.score === null && <AddPhotoButton scan={scan} />;
+      // The pack's front can only be read together with a photo of its list.
+      return subScore.score === null && scan.photoCount > 0 && <AddPhotoButton scan={scan} />;
     case 'routineFit':
       return (
         <>
