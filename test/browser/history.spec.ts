@@ -22,7 +22,8 @@ import { storedPhotos } from './support/storage.ts';
 
 const rows = (page) => page.locator('[data-testid=scan-row]:not([aria-hidden=true] *):visible');
 const row = (page, text) => rows(page).filter({ hasText: text });
-const chip = (page, name) => page.getByRole('checkbox', { name, exact: true }).last();
+const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
+const sheetChip = (page, name) => chip(page.getByRole('dialog'), name);
 const search = (page, text) => page.getByRole('searchbox').fill(text);
 
 /** The list recycles its rows, so their order in the page is not the order on the screen. */
@@ -152,7 +153,7 @@ test('search, filters and sorts work offline', async ({ page, server }) => {
   await tap(page, 'Clear search');
 
   await tap(page, 'Filter and sort');
-  await chip(page, 'Contains something I avoid').click();
+  await sheetChip(page, 'Contains something I avoid').click();
   await page.getByRole('radio', { name: 'Name, A to Z' }).click();
   await checkScreen(page, 'history-filters');
   await tap(page, 'Show 4 scans');
@@ -167,10 +168,10 @@ test('search, filters and sorts work offline', async ({ page, server }) => {
   await tap(page, 'Clear filters');
 
   await tap(page, 'Filter and sort');
-  await chip(page, 'Cleanser').click();
+  await sheetChip(page, 'Cleanser').click();
   await page.getByRole('radio', { name: 'Lowest score' }).click();
   await expectListToStart(page, ['# Lowest score', 'Northlight Deep Foaming Face Wash']);
-  await chip(page, 'Good').click();
+  await sheetChip(page, 'Good').click();
   await tap(page, 'Show 1 scan');
   await expect(rows(page)).toContainText('Gentle Milk Cleanser');
 });

@@ -89,10 +89,7 @@ test('the container, category and name can be changed, the name offline too', as
   });
 
   await tap(page, 'Delete');
-  await page
-    .getByRole('button', { name: /^Delete/ })
-    .last()
-    .click();
+  await tap(page, 'Delete scan');
   await expect(shown(page, 'Scan your first label')).toBeVisible();
 });
 

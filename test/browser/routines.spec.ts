@@ -163,11 +163,8 @@ test('acceptance 9: a step outlives its deleted scan, with its name and no link'
     .poll(() => itemsOf(account, 'steps'))
     .toMatchObject([{ scanId: id }, { scanId: id }]);
 
-  await tap(page, /^Delete/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Delete/ })
-    .click();
+  await tap(page, 'Delete');
+  await tap(page, 'Delete scan');
   await expect(shown(page, 'Routine coach')).toBeVisible();
   const morning = page.getByRole('group', { name: 'Morning routine' });
   await expect(morning).toContainText(name);
