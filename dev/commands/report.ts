@@ -20,7 +20,7 @@ import { parseContext } from './contextFile.ts';
 import { printEach, readText, WORKING_DIRECTORY } from './eachFile.ts';
 
 const USAGE =
-  'Usage: npm run -s report -- FILE...\nA file is a photo, a .txt of label text or a .json.';
+  'Usage: npm run -s report -- FILE...\nGive photos, typed labels (.txt) or requests (.json).';
 
 const requestSchema = z
   .object({

@@ -1,6 +1,5 @@
 import { localDay } from '@dewprint/core/calendar';
 import { savePhoto } from '@dewprint/server/api/journalPhotos/photos.ts';
-import { lockAccount } from '@dewprint/server/domain/account/users.ts';
 import { applyWrites, saving } from '@dewprint/server/domain/records/write.ts';
 import type { Services } from '@dewprint/server/global/services.ts';
 import { sampleDiary } from './diary.ts';
@@ -19,10 +18,7 @@ export async function addSampleDiary(
     ...checks.map((check) => saving('checks', check)),
     ...journal.map((entry) => saving('journal', entry)),
   ];
-  await services.db.transaction(async (tx) => {
-    await lockAccount(tx, userId);
-    await applyWrites(tx, userId, writes, now);
-  });
+  await services.db.transaction((tx) => applyWrites(tx, userId, writes, now));
   for (const { id: entryId, photoIds, severity } of journal) {
     for (const photoId of photoIds) {
       await savePhoto(services, { userId, entryId, photoId }, [await renderFace(severity ?? 0)]);

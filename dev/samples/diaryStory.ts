@@ -16,7 +16,7 @@ export interface Chapter {
   note?: string;
 }
 
-export const PEEL_DAYS = [
+const PEEL_DAYS = [
   88, 85, 81, 77, 74, 70, 66, 63, 60, 56, 50, 43, 41, 36, 33, 29, 25, 22, 17, 11, 8, 4,
 ];
 /** The peels that are followed by a dry spell the next day. */

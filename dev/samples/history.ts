@@ -104,10 +104,9 @@ export async function addSampleHistory(
   services: Services,
   userId: string,
 ): Promise<Map<string, string>> {
-  await services.db.transaction(async (tx) => {
-    await lockAccount(tx, userId);
-    await applyWrites(tx, userId, [saving('profile', PROFILE)], services.now());
-  });
+  await services.db.transaction((tx) =>
+    applyWrites(tx, userId, [saving('profile', PROFILE)], services.now()),
+  );
   const scanIds = new Map<string, string>();
   await Promise.all(
     SAMPLE_LABELS.map(async (sample) => {

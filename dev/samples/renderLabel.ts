@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import sharp, { type OverlayOptions } from 'sharp';
 import { labelTextOf, type SampleLabel } from './labels.ts';
 
-export interface LabelStyle {
+interface LabelStyle {
   width: number;
   /** Of the ingredient list, in pixels. Everything else is sized from it. */
   fontSize: number;

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 /** In the order in which they befall a label: its print, its pack, the light, the camera. */
 const DISTORTIONS = { narrow, lightOnDark, roundLid, cylinder, glare, tilt, turn, blur, noise };
 
-export type DistortionName = keyof typeof DISTORTIONS;
+type DistortionName = keyof typeof DISTORTIONS;
 
 /** Makes a rendered label look like a photo of a pack. The same seed gives the same JPEG. */
 export async function distort(

@@ -1,7 +1,7 @@
-import { addDays, daysUpTo } from '@dewprint/core/calendar';
+import { addDays, daysUpTo, utcDay } from '@dewprint/core/calendar';
 import { labelTextOf, SAMPLE_LABELS } from '@dewprint/dev/samples/labels.ts';
 import { RECORDS_PER_PAGE } from '@dewprint/server/domain/records/changes.ts';
-import { DAY, utcDay } from '@dewprint/server/global/time.ts';
+import { DAY } from '@dewprint/server/global/time.ts';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer, typedScan } from '../server/support/index.ts';
 import { Crash, CrashingStore } from './support/CrashingStore.ts';

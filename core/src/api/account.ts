@@ -61,7 +61,7 @@ export const CHECK_YOUR_INBOX = 'Check your inbox for the code';
 
 export const codeSentSchema = z.object({ message: z.string() }).meta({ id: 'CodeSent' });
 
-export const STORES = ['apple', 'google'] as const;
+const STORES = ['apple', 'google'] as const;
 
 export const receiptSchema = z.object({
   store: z.enum(STORES),

@@ -2,13 +2,14 @@ import type { Family } from '../ingredients/families.ts';
 import { isOrIsWithin } from '../ingredients/plants.ts';
 import { wordsOf } from '../ingredients/spelling.ts';
 import type { Identity, Plant } from '../ingredients/types.ts';
+import { sumOf } from '../lists/index.ts';
 import { foldText } from '../text/index.ts';
 import { Postings } from '../text/Postings.ts';
 import type { Listing } from './listing.ts';
 import type { Members } from './members.ts';
 import { concernsOf, readTag } from './readTag.ts';
 
-const sizeOf = (lists: number[][]): number => lists.reduce((sum, list) => sum + list.length, 0);
+const sizeOf = (lists: number[][]): number => sumOf(lists, ({ length }) => length);
 
 /** Narrows thousands of listings to the few that are worth putting to `findTag`. */
 export class ListingIndex {

@@ -1,4 +1,4 @@
-import { memoised } from '../ingredients/caching.ts';
+import { memoised } from '../caching/index.ts';
 import type { ReadState } from '../records/index.ts';
 import { suspectTag, type Suspicion } from './doubts.ts';
 import { listingOf } from './listing.ts';

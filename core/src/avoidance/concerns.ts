@@ -1,4 +1,4 @@
-import { lazy } from '../ingredients/caching.ts';
+import { lazy, obtain } from '../caching/index.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { FAMILIES, type Family } from '../ingredients/families.ts';
 import { searchable, searchableNamesOf, type Searchable } from '../ingredients/names.ts';
@@ -125,8 +125,8 @@ export const concernNames = lazy((): readonly ConcernName[] => {
 const concernsByKey = lazy(() => {
   const index = new Map<string, Concern[]>();
   for (const { key, concern } of concernNames()) {
-    const concerns = index.get(key) ?? [];
-    if (!concerns.includes(concern)) index.set(key, [...concerns, concern]);
+    const concerns = obtain(index, key, () => []);
+    if (!concerns.includes(concern)) concerns.push(concern);
   }
   return index;
 });

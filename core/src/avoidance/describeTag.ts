@@ -1,4 +1,4 @@
-import { memoised } from '../ingredients/caching.ts';
+import { memoised } from '../caching/index.ts';
 import { catalogue } from '../ingredients/catalogue.ts';
 import { complete } from '../ingredients/names.ts';
 import { keyOfName } from '../ingredients/spelling.ts';

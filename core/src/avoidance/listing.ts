@@ -1,4 +1,4 @@
-import { memoised } from '../ingredients/caching.ts';
+import { memoised } from '../caching/index.ts';
 import type { Family } from '../ingredients/families.ts';
 import { familiesByName } from '../ingredients/familiesByName.ts';
 import { identify, withImplied } from '../ingredients/identify.ts';

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lazy, memoised } from '../ingredients/caching.ts';
+import { lazy, memoised } from '../caching/index.ts';
 import { identify } from '../ingredients/identify.ts';
 import {
   nearNames,

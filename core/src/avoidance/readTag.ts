@@ -1,4 +1,4 @@
-import { memoised } from '../ingredients/caching.ts';
+import { memoised } from '../caching/index.ts';
 import { identify } from '../ingredients/identify.ts';
 import {
   isUsualName,

@@ -8,13 +8,14 @@ export const daySchema = z.iso.date('Write the date as YYYY-MM-DD');
 const DAY_MS = 86_400_000;
 const DAY_FORMAT = 'YYYY-MM-DD';
 /** A night routine done before this hour belongs to the day just ended. */
-export const ROUTINE_DAY_STARTS_AT = 3;
+const ROUTINE_DAY_STARTS_AT = 3;
 
 /** Counted in UTC, where every day has 24 hours, so that clock changes cannot skew it. */
 export const dayNumber = (day: Day): number => Date.parse(day) / DAY_MS;
 
-export const dayFromNumber = (number: number): Day =>
-  new Date(number * DAY_MS).toISOString().slice(0, DAY_FORMAT.length);
+export const utcDay = (moment: Date): Day => moment.toISOString().slice(0, DAY_FORMAT.length);
+
+export const dayFromNumber = (number: number): Day => utcDay(new Date(number * DAY_MS));
 
 export const addDays = (day: Day, count: number): Day => dayFromNumber(dayNumber(day) + count);
 

@@ -1,7 +1,8 @@
 import type { Day } from '../calendar/index.ts';
-import { SLOTS, type CoachSuggestion } from '../records/index.ts';
+import type { CoachSuggestion } from '../records/index.ts';
 import {
   addStep,
+  currentSteps,
   endStep,
   MAX_STEPS_IN_SLOT,
   moveStep,
@@ -50,14 +51,14 @@ export function acceptSuggestion(
   }
   if (action === 'add') return acceptNewStep(suggestion, steps, today);
 
-  const current = SLOTS.flatMap((each) => stepsInSlot(steps, each, today));
+  const current = currentSteps(steps, today);
   const step = current.find(({ id }) => id === stepId);
   if (!step) return movedOn('that step is no longer in it');
-  const changesSlot = action === 'swapSlot';
-  if (changesSlot === (step.slot === slot)) {
-    return movedOn(
-      `${step.name} is ${changesSlot ? 'already' : 'now'} in your ${step.slot} routine`,
-    );
+  if (action === 'swapSlot' && step.slot === slot) {
+    return movedOn(`${step.name} is already in your ${slot} routine`);
+  }
+  if (action !== 'swapSlot' && step.slot !== slot) {
+    return movedOn(`${step.name} is now in your ${step.slot} routine`);
   }
   if (action === 'remove') return applies(endStep(step, today));
 

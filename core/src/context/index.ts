@@ -9,6 +9,9 @@ import type {
   StepCheck,
 } from '../records/index.ts';
 
+/** How far back a report and the coach look. */
+export const JOURNAL_DAYS = 30;
+
 /** A scan that has an ingredient list. */
 export interface Product {
   id: string;

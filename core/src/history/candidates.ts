@@ -9,14 +9,14 @@ export const FEWEST_COMPARED = 2;
 export const MOST_COMPARED = 3;
 const LETTERS = 'ABC';
 
-export interface ComparedProduct {
+interface ComparedProduct {
   scan: ScoredScan;
   report: Report;
   /** Its printed names that the journal's analysis suspects. */
   suspects: readonly string[];
 }
 
-export interface Shopper {
+interface Shopper {
   profile: SkinProfile;
   scans: readonly Scan[];
   linksOf: LinksOf;

@@ -1,3 +1,4 @@
+import { sumOf } from '../lists/index.ts';
 import type { Scan } from '../records/index.ts';
 import { countOf, listOf } from '../text/index.ts';
 import { describeBadDays, type LinksOf } from './links.ts';
@@ -5,7 +6,7 @@ import { isScored } from './scored.ts';
 
 const NAMES_SHOWN = 5;
 
-export interface Consequence {
+interface Consequence {
   about: 'scans' | 'steps' | 'journal';
   title: string;
   detail: string;
@@ -14,7 +15,7 @@ export interface Consequence {
 function whatGoes(scans: readonly Scan[]): Consequence {
   const counts: [number, string][] = [
     [scans.filter(isScored).length, 'report'],
-    [scans.reduce((sum, { photoCount }) => sum + photoCount, 0), 'photo'],
+    [sumOf(scans, ({ photoCount }) => photoCount), 'photo'],
     [scans.filter(({ note }) => note).length, 'note'],
   ];
   const erased = counts.filter(([count]) => count).map(([count, noun]) => countOf(count, noun));

@@ -4,7 +4,7 @@ import { avoidedIn } from './avoided.ts';
 import type { Difference } from './listChanges.ts';
 import type { Rescan } from './rescans.ts';
 
-export interface RescanText {
+interface RescanText {
   title: string;
   detail: string;
   /** Labelled lists of names, such as what was added. */

@@ -4,7 +4,7 @@ import { avoidedIn } from './avoided.ts';
 
 /** A partial read has no band until the rest of its list is known. */
 export const SCORE_FILTERS = [...BANDS, 'provisional'] as const;
-export type ScoreFilter = (typeof SCORE_FILTERS)[number];
+type ScoreFilter = (typeof SCORE_FILTERS)[number];
 
 /** An empty list lets everything through. */
 export interface Filters {

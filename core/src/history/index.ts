@@ -15,3 +15,4 @@ export * from './screening.ts';
 export { searchScans, withDoubts } from './search.ts';
 export { shareText } from './shareText.ts';
 export { inUseFirst, SORT_TITLES, sortScans, type Sort } from './sorts.ts';
+export { currentSteps } from '../routine/index.ts';

@@ -1,6 +1,7 @@
+import { obtain } from '../caching/index.ts';
 import type { Day } from '../calendar/index.ts';
 import { ENTRY_KINDS, SLOTS, type JournalEntry, type RoutineStep } from '../records/index.ts';
-import { stepsInSlot } from '../routine/index.ts';
+import { currentSteps } from '../routine/index.ts';
 import { countOf, listOf } from '../text/index.ts';
 import { ENTRY_KIND_TITLES } from '../titles/index.ts';
 
@@ -14,20 +15,13 @@ export type LinksOf = (scanId: string) => Links;
 
 const NO_LINKS: Links = { steps: [], entries: [] };
 
-export const currentSteps = (steps: readonly RoutineStep[], today: Day): RoutineStep[] =>
-  SLOTS.flatMap((slot) => stepsInSlot(steps, slot, today));
-
 export function gatherLinks(
   steps: readonly RoutineStep[],
   journal: readonly JournalEntry[],
   today: Day,
 ): LinksOf {
   const byScan = new Map<string, Links>();
-  function linksFor(scanId: string): Links {
-    const links = byScan.get(scanId) ?? { steps: [], entries: [] };
-    byScan.set(scanId, links);
-    return links;
-  }
+  const linksFor = (scanId: string) => obtain(byScan, scanId, () => ({ steps: [], entries: [] }));
   for (const step of currentSteps(steps, today)) {
     if (step.scanId) linksFor(step.scanId).steps.push(step);
   }

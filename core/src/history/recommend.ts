@@ -16,7 +16,7 @@ import { describeBadDays } from './links.ts';
 const SMALLEST_LEAD = 3;
 const NAMES_IN_A_REASON = 2;
 
-export interface Recommendation {
+interface Recommendation {
   /** Null when none can be recommended, or when the best are level. */
   pick: Candidate | null;
   /** The two halves of one sentence, before and after its colon. */

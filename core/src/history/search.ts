@@ -21,7 +21,7 @@ const GROUP_TITLES = {
 
 type Way = keyof typeof GROUP_TITLES;
 
-export interface SearchResult {
+interface SearchResult {
   /** By how a scan matched, the strongest first. A scan is in one group at most. */
   groups: Group[];
   /** The query is the name of an ingredient or a family, so a label may hide it. */

@@ -1,5 +1,5 @@
 import type { Scan } from '../records/index.ts';
-import { foldText } from '../text/index.ts';
+import { compareText, foldText } from '../text/index.ts';
 import type { LinksOf } from './links.ts';
 
 export const SORT_TITLES = {
@@ -14,8 +14,6 @@ export type Sort = keyof typeof SORT_TITLES;
 
 const LONGEST_NUMBER = 6;
 
-const compareText = (a: string, b: string): number => (a === b ? 0 : a < b ? -1 : 1);
-
 export const newestFirst = (a: Scan, b: Scan): number =>
   compareText(b.createdAt, a.createdAt) || compareText(a.id, b.id);
 
@@ -24,7 +22,9 @@ const nameKey = ({ productName }: Scan): string =>
   foldText(productName).replace(/\d+/g, (number) => number.padStart(LONGEST_NUMBER, '0'));
 
 /** A provisional score ranks after every firm one, and a scan with no score last. */
-const firmness = ({ summary }: Scan): number => (!summary ? 0 : summary.read === 'partial' ? 1 : 2);
+const FIRMNESS = { complete: 2, partial: 1, unscored: 0 };
+
+const firmness = ({ summary }: Scan): number => FIRMNESS[summary?.read ?? 'unscored'];
 
 const byScore = (direction: 1 | -1) => (a: Scan, b: Scan) =>
   firmness(b) - firmness(a) || direction * ((a.summary?.overall ?? 0) - (b.summary?.overall ?? 0));

@@ -1,4 +1,4 @@
-import { lazy } from './caching.ts';
+import { lazy } from '../caching/index.ts';
 import { ACTIVES } from './data/actives.ts';
 import { BOTANICALS } from './data/botanicals.ts';
 import { CLEANSING } from './data/cleansing.ts';
@@ -17,7 +17,7 @@ import { SOLVENTS } from './data/solvents.ts';
 import { TEXTURES } from './data/textures.ts';
 import type { Kind } from './kinds.ts';
 import { keyOfName } from './spelling.ts';
-import { namesIn, rowsOf, shareOf, traitsIn, type Tables } from './tables.ts';
+import { namesIn, rowsOf, commonnessOf, traitsIn, type Tables } from './tables.ts';
 import type { Entry } from './types.ts';
 
 const FILES = [
@@ -44,7 +44,7 @@ const entriesIn = (tables: Tables): Entry[] =>
     rowsOf(table).map(([inci = '', tier, traits, synonyms]) => ({
       inci,
       kind: kind as Kind,
-      commonness: shareOf(tier),
+      commonness: commonnessOf(tier),
       traits: traitsIn(traits),
       synonyms: namesIn(synonyms),
       general: false,

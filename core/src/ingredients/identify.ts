@@ -1,4 +1,4 @@
-import { memoised } from './caching.ts';
+import { memoised } from '../caching/index.ts';
 import { IMPLIED_FAMILIES, type Family } from './families.ts';
 import { familiesByName } from './familiesByName.ts';
 import { KINDS } from './kinds.ts';
@@ -62,3 +62,7 @@ export const familiesOf = memoised(
   (printedName): readonly Family[] =>
     identify(printedName)?.families ?? withImplied(familiesByName(tidy(printedName))),
 );
+
+/** False for a name that is not recognised. */
+export const isInFamilies = (printedName: string, families: readonly Family[]): boolean =>
+  identify(printedName)?.families.some((family) => families.includes(family)) ?? false;

@@ -1,7 +1,6 @@
-export { lazy, memoised, onceFor } from './caching.ts';
 export { catalogue } from './catalogue.ts';
 export { FAMILIES, type Family } from './families.ts';
-export { familiesOf, identify, ingredientKey } from './identify.ts';
+export { familiesOf, identify, ingredientKey, isInFamilies } from './identify.ts';
 export { KINDS, type Kind } from './kinds.ts';
 export { suggestIngredients } from './names.ts';
 export { plantGenera, plants } from './plants.ts';

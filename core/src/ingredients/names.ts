@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lazy, onceFor } from './caching.ts';
+import { lazy, onceFor } from '../caching/index.ts';
 import { catalogue } from './catalogue.ts';
 import { keyOf, numbersOf, tidy, wordsOf } from './spelling.ts';
 import type { Entry } from './types.ts';

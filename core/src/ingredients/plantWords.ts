@@ -1,4 +1,4 @@
-import { lazy } from './caching.ts';
+import { lazy } from '../caching/index.ts';
 import type { Kind } from './kinds.ts';
 import { tokensIn } from './tables.ts';
 

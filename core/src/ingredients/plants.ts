@@ -1,4 +1,4 @@
-import { lazy, memoised } from './caching.ts';
+import { lazy, memoised, obtain } from '../caching/index.ts';
 import { entriesByKey } from './catalogue.ts';
 import { AROMATIC_PLANTS, SPICES } from './data/aromaticPlants.ts';
 import { ALGA_GENERA, AROMATIC_GENERA, COMPOSITAE_GENERA, OTHER_GENERA } from './data/genera.ts';
@@ -6,7 +6,7 @@ import { ALGAE, FUNGI, PLAIN_PLANTS } from './data/plainPlants.ts';
 import type { Family } from './families.ts';
 import { isPlantWord } from './plantWords.ts';
 import { keyOfName, titleOf, wordsOf } from './spelling.ts';
-import { namesIn, RARE, rowsOf, shareOf, tokensIn, traitsIn } from './tables.ts';
+import { namesIn, RARE, rowsOf, commonnessOf, tokensIn, traitsIn } from './tables.ts';
 import type { Plant, PlantGroup } from './types.ts';
 
 /** The families that follow a plant into anything made from it. */
@@ -63,7 +63,7 @@ const plantsOf = (table: string, group: PlantGroup, ...shared: Family[]): Plant[
       latin,
       otherLatin,
       common: namesIn(common),
-      commonness: shareOf(tier),
+      commonness: commonnessOf(tier),
       families: [...traitsIn(families).families, ...shared],
       group,
     };
@@ -125,9 +125,7 @@ const species = lazy(() => {
 const byCommonName = lazy(() => {
   const index = new Map<string, Plant[]>();
   for (const plant of plants()) {
-    for (const key of plant.common.map(keyOfName)) {
-      index.set(key, [...(index.get(key) ?? []), plant]);
-    }
+    for (const key of plant.common.map(keyOfName)) obtain(index, key, () => []).push(plant);
   }
   return index;
 });

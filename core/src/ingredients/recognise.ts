@@ -1,6 +1,6 @@
+import { memoised } from '../caching/index.ts';
 import { MAX_INGREDIENT_NAME_LENGTH } from '../records/index.ts';
 import { recogniseBuiltName } from './builtNames.ts';
-import { memoised } from './caching.ts';
 import { entriesByKey } from './catalogue.ts';
 import type { Kind } from './kinds.ts';
 import { recognisePlantName } from './plantNames.ts';

@@ -25,7 +25,7 @@ export const namesIn = (cell = ''): string[] => (cell ? cell.split('; ') : []);
 
 export const tokensIn = (text = ''): string[] => text.match(/\S+/g) ?? [];
 
-export const shareOf = (tier = ''): number => TIER_SHARES[Number(tier) - 1] ?? NaN;
+export const commonnessOf = (tier = ''): number => TIER_SHARES[Number(tier) - 1] ?? NaN;
 
 export function traitsIn(cell = ''): Traits {
   const families: Family[] = [];

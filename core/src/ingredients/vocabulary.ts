@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { lazy, memoised } from './caching.ts';
+import { lazy, memoised, obtain } from '../caching/index.ts';
 import { catalogue } from './catalogue.ts';
 import { ENDINGS, ROOTS, WORDS } from './data/wordParts.ts';
 import { plantGenera, plants } from './plants.ts';
@@ -75,11 +75,7 @@ function isSlipOf(typed: string, word: string): boolean {
 const wordsByOpening = lazy(() => {
   const index = new Map<string, string[]>();
   for (const word of listedWords()) {
-    for (const letter of new Set(word.slice(0, 2))) {
-      const words = index.get(letter) ?? [];
-      words.push(word);
-      index.set(letter, words);
-    }
+    for (const letter of new Set(word.slice(0, 2))) obtain(index, letter, () => []).push(word);
   }
   return index;
 });

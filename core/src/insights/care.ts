@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type Day } from '../calendar/index.ts';
 import type { Symptom } from '../records/index.ts';
+import { compareText } from '../text/index.ts';
 import type { Entry, TroubleKind } from './entries.ts';
-import { compareText } from './lists.ts';
 import { mentions, phrases, symptomsOf } from './notes.ts';
 import { kindNoun } from './titles.ts';
 

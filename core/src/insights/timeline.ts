@@ -1,9 +1,9 @@
 import type { Day } from '../calendar/index.ts';
+import { groupBy } from '../lists/index.ts';
 import type { EntryKind, JournalEntry } from '../records/index.ts';
-import { foldText } from '../text/index.ts';
+import { compareText, foldText } from '../text/index.ts';
 import { ENTRY_KIND_TITLES } from '../titles/index.ts';
 import { linkedNames, type Entry, type ProductNames } from './entries.ts';
-import { compareText, groupBy } from './lists.ts';
 import type { Milestone } from './spells.ts';
 import { tagsOf } from './titles.ts';
 

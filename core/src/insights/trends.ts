@@ -1,10 +1,10 @@
 import { daysBetween, type Day } from '../calendar/index.ts';
 import type { SkinContext } from '../context/index.ts';
+import { groupBy, mean } from '../lists/index.ts';
 import type { EntryKind } from '../records/index.ts';
-import { adherenceUpTo, type DayAdherence } from '../routine/index.ts';
-import { countOf, listOf } from '../text/index.ts';
+import { adherenceOver, adherenceUpTo, type DayAdherence } from '../routine/index.ts';
+import { compareText, countOf, listOf } from '../text/index.ts';
 import { TROUBLE_KINDS, worstByDay, type Entry } from './entries.ts';
-import { compareText, groupBy, mean, sum } from './lists.ts';
 import { milestonesOf } from './spells.ts';
 import { kindNoun } from './titles.ts';
 
@@ -42,12 +42,10 @@ export type TrendRange = keyof typeof TREND_RANGES;
 const LEAST_DAYS_TO_COMPARE = 5;
 const NOTABLE_SHIFT = 0.2;
 
-function periodOf(days: readonly DayAdherence[], worst: ReadonlyMap<Day, Entry>): Period {
+function periodOf(days: DayAdherence[], worst: ReadonlyMap<Day, Entry>): Period {
   const entries = days.flatMap(({ day }) => worst.get(day) ?? []);
   const daysByKind = { goodDay: 0, reaction: 0, breakout: 0, drySpell: 0 };
   for (const { kind } of entries) daysByKind[kind] += 1;
-  const scheduled = sum(days.map((day) => day.scheduled));
-  const done = sum(days.map((day) => day.done));
   return {
     from: days[0]?.day ?? '',
     to: days.at(-1)?.day ?? '',
@@ -55,7 +53,7 @@ function periodOf(days: readonly DayAdherence[], worst: ReadonlyMap<Day, Entry>)
     daysByKind,
     loggedDays: entries.length,
     severity: mean(entries.flatMap(({ severity }) => severity ?? [])),
-    adherence: scheduled ? Math.round((100 * done) / scheduled) : null,
+    adherence: adherenceOver(days).percent,
   };
 }
 

@@ -1,10 +1,9 @@
+import { memoised, onceFor } from '../caching/index.ts';
 import { dayNumber } from '../calendar/index.ts';
 import type { Product, SkinContext } from '../context/index.ts';
-import { memoised } from '../ingredients/index.ts';
+import { groupBy } from '../lists/index.ts';
 import type { Step } from '../routine/index.ts';
-import { foldText } from '../text/index.ts';
-import { compareText, groupBy } from './lists.ts';
-import { remembered } from './remembered.ts';
+import { compareText, foldText } from '../text/index.ts';
 
 /** One product's place in the routine, over all the steps that have held it. */
 export interface Usage {
@@ -29,7 +28,7 @@ const ascending = (a: number, b: number) => a - b;
 const numberOfDay = memoised(dayNumber);
 
 /** Years of ticks are the bulk of a context, and every screen's context shares one list of them. */
-const tickedDaysByStep = remembered((checks: SkinContext['checks']) => {
+const tickedDaysByStep = onceFor((checks: SkinContext['checks']) => {
   const daysByStep = new Map<string, number[]>();
   checks.forEach(({ stepId, date, done }) => {
     if (!daysByStep.has(stepId)) daysByStep.set(stepId, []);
@@ -38,7 +37,7 @@ const tickedDaysByStep = remembered((checks: SkinContext['checks']) => {
   return daysByStep;
 });
 
-export const routineUseOf = remembered((context: SkinContext): RoutineUse => {
+export const routineUseOf = onceFor((context: SkinContext): RoutineUse => {
   const { steps, checks, products } = context;
   const today = dayNumber(context.today);
   const productsById = new Map(products.map((product) => [product.id, product]));

@@ -1,9 +1,10 @@
 import { daysBetween, type Day } from '../calendar/index.ts';
 import type { Product, SkinContext } from '../context/index.ts';
 import { familiesOf, identify, ingredientKey, type Family } from '../ingredients/index.ts';
+import { groupBy } from '../lists/index.ts';
+import { compareText } from '../text/index.ts';
 import type { Entry, TroubleKind } from './entries.ts';
 import { plainName, reputationOf } from './ingredientNames.ts';
-import { compareText, groupBy } from './lists.ts';
 import { mentions, phrases } from './notes.ts';
 import { spellsOf } from './spells.ts';
 

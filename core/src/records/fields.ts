@@ -21,3 +21,9 @@ export const textSchema = (max: number) =>
 
 export const nameSchema = textSchema(MAX_NAME_LENGTH).min(1, 'Enter a name');
 export const noteSchema = textSchema(MAX_NOTE_LENGTH);
+
+/** The first thing wrong with some input, and the field that it is in. */
+export function describeProblem({ issues: [issue] }: z.ZodError): string {
+  const { message = '', path = [] } = issue ?? {};
+  return path.length ? `${message} (${path.join('.')})` : message;
+}

@@ -3,7 +3,7 @@ import { daySchema } from '../calendar/index.ts';
 import { idSchema, nameSchema, noteSchema, stampSchema } from './fields.ts';
 
 export const ENTRY_KINDS = ['reaction', 'breakout', 'drySpell', 'goodDay'] as const;
-export const BODY_AREAS = [
+const BODY_AREAS = [
   'forehead',
   'eyes',
   'nose',
@@ -31,7 +31,7 @@ export const SYMPTOMS = [
   'swelling',
   'troubleBreathing',
 ] as const;
-export const LIFE_FACTORS = ['period', 'stress', 'sleep', 'weather'] as const;
+const LIFE_FACTORS = ['period', 'stress', 'sleep', 'weather'] as const;
 export const MAX_ENTRY_PHOTOS = 3;
 export const MAX_ENTRY_PRODUCTS = 30;
 

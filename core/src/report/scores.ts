@@ -1,3 +1,5 @@
+import { sumOf } from '../lists/index.ts';
+
 export const SUB_SCORE_KEYS = [
   'safety',
   'irritation',
@@ -42,14 +44,11 @@ export const bandOf = (score: number): Band =>
 type Scores = readonly { key: SubScoreKey; score: number | null }[];
 
 const judgedWeight = (subScores: Scores): number =>
-  subScores.reduce((sum, { key, score }) => sum + (score === null ? 0 : SUB_SCORE_WEIGHTS[key]), 0);
+  sumOf(subScores, ({ key, score }) => (score === null ? 0 : SUB_SCORE_WEIGHTS[key]));
 
 /** The weighted mean of the sub-scores that could be judged. */
 export function overallScore(subScores: Scores): number {
-  const points = subScores.reduce(
-    (sum, { key, score }) => sum + (score ?? 0) * SUB_SCORE_WEIGHTS[key],
-    0,
-  );
+  const points = sumOf(subScores, ({ key, score }) => (score ?? 0) * SUB_SCORE_WEIGHTS[key]);
   return points && Math.round(points / judgedWeight(subScores));
 }
 

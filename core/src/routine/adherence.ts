@@ -1,4 +1,5 @@
 import { daysUpTo, type Day } from '../calendar/index.ts';
+import { sumOf } from '../lists/index.ts';
 import type { StepCheck } from '../records/index.ts';
 import { isScheduled, type Step } from './schedule.ts';
 
@@ -21,6 +22,13 @@ export interface Adherence {
   percent: number | null;
 }
 
+export function adherenceOver(days: DayAdherence[]): Adherence {
+  const scheduled = sumOf(days, (day) => day.scheduled);
+  const done = sumOf(days, (day) => day.done);
+  const percent = scheduled ? Math.round((100 * done) / scheduled) : null;
+  return { days, scheduled, done, percent };
+}
+
 /** Ticked steps against scheduled ones, over the days that end with `last`. */
 export function adherenceUpTo(
   steps: readonly Step[],
@@ -37,12 +45,5 @@ export function adherenceUpTo(
     const due = steps.filter((step) => isScheduled(step, day));
     return { day, scheduled: due.length, done: due.filter(({ id }) => ticked.has(id)).length };
   });
-  const scheduled = days.reduce((sum, day) => sum + day.scheduled, 0);
-  const done = days.reduce((sum, day) => sum + day.done, 0);
-  return {
-    days,
-    scheduled,
-    done,
-    percent: scheduled ? Math.round((100 * done) / scheduled) : null,
-  };
+  return adherenceOver(days);
 }

@@ -32,3 +32,7 @@ export const stepsInSlot = <Stored extends Step>(
   today: Day,
 ): Stored[] =>
   steps.filter((step) => step.slot === slot && !hasEnded(step, today)).sort(inRoutineOrder);
+
+/** The whole routine as the editor shows it, by slot and then in order. */
+export const currentSteps = <Stored extends Step>(steps: readonly Stored[], today: Day): Stored[] =>
+  SLOTS.flatMap((slot) => stepsInSlot(steps, slot, today));

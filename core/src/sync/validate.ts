@@ -1,5 +1,6 @@
-import { addDays, type Day } from '../calendar/index.ts';
+import { addDays, utcDay, type Day } from '../calendar/index.ts';
 import {
+  describeProblem,
   KEY_SCHEMAS,
   keyFieldsOf,
   keyOf,
@@ -10,7 +11,7 @@ import {
 import type { Write, WriteRefusal } from './protocol.ts';
 
 /** No time zone is more than a day ahead of UTC. */
-const latestDayOnEarth = (now: Date): Day => addDays(now.toISOString().slice(0, 10), 1);
+const latestDayOnEarth = (now: Date): Day => addDays(utcDay(now), 1);
 
 function dayOf(record: Written): Day | null {
   if ('date' in record) return record.date;
@@ -33,10 +34,7 @@ export function validateWrite(
 ): { written: Written | null } | { refusal: WriteRefusal } {
   if (!fields) return isKey(kind, key) ? { written: null } : invalid('That key is not valid');
   const { data: written, error } = WRITABLE_SCHEMAS[kind].safeParse({ ...fields, updatedAt });
-  if (error) {
-    const [issue] = error.issues;
-    return invalid(`${issue?.message} (${issue?.path.join('.')})`);
-  }
+  if (error) return invalid(describeProblem(error));
   if (keyOf(kind, written) !== key) return invalid('The record does not match its key');
   const day = dayOf(written);
   if (day && day > latestDayOnEarth(now)) return invalid('That date is in the future');

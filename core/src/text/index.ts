@@ -20,3 +20,8 @@ export function listOf(names: readonly string[], most = Infinity): string {
 }
 
 export const capitalise = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const uncapitalise = (text: string): string => text.charAt(0).toLowerCase() + text.slice(1);
+
+/** By code unit, which unlike `localeCompare` is quick and the same on every phone. */
+export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));

@@ -1,3 +1,4 @@
+import { obtain } from '@dewprint/core/caching';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Log } from './log.ts';
@@ -26,16 +27,6 @@ export function openPool(url: string, size: number, log: Log): pg.Pool {
   return pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
 }
 
-function oncePer<Key extends object, Value>(
-  known: WeakMap<Key, Value>,
-  key: Key,
-  make: () => Value,
-) {
-  const value = known.get(key) ?? make();
-  known.set(key, value);
-  return value;
-}
-
 export function openDatabase(settings: Settings, log: Log): Database {
   const pool = openPool(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log);
   const db = drizzle(pool);
@@ -44,7 +35,7 @@ export function openDatabase(settings: Settings, log: Log): Database {
   db.transaction = async (work, config) => {
     const client = await pool.connect();
     try {
-      return await oncePer(connections, client, () => drizzle(client)).transaction(work, config);
+      return await obtain(connections, client, () => drizzle(client)).transaction(work, config);
     } finally {
       client.release();
     }
@@ -55,7 +46,7 @@ export function openDatabase(settings: Settings, log: Log): Database {
 /** For the queries of every request, where building one costs more than running it. */
 export function builtOnce<Query>(prepare: (db: Queries) => Query): (db: Queries) => Query {
   const queries = new WeakMap<object, Query>();
-  return (db) => oncePer(queries, db._.session, () => prepare(db));
+  return (db) => obtain(queries, db._.session, () => prepare(db));
 }
 
 // Network failures, and PostgreSQL's classes for connection, resource and shutdown errors.

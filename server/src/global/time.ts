@@ -1,5 +1,3 @@
-import { dayFromNumber, type Day } from '@dewprint/core/calendar';
-
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
@@ -8,5 +6,3 @@ export const DAY = 24 * HOUR;
 export const after = (moment: Date, span: number): Date => new Date(moment.getTime() + span);
 
 export const before = (moment: Date, span: number): Date => after(moment, -span);
-
-export const utcDay = (moment: Date): Day => dayFromNumber(Math.floor(moment.getTime() / DAY));

@@ -1,7 +1,7 @@
 import type { RecordStore } from '@dewprint/app/store/records/RecordStore.ts';
 import { keyOf, RECORD_KINDS, SHELF_STATUSES, type RecordKind } from '@dewprint/core/records';
 import { anEntry, aStep, aSuggestion, SOME_DAY } from '../support/records.ts';
-import type { Dice } from './dice.ts';
+import type { Dice } from '../../dice.ts';
 
 export interface Edit {
   kind: RecordKind;

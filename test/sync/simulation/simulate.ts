@@ -6,7 +6,7 @@ import { DAY, MINUTE } from '@dewprint/server/global/time.ts';
 import { startTestServer, typedScan, type TestServer } from '../../server/support/index.ts';
 import { Crash } from '../support/CrashingStore.ts';
 import { noConnection, Phone } from '../support/Phone.ts';
-import { createDice } from './dice.ts';
+import { createDice } from '../../dice.ts';
 import { chooseEdit } from './edits.ts';
 import { Referee } from './Referee.ts';
 

@@ -1,4 +1,4 @@
-import { lazy } from '../../ingredients/caching.ts';
+import { lazy } from '../../caching/index.ts';
 import { catalogue } from '../../ingredients/catalogue.ts';
 import type { Family } from '../../ingredients/families.ts';
 import { genusOf } from '../../ingredients/plants.ts';

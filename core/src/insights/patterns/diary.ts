@@ -1,8 +1,8 @@
 import { addDays, dayNumber } from '../../calendar/index.ts';
 import type { SkinContext } from '../../context/index.ts';
+import { groupBy, mean, shareOf } from '../../lists/index.ts';
 import type { EntryKind } from '../../records/index.ts';
 import type { TroubleKind } from '../entries.ts';
-import { groupBy, mean, shareOf } from '../lists.ts';
 import { routineUseOf, type Usage } from '../usage.ts';
 
 const PATTERN_DAYS = 180;

@@ -1,4 +1,4 @@
-import { mean, shareOf, sum } from '../lists.ts';
+import { mean, shareOf, sum } from '../../lists/index.ts';
 import type { Sighting } from './diary.ts';
 
 /*

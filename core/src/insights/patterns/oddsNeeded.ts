@@ -1,5 +1,5 @@
+import { sum } from '../../lists/index.ts';
 import { TROUBLE_KINDS, type TroubleKind } from '../entries.ts';
-import { sum } from '../lists.ts';
 import { daysWith, rateOf, type DiaryDay, type Use } from './diary.ts';
 
 // Set by simulation, to keep false patterns under 3% of diaries: see `npm run bench:insights`.

@@ -1,4 +1,4 @@
-import { mean, sum } from '../lists.ts';
+import { mean, sum } from '../../lists/index.ts';
 import { rateOf, type DiaryDay, type Use } from './diary.ts';
 import type { FlareModel } from './flareModel.ts';
 

@@ -1,9 +1,9 @@
 import { dayNumber, type Day } from '../../calendar/index.ts';
 import type { Product, SkinContext } from '../../context/index.ts';
 import type { SkinProfile } from '../../records/index.ts';
+import { compareText } from '../../text/index.ts';
 import { analyseJournal } from '../analyse.ts';
 import { linkedNames, namesById, type Entry } from '../entries.ts';
-import { compareText } from '../lists.ts';
 import type { Pattern } from '../patterns/findPatterns.ts';
 import { spellsOf } from '../spells.ts';
 import type { Suspect } from '../suspects/findSuspects.ts';

@@ -1,7 +1,8 @@
+import { onceFor } from '../../caching/index.ts';
 import type { Product, SkinContext } from '../../context/index.ts';
 import { ingredientKey } from '../../ingredients/index.ts';
-import { compareText, groupBy, sum } from '../lists.ts';
-import { remembered } from '../remembered.ts';
+import { groupBy, sum } from '../../lists/index.ts';
+import { compareText } from '../../text/index.ts';
 import { routineUseOf } from '../usage.ts';
 
 /** A formula that the skin has met, and how that went. */
@@ -31,7 +32,7 @@ function blameByProduct({ journal }: SkinContext): Map<string, number> {
 }
 
 /** Products that are linked to a reaction or were ticked. Two scans of one formula count once. */
-export const trialsOf = remembered((context: SkinContext): Trials => {
+export const trialsOf = onceFor((context: SkinContext): Trials => {
   const blame = blameByProduct(context);
   const daysUsed = new Map(routineUseOf(context).usages.map(({ key, days }) => [key, days.length]));
   const met = context.products

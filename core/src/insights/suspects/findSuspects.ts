@@ -1,7 +1,8 @@
+import { obtain } from '../../caching/index.ts';
 import type { SkinContext } from '../../context/index.ts';
 import { identify } from '../../ingredients/index.ts';
+import { sum } from '../../lists/index.ts';
 import { plainName, reputationOf } from '../ingredientNames.ts';
-import { sum } from '../lists.ts';
 import { trialsOf, type Trial, type Trials } from './evidence.ts';
 import { scoreIngredient, type Score } from './score.ts';
 
@@ -40,10 +41,7 @@ const FAIR_LEAD = { products: 2, share: 0.1 };
 function holdersByIngredient(trials: readonly Trial[]): Map<string, Trial[]> {
   const holders = new Map<string, Trial[]>();
   for (const trial of trials) {
-    trial.names.forEach((_, key) => {
-      if (!holders.has(key)) holders.set(key, []);
-      holders.get(key)?.push(trial);
-    });
+    for (const key of trial.names.keys()) obtain(holders, key, () => []).push(trial);
   }
   return holders;
 }

@@ -1,5 +1,5 @@
 import type { Identity, Level } from '../../ingredients/index.ts';
-import { sum } from '../lists.ts';
+import { sum } from '../../lists/index.ts';
 import type { Trial } from './evidence.ts';
 
 /** How much likelier an ingredient is to be a culprit, before the journal is read. */

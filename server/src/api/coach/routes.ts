@@ -1,8 +1,8 @@
 import { datedRequestSchema } from '@dewprint/core/api';
+import { utcDay } from '@dewprint/core/calendar';
 import { suggestionSchema } from '@dewprint/core/records';
 import { z } from 'zod';
 import { route } from '#server/global/http/route.ts';
-import { utcDay } from '#server/global/time.ts';
 import { refreshSuggestions } from './refreshSuggestions.ts';
 
 export const coachRoutes = [

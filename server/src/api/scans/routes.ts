@@ -4,7 +4,7 @@ import {
   rebuildRequestSchema,
   scanProgressSchema,
 } from '@dewprint/core/api';
-import type { Day } from '@dewprint/core/calendar';
+import { utcDay, type Day } from '@dewprint/core/calendar';
 import { idSchema, MAX_SCAN_PHOTOS } from '@dewprint/core/records';
 import { scanWithReportSchema } from '@dewprint/core/report';
 import { z } from 'zod';
@@ -14,7 +14,6 @@ import type { ScanRow } from '#server/domain/scan/tables.ts';
 import { route } from '#server/global/http/route.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { utcDay } from '#server/global/time.ts';
 import { loadPhoto, loadThumbnail } from './photos.ts';
 import { cancelScan, createTypedScan, rebuildScan, removeScan, retryScan } from './service.ts';
 import { addPhotos, createPhotoScan } from './upload.ts';

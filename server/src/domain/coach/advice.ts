@@ -1,6 +1,7 @@
 import type { Suggestion } from '@dewprint/core/coach';
 import type { Product, SkinContext } from '@dewprint/core/context';
 import type { Slot } from '@dewprint/core/records';
+import { uncapitalise } from '@dewprint/core/text';
 import type { Person } from '../report/person/person.ts';
 import { serves } from '../report/routine/basics.ts';
 import type { KnownStep, Routine, Usage } from '../report/routine/routine.ts';
@@ -74,7 +75,7 @@ export function adding(
   candidate: Candidate,
 ): Advice {
   const { name, scanId } = candidate;
-  const what = scanId ? name : `a ${name.charAt(0).toLowerCase()}${name.slice(1)}`;
+  const what = scanId ? name : `a ${uncapitalise(name)}`;
   return {
     action: 'add',
     topic: `add:${need.topic}`,

@@ -1,6 +1,7 @@
 import { checkAvoidances, isAvoided } from '@dewprint/core/avoidance';
+import { onceFor } from '@dewprint/core/caching';
 import type { Product } from '@dewprint/core/context';
-import { ingredientKey, onceFor } from '@dewprint/core/ingredients';
+import { ingredientKey } from '@dewprint/core/ingredients';
 import { bandOf } from '@dewprint/core/report';
 import { foldText } from '@dewprint/core/text';
 import { isSameFormula, keysOf } from '../report/formula/sameFormula.ts';

@@ -1,4 +1,5 @@
-import { onceFor, type Identity } from '@dewprint/core/ingredients';
+import { onceFor } from '@dewprint/core/caching';
+import type { Identity } from '@dewprint/core/ingredients';
 import type { ReportIngredient } from '@dewprint/core/report';
 import { notesByName } from './notes.ts';
 import { FAMILY_CAUTIONS } from './texts/families.ts';

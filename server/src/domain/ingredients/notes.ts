@@ -1,4 +1,5 @@
-import { lazy, namesIn, rowsOf } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
+import { namesIn, rowsOf } from '@dewprint/core/ingredients';
 import type { Evidence } from '@dewprint/core/report';
 import { ACTIVES } from './texts/actives.ts';
 import { BASES } from './texts/bases.ts';

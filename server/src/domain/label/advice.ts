@@ -25,8 +25,10 @@ export const TIPS = {
   blurred: 'The photo is blurred. Move back a little, hold still and let the camera focus.',
   noText: 'No print was found. Fill the frame with the ingredient list, in good light.',
   front: 'This looks like the front of the pack. The ingredient list is on the back or the box.',
-  noList: 'No ingredient list was found. Look for the word “Ingredients” and fill the frame with it.',
+  noList:
+    'No ingredient list was found. Look for the word “Ingredients” and fill the frame with it.',
   unclear: 'The list is too small or unclear to read. Move closer, avoid glare or type it in.',
   food: 'This looks like a food label. Dewprint reads skincare and other cosmetics.',
-  medicine: 'This looks like a medicine to be swallowed. Dewprint reads skincare and other cosmetics.',
+  medicine:
+    'This looks like a medicine to be swallowed. Dewprint reads skincare and other cosmetics.',
 } as const;

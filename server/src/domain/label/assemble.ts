@@ -1,4 +1,4 @@
-import { identify, ingredientKey } from '@dewprint/core/ingredients';
+import { ingredientKey, isInFamilies } from '@dewprint/core/ingredients';
 import { MAX_LISTED_INGREDIENTS } from '@dewprint/core/records';
 import { GAPS } from './advice.ts';
 import type { FoundList } from './list/findList.ts';
@@ -20,10 +20,7 @@ function hasStrayName(list: FoundList): boolean {
   const listed = new Set(list.items.map(({ text }) => ingredientKey(text)));
   return list.unlistedNames.some(
     ({ text }) =>
-      !listed.has(ingredientKey(text)) &&
-      identify(text)?.families.some(
-        (family) => family === 'fragrance' || family === 'preservative',
-      ),
+      !listed.has(ingredientKey(text)) && isInFamilies(text, ['fragrance', 'preservative']),
   );
 }
 
@@ -35,7 +32,11 @@ function gapsInWording(list: FoundList): string[] {
   const isWholeProduct = items.some(({ text }) => strengthOf(text) === 100);
   return [
     headings.includes('key') && !hasFullList && GAPS.keyOnly,
-    headings.includes('active') && !hasFullList && others.length < 2 && !isWholeProduct && GAPS.activesOnly,
+    headings.includes('active') &&
+      !hasFullList &&
+      others.length < 2 &&
+      !isWholeProduct &&
+      GAPS.activesOnly,
     headings[0] === 'inactive' && GAPS.inactivesOnly,
     headings[0] === 'mayContain' && GAPS.start,
     hasStrayName(list) && GAPS.stray,

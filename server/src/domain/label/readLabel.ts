@@ -12,13 +12,17 @@ import { guide } from './vocabulary/guide.ts';
 
 /** What the photos of one product say, once the reader has turned each into a page of lines. */
 export function labelOfPages(pages: Page[]): LabelOutcome {
-  const sheets = inListOrder(stitch(pages.map(({ blocks }) => blocks.flatMap(({ lines }) => lines))));
+  const sheets = inListOrder(
+    stitch(pages.map(({ blocks }) => blocks.flatMap(({ lines }) => lines))),
+  );
   const reading = readLines(sheets.flat());
   const tip = findRefusal(reading, pages);
   if (tip) return { found: false, tip };
 
   const rows = rowsOf(reading);
-  const titles = sheets.map((lines) => findPrintedTitle(lines.filter((line) => !rows.includes(line))));
+  const titles = sheets.map((lines) =>
+    findPrintedTitle(lines.filter((line) => !rows.includes(line))),
+  );
   const label = assembleLabel(reading.list, {
     printedName: titles.find(Boolean) ?? null,
     gaps: findGaps(reading, sheets),

@@ -1,6 +1,6 @@
-import { REFUSALS } from '@dewprint/core/api';
 import { MAX_PHOTO_BYTES, MAX_PHOTO_EDGE } from '@dewprint/core/records';
 import sharp from 'sharp';
+import { Refusal } from '#server/global/refusal.ts';
 
 const MAX_MEGAPIXELS = 50;
 const MEGABYTE = 1024 * 1024;
@@ -12,29 +12,22 @@ const COARSE_QUALITY = 75;
 // The cache would hold on to the decoded pixels of recent uploads, hundreds of megabytes each.
 sharp.cache(false);
 
-export class PhotoRefused extends Error {
-  constructor(
-    readonly code: 'invalid_photo' | 'too_large',
-    message: string = REFUSALS[code][1],
-  ) {
-    super(message);
-  }
-}
-
 /** An upload as it is stored and read: an upright sRGB JPEG with no metadata, within the limits. */
 export async function normalisePhoto(bytes: Buffer): Promise<Buffer> {
   checkLength(bytes);
   await checkHeader(bytes);
   const jpeg = await encode(bytes, FINE_QUALITY).catch(() => {
-    throw new PhotoRefused('invalid_photo', 'That photo is damaged or incomplete');
+    throw new Refusal('invalid_photo', { message: 'That photo is damaged or incomplete' });
   });
   return jpeg.length <= MAX_PHOTO_BYTES ? jpeg : encode(jpeg, COARSE_QUALITY);
 }
 
 function checkLength({ length }: Buffer): void {
-  if (length === 0) throw new PhotoRefused('invalid_photo', 'That file is empty');
+  if (length === 0) throw new Refusal('invalid_photo', { message: 'That file is empty' });
   if (length > MAX_PHOTO_BYTES) {
-    throw new PhotoRefused('too_large', `That photo is over ${MAX_PHOTO_BYTES / MEGABYTE} MB`);
+    throw new Refusal('too_large', {
+      message: `That photo is over ${MAX_PHOTO_BYTES / MEGABYTE} MB`,
+    });
   }
 }
 
@@ -43,9 +36,9 @@ async function checkHeader(bytes: Buffer): Promise<void> {
   const header = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(() => null);
-  if (!header || !FORMATS.includes(header.format)) throw new PhotoRefused('invalid_photo');
+  if (!header || !FORMATS.includes(header.format)) throw new Refusal('invalid_photo');
   if (header.width * header.height > MAX_MEGAPIXELS * 1e6) {
-    throw new PhotoRefused('too_large', `That photo is over ${MAX_MEGAPIXELS} megapixels`);
+    throw new Refusal('too_large', { message: `That photo is over ${MAX_MEGAPIXELS} megapixels` });
   }
 }
 

@@ -1,9 +1,9 @@
+import { sum } from '@dewprint/core/lists';
 import { describeLine } from './describeLine.ts';
 import { confidenceOf, doubtOf, textOf } from './glyphs.ts';
 import type { View } from './image/view.ts';
 import { groupBlocks } from './layout/groupBlocks.ts';
 import type { Track } from './layout/track.ts';
-import { sum } from './numbers.ts';
 import type { Draft, Plan, PlannedRead } from './planReads.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Block, Glyph, Guide } from './types.ts';

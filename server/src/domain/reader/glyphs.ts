@@ -1,4 +1,4 @@
-import { mean, sum } from './numbers.ts';
+import { mean, sum } from '@dewprint/core/lists';
 import type { Glyph, Guess } from './types.ts';
 
 const isLetterOrDigit = ({ char }: Guess): boolean => /[\p{L}\d]/u.test(char);

@@ -1,8 +1,3 @@
-export const sum = (values: readonly number[]): number => values.reduce((a, b) => a + b, 0);
-
-export const mean = (values: readonly number[]): number =>
-  values.length ? sum(values) / values.length : 0;
-
 /** The value that `share` of the others lie below; 0 where there are none. */
 export const quantile = (values: ArrayLike<number>, share: number): number =>
   new Float64Array(values).sort()[Math.round(share * (values.length - 1))] ?? 0;

@@ -1,5 +1,5 @@
 import { addDays, type Day } from '@dewprint/core/calendar';
-import { productsOf, type SkinContext } from '@dewprint/core/context';
+import { JOURNAL_DAYS, productsOf, type SkinContext } from '@dewprint/core/context';
 import { DEFAULT_PROFILE } from '@dewprint/core/records';
 import { linkedScanIds } from '@dewprint/core/sync';
 import { and, desc, eq, inArray, isNotNull, or, sql } from 'drizzle-orm';
@@ -10,7 +10,6 @@ import { readLists } from './read.ts';
 import { SCAN_COLUMNS } from './rows.ts';
 import { records } from './tables.ts';
 
-const CONTEXT_DAYS = 30;
 const RECENT_SCANS = 60;
 
 /**
@@ -18,7 +17,7 @@ const RECENT_SCANS = 60;
  * last 30 days, and the products that those link to or that were scanned lately, newest first.
  */
 export async function loadContext(db: Queries, userId: string, today: Day): Promise<SkinContext> {
-  const firstDay = addDays(today, 1 - CONTEXT_DAYS);
+  const firstDay = addDays(today, 1 - JOURNAL_DAYS);
   const isCurrent = sql`case ${records.kind}
     when 'profile' then true
     when 'steps' then coalesce(${records.record} ->> 'endedOn' > ${firstDay}, true)

@@ -1,10 +1,9 @@
-import { listOf } from '@dewprint/core/text';
 import { isStrongActive } from './formula/actives.ts';
 import { isUseful, supportFor } from './formula/benefits.ts';
 import { belongsTo, isAboveTrace, type Component, type Formula } from './formula/formula.ts';
 import { isKnownAllergen, isScent, isStripping, mayClogPores } from './formula/groups.ts';
 import { findIrritants, isPeelStrength } from './formula/irritants.ts';
-import { isRaised, type Person } from './person/person.ts';
+import { goalsInWords, isRaised, type Person } from './person/person.ts';
 import { present, type Maybe } from './scores/tally.ts';
 
 function cautionFor(component: Component, formula: Formula, person: Person): Maybe<string> {
@@ -57,7 +56,7 @@ export function adviserFor(formula: Formula, person: Person) {
       .filter(({ level, from }) => level === 'good' && from.includes(component))
       .map(({ goal }) => goal);
     if (goals.length && isUseful(component)) {
-      return `Works towards your ${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}.`;
+      return `Works towards your ${goalsInWords(goals)}.`;
     }
     const seals = belongsTo(component, 'occlusive', 'plantOil') && isAboveTrace(component);
     const needsSealing = person.profile.skinType === 'dry' && !formula.rinseOff;

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { utcDay } from '@dewprint/core/calendar';
 import { UNREADABLE_LABEL } from '@dewprint/core/records';
 import { and, eq, inArray, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 import type { Transaction } from '#server/global/database.ts';
 import { enqueue } from '#server/global/jobs.ts';
 import { repeat } from '#server/global/repeat.ts';
 import type { Services } from '#server/global/services.ts';
-import { before, SECOND, utcDay } from '#server/global/time.ts';
+import { before, SECOND } from '#server/global/time.ts';
 import { lockAccountIfLive } from '../account/users.ts';
 import type { LabelOutcome } from '../label/index.ts';
 import { keepCorrections } from './corrections.ts';

@@ -1,11 +1,12 @@
 import { promisify } from 'node:util';
+import { describeProblem } from '@dewprint/core/records';
 import express, { type Request, type Response } from 'express';
 import type { z } from 'zod';
 import { networkOf } from '../network.ts';
 import { Refusal } from '../refusal.ts';
 import { normaliseUploads, readMultipart } from './uploads.ts';
 
-export const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_JSON_BYTES = 1024 * 1024;
 const MAX_FORM_BYTES = 4096;
 
 export interface InputShape<Params, Query, Body> {
@@ -35,11 +36,7 @@ function parse<Value>(schema: z.ZodType<Value> | undefined, given: unknown): Val
   if (!schema) return undefined as Value;
   const result = schema.safeParse(given);
   if (result.success) return result.data;
-  const [issue] = result.error.issues;
-  const field = issue?.path.join('.');
-  throw new Refusal('invalid_input', {
-    message: field ? `${issue?.message} (${field})` : issue?.message,
-  });
+  throw new Refusal('invalid_input', { message: describeProblem(result.error) });
 }
 
 export async function readInput<Params, Query, Body>(

@@ -4,7 +4,7 @@ import { countOf } from '@dewprint/core/text';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import pLimit from 'p-limit';
-import { normalisePhoto, PhotoRefused } from '#server/domain/photo/normalisePhoto.ts';
+import { normalisePhoto } from '#server/domain/photo/normalisePhoto.ts';
 import { inImageQueue } from '../images/queue.ts';
 import { Refusal } from '../refusal.ts';
 import { SECOND } from '../time.ts';
@@ -73,11 +73,5 @@ export async function readMultipart(
   return Array.isArray(request.files) ? request.files.map(({ buffer }) => buffer) : [];
 }
 
-export async function normaliseUploads(uploads: Buffer[]): Promise<Buffer[]> {
-  try {
-    return await Promise.all(uploads.map((bytes) => inImageQueue(normalisePhoto, bytes)));
-  } catch (error) {
-    if (error instanceof PhotoRefused) throw new Refusal(error.code, { message: error.message });
-    throw error;
-  }
-}
+export const normaliseUploads = (uploads: Buffer[]): Promise<Buffer[]> =>
+  Promise.all(uploads.map((bytes) => inImageQueue(normalisePhoto, bytes)));

@@ -1,7 +1,8 @@
 import { checkAvoidances } from '@dewprint/core/avoidance';
+import { JOURNAL_DAYS } from '@dewprint/core/context';
 import type { EntryKind } from '@dewprint/core/records';
 import { countOf, listOf } from '@dewprint/core/text';
-import { JOURNAL_DAYS, recentEntries } from '../../report/person/recentSkin.ts';
+import { recentEntries } from '../../report/person/recentSkin.ts';
 import { removing, type Advice, type Situation } from '../advice.ts';
 
 const BREAKOUTS_TO_ACT_ON = 2;

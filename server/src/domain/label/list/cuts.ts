@@ -31,7 +31,8 @@ const LONGEST_ACTIVES_PANEL = 600;
 const SEPARATOR = /[,;|•·●▪■◦∙⋅‧・、\t]|(?<=\n|^)[-–—](?= ?\p{L}| )|\( ?(?:and|et|&) ?\)/giu;
 const DASH = / [-–—](?=\s)/g;
 /** "Formulated without the following ingredients:" heads no list. */
-const NAMES_WHAT_IS_ABSENT = /(?:without|free (?:of|from)|not contain) (?:any of )?(?:the following|these)[^.:\n]*$/i;
+const NAMES_WHAT_IS_ABSENT =
+  /(?:without|free (?:of|from)|not contain) (?:any of )?(?:the following|these)[^.:\n]*$/i;
 const STOP = /\.{2,}|[.!?]|(?<!\d):|:(?!\d)|\n\n/g;
 const ABBREVIATION =
   /(?<![\p{L}\d-])(?:\p{L}|no|ext|st|spp?|ssp|var|subsp|vit|alc|sod|ci|dr|incl)$/iu;

@@ -1,4 +1,5 @@
-import { identify, memoised, type Identity } from '@dewprint/core/ingredients';
+import { memoised } from '@dewprint/core/caching';
+import { identify, type Identity } from '@dewprint/core/ingredients';
 import { guide, LIKELY } from '../vocabulary/guide.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { canCloseName, wordsOf } from '../vocabulary/words.ts';

@@ -58,6 +58,12 @@ export function splitIntoPieces(text: string): Piece[] {
     .flatMap((part) => splitJoined(text, part))
     .map((part) => {
       const content = unwrap(text.slice(part.start, part.end)).trim();
-      return { ...part, text: content, isAside: false, isBeforeColon: /^ ?:/.test(text.slice(part.end, part.end + 2)), verdict: judge(content.replace(/^(?:and|&) /i, '')) };
+      return {
+        ...part,
+        text: content,
+        isAside: false,
+        isBeforeColon: /^ ?:/.test(text.slice(part.end, part.end + 2)),
+        verdict: judge(content.replace(/^(?:and|&) /i, '')),
+      };
     });
 }

@@ -1,5 +1,6 @@
+import { lazy } from '@dewprint/core/caching';
+import { sumOf } from '@dewprint/core/lists';
 import type { Guess, Line } from '#server/domain/reader/types.ts';
-import { lazy } from '@dewprint/core/ingredients';
 import { codeOf } from './alphabet.ts';
 import { editCostsAt, SURE, type EditCosts } from './editCosts.ts';
 import { gapCosts, NO_TYPED_GAP, TYPED_GAP, type GapCosts } from './gapCosts.ts';
@@ -95,7 +96,7 @@ export const isReadClearly = (letters: Letter[], start = 0, end = letters.length
   letters.slice(start, end).every(({ probability }) => probability >= SURE);
 
 export const isBlurred = (letters: Letter[]): boolean =>
-  letters.reduce((sum, { probability }) => sum + probability, 0) < BLURRED * letters.length;
+  sumOf(letters, ({ probability }) => probability) < BLURRED * letters.length;
 
 /** The letters from `start` up to `end`, as they were read. */
 export const printOf = (letters: Letter[], start: number, end: number): string =>

@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import { isInName, tokenOf, type Token } from './tokens.ts';
 import { DIVIDES_NAMES } from './gapCosts.ts';
 import { ANOTHER_SCRIPT, printOf, type Letter } from './letters.ts';
@@ -33,10 +34,7 @@ function isBracketed(gaps: string[], index: number, tokensBefore: number): boole
 function isUnplacedName({ tokens, from, to }: Passage, letters: Letter[]): boolean {
   const isWholeWord = ({ kind, start, end }: Token) =>
     kind === 'prose' && letters[start]?.gap && letters[end]?.gap;
-  const noise = tokens.reduce(
-    (sum, token) => sum + (isWholeWord(token) ? 0 : token.end - token.start),
-    0,
-  );
+  const noise = sumOf(tokens, (token) => (isWholeWord(token) ? 0 : token.end - token.start));
   return (
     noise * 3 >= to - from &&
     to - from <= LONGEST_UNPLACED_NAME &&

@@ -1,4 +1,4 @@
-import { lazy } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import type { Word } from '../vocabulary/words.ts';
 import { codeOf } from './alphabet.ts';

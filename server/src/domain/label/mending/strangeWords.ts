@@ -1,4 +1,4 @@
-import { lazy } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { ALPHABET, codeOf } from './alphabet.ts';
 

@@ -1,4 +1,4 @@
-import { identify, type Family } from '@dewprint/core/ingredients';
+import { isInFamilies, type Family } from '@dewprint/core/ingredients';
 import type { Category } from '@dewprint/core/records';
 import { foldText } from '@dewprint/core/text';
 import type { ListedIngredient } from '../types.ts';
@@ -52,9 +52,7 @@ export const categoryOfName = (name: string): Category | undefined =>
   firstCue(KIND_WORDS, foldText(name));
 
 const countIn = (ingredients: ListedIngredient[], ...families: Family[]) =>
-  ingredients.filter(({ name }) =>
-    identify(name)?.families.some((family) => families.includes(family)),
-  ).length;
+  ingredients.filter(({ name }) => isInFamilies(name, families)).length;
 
 function categoryOfActives(ingredients: ListedIngredient[]): Category | undefined {
   const actives = ingredients.filter(({ drugActive, strength }) => drugActive || strength);

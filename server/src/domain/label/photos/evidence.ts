@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import type { Span } from '../list/cuts.ts';
 import type { Letter } from '../mending/letters.ts';
 import type { Token } from '../mending/tokens.ts';
@@ -24,6 +25,6 @@ export function evidenceFor(
     .flatMap((passage) => passage.tokens)
     .filter(({ kind }) => kind !== 'gloss')
     .map((token) => ({ ...token, read: letters.slice(token.start, token.end) }));
-  const mending = tokens.reduce((sum, token) => sum + token.mending, 0);
+  const mending = sumOf(tokens, (token) => token.mending);
   return { text: name.text, tokens, read: tokens.flatMap(({ read }) => read), mending };
 }

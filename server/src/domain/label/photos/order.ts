@@ -6,7 +6,9 @@ const OPENS_LIST = /ingr[eé]di|(?:^|:) ?(?:aqua|water)/i;
 
 function rankOf(sheet: Line[]): number {
   if (sheet.some(({ text }) => OPENS_LIST.test(text))) return 1;
-  const listLines = sheet.filter(({ text }) => /[,·•]/.test(text) && guide.listLikeness(text) >= LIKELY);
+  const listLines = sheet.filter(
+    ({ text }) => /[,·•]/.test(text) && guide.listLikeness(text) >= LIKELY,
+  );
   return listLines.length >= FEWEST_LIST_LINES ? 2 : 0;
 }
 

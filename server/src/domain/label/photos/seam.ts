@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import type { Box, Line } from '#server/domain/reader/types.ts';
 import { guide, LIKELY } from '../vocabulary/guide.ts';
 import { findOverlaps, type Overlap } from './overlaps.ts';
@@ -60,7 +61,7 @@ function seamThrough(anchor: Overlap, scale: number, candidates: Overlap[]): Sea
         (errorOf(overlap, 'y') < TOLERANCE.down && errorOf(overlap, 'x') < TOLERANCE.sideways),
     ),
   );
-  return { overlaps, scale, strength: overlaps.reduce((sum, { strength }) => sum + strength, 0) };
+  return { overlaps, scale, strength: sumOf(overlaps, ({ strength }) => strength) };
 }
 
 /**

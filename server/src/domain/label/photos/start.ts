@@ -1,4 +1,4 @@
-import { identify } from '@dewprint/core/ingredients';
+import { isInFamilies } from '@dewprint/core/ingredients';
 import { isKnownName } from '../list/judge.ts';
 import { isHeadingWord } from '../mending/tokens.ts';
 import { canOpenName } from '../vocabulary/words.ts';
@@ -34,9 +34,7 @@ function lacksRowUnderHeading(reading: Reading, from: number): boolean {
   const heading = lines[letters[from - 1]?.place ?? -1];
   const [first, second] = rowsOf(reading);
   if (!heading || !first || !second || list.headings[0] === 'active') return false;
-  const isBase = identify(list.items[0]?.text ?? '')?.families.some(
-    (family) => family === 'botanical' || family === 'oil',
-  );
+  const isBase = isInFamilies(list.items[0]?.text ?? '', ['botanical', 'oil']);
   const hasBase = isBase || list.items.some(({ text }) => USUAL_FIRST.test(text));
   return !hasBase && hasRoomForRow(heading, first, second);
 }

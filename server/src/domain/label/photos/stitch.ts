@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import type { Glyph, Line } from '#server/domain/reader/types.ts';
 import type { Overlap, Spot } from './overlaps.ts';
 import { findSeam, nearest, nearestOverlap, oneEach, placeInFirst, type Seam } from './seam.ts';
@@ -19,7 +20,7 @@ function moveLine(line: Line, anchor: Overlap, scale: number): Line {
 }
 
 const worthOf = (glyphs: Glyph[]) =>
-  glyphs.reduce((sum, { char, probability }) => sum + (char === ' ' ? 0 : probability), 0);
+  sumOf(glyphs, ({ char, probability }) => (char === ' ' ? 0 : probability));
 
 /** Takes each side of the shared letter from the photo that shows more of it, or shows it better. */
 function joinLines(a: Spot, b: Spot): Line {

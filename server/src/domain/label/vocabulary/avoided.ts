@@ -1,4 +1,5 @@
-import { catalogue, identify, lazy, type Family } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
+import { catalogue, isInFamilies, type Family } from '@dewprint/core/ingredients';
 import { distance } from 'fastest-levenshtein';
 import { lettersOf } from './words.ts';
 
@@ -25,13 +26,10 @@ const SHORTEST_PART = 5;
 /** The names of perfume that are also words of ordinary prose. */
 export const PERFUME_WORDS = ['parfum', 'fragrance', 'perfume'];
 
-const isIn = (families: Family[], name: string) =>
-  identify(name)?.families.some((family) => families.includes(family)) ?? false;
-
-export const isOftenAvoided = (name: string): boolean => isIn(OFTEN_AVOIDED, name);
+export const isOftenAvoided = (name: string): boolean => isInFamilies(name, OFTEN_AVOIDED);
 
 /** Scents, preservatives and colours are used sparingly, so they close most lists. */
-export const isUsualLast = (name: string): boolean => isIn(USUAL_LAST, name);
+export const isUsualLast = (name: string): boolean => isInFamilies(name, USUAL_LAST);
 
 /** The letters of each common one. Plant oils are left out, since they all resemble each other. */
 const avoidedNames = lazy(() => [

@@ -1,4 +1,4 @@
-import { lazy } from '@dewprint/core/ingredients';
+import { lazy, obtain } from '@dewprint/core/caching';
 import { lexicon, type Name } from './lexicon.ts';
 import { WORD_CLASSES, type Word, type WordClass } from './words.ts';
 
@@ -27,7 +27,15 @@ const SHARPENING = 1.4;
 
 const STRANGER: Word = { text: '', spelling: '', class: 'substance', weight: 0 };
 /** A word that the vocabulary lacks is most often a plant's name, or the first half of an ester. */
-const AFTER_STRANGER: Partial<Record<Slot, number>> = { edge: 0.3, form: 0.22, part: 0.15, species: 0.08, plant: 0.08, ester: 0.07, number: 0.03 };
+const AFTER_STRANGER: Partial<Record<Slot, number>> = {
+  edge: 0.3,
+  form: 0.22,
+  part: 0.15,
+  species: 0.08,
+  plant: 0.08,
+  ester: 0.07,
+  number: 0.03,
+};
 const UNLIKELY_AFTER_STRANGER = 0.008;
 
 const newContext = (last: Word | null, fallback: Context | null): Context => ({
@@ -37,12 +45,6 @@ const newContext = (last: Word | null, fallback: Context | null): Context => ({
   fallback,
   last,
 });
-
-function obtain<Key, Value>(map: Map<Key, Value>, key: Key, create: () => Value): Value {
-  const value = map.get(key) ?? create();
-  map.set(key, value);
-  return value;
-}
 
 function observe(context: Context, word: Word | null, weight: number): void {
   context.seen.set(word, (context.seen.get(word) ?? 0) + weight);
@@ -99,7 +101,9 @@ class Grammar {
   /** The cost of leaving every known way to go on. */
   costOfStranger(context: Context): number {
     const { fallback, last } = context;
-    const broader = fallback ? this.costOfStranger(fallback) : -Math.log(1 - this.chanceByClass(last, null));
+    const broader = fallback
+      ? this.costOfStranger(fallback)
+      : -Math.log(1 - this.chanceByClass(last, null));
     return broader - Math.log(noveltyOf(context));
   }
 
@@ -136,7 +140,10 @@ class Grammar {
 
   private chanceByClass(last: Word | null, word: Word | null): number {
     const slot = word?.class ?? 'edge';
-    const ofClass = last === STRANGER ? (AFTER_STRANGER[slot] ?? UNLIKELY_AFTER_STRANGER) : this.classPairs[last?.class ?? 'edge'][slot];
+    const ofClass =
+      last === STRANGER
+        ? (AFTER_STRANGER[slot] ?? UNLIKELY_AFTER_STRANGER)
+        : this.classPairs[last?.class ?? 'edge'][slot];
     if (!word) return ofClass;
     return (ofClass * Math.sqrt(word.weight)) / (this.classWeights.get(word.class) ?? 1);
   }

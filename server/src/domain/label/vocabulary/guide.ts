@@ -1,4 +1,4 @@
-import { lazy } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
 import type { Guide } from '#server/domain/reader/types.ts';
 import { HEADING_WORDS, USEFUL_WORDS } from './data/prose.ts';
 import { lexicon } from './lexicon.ts';
@@ -35,13 +35,16 @@ function coverage(text: string, grams: Set<string>): number {
 }
 
 const listGrams = lazy(() =>
-  gramsOf(
-    [...lexicon().examples.map(({ spelling }) => lettersOf(spelling)), ...wordsOf(HEADING_WORDS)],
-  ),
+  gramsOf([
+    ...lexicon().examples.map(({ spelling }) => lettersOf(spelling)),
+    ...wordsOf(HEADING_WORDS),
+  ]),
 );
 
 const proseGrams = lazy(() => {
-  const phrases = wordsOf(USEFUL_WORDS).flatMap((word) => JOINING_WORDS.map((joining) => joining + word));
+  const phrases = wordsOf(USEFUL_WORDS).flatMap((word) =>
+    JOINING_WORDS.map((joining) => joining + word),
+  );
   return gramsOf([...phrases, ...wordsOf(USEFUL_WORDS).map((word) => `${word}free`)]);
 });
 

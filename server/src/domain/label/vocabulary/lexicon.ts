@@ -1,4 +1,5 @@
-import { catalogue, lazy, plantGenera, plants } from '@dewprint/core/ingredients';
+import { lazy } from '@dewprint/core/caching';
+import { catalogue, plantGenera, plants } from '@dewprint/core/ingredients';
 import { capitalise, foldText } from '@dewprint/core/text';
 import { GENERA, PLANT_WORDS, SPECIES } from './data/botany.ts';
 import { NAMES_BY_COMMONNESS } from './data/names.ts';

@@ -40,8 +40,14 @@ const CLASS_BY_SHAPE: [WordClass, RegExp][] = [
   ['number', /^\d/],
   ['letter', /^.$/],
   ['polymer', /polymer$/],
-  ['stem', /(?:eth|peptide|quaternium|oxynol)$|^(?:peg|ppg|ci|polyglyceryl|polysorbate|poloxamer|nylon|polysilicone|benzophenone)$/],
-  ['cation', /(?:sodium|potassium|calcium|magnesium|onium|dinium)$|^(?:zinc|copper|alumini?um|barium|manganese|ferric|ferrous|stannous|lithium|strontium)$/],
+  [
+    'stem',
+    /(?:eth|peptide|quaternium|oxynol)$|^(?:peg|ppg|ci|polyglyceryl|polysorbate|poloxamer|nylon|polysilicone|benzophenone)$/,
+  ],
+  [
+    'cation',
+    /(?:sodium|potassium|calcium|magnesium|onium|dinium)$|^(?:zinc|copper|alumini?um|barium|manganese|ferric|ferrous|stannous|lithium|strontium)$/,
+  ],
   ['radical', /(?:yl|ylene)$/],
   ['acidic', /..ic$/],
   ['ester', /..(?:ate|ide|ite)s?$/],

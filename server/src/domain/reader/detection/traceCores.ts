@@ -1,6 +1,7 @@
+import { mean } from '@dewprint/core/lists';
 import type { Raster } from '../image/raster.ts';
 import { fitTrack, type Track } from '../layout/track.ts';
-import { mean, median } from '../numbers.ts';
+import { median } from '../numbers.ts';
 import { type CoreMap, onPage, scaleOf } from './coreMap.ts';
 
 const ON_CORE = 0.2;

@@ -21,7 +21,7 @@ export const newGreyImage = (width: number, height: number): GreyImage => ({
 });
 
 /** Evenly spaced points on a straight line. A pixel's centre lies at its coordinates plus a half. */
-export interface Ray {
+interface Ray {
   x: number;
   y: number;
   stepX: number;

@@ -1,5 +1,5 @@
+import { sum } from '@dewprint/core/lists';
 import type { Point } from '../image/view.ts';
-import { sum } from '../numbers.ts';
 import { buildChains } from './chains.ts';
 import { COLUMN_ALIGNMENT, rowsStartingWith, SURELY_A_COLUMN } from './columns.ts';
 import {

@@ -16,7 +16,7 @@ const PLAIN_FORMS: Record<string, string> = {
 };
 const USED_ON_LABELS = /^[ -~À-ü·•®™°±]$/;
 
-export interface OutputClass {
+interface OutputClass {
   /** Its place among all of the recogniser's classes. */
   index: number;
   /** Empty for the blank, which the recogniser gives between characters. */

@@ -8,7 +8,7 @@ import { loadGraph, type Network, startNetwork } from './runtime.ts';
 /** The network halves a strip's height four times. */
 const ROWS_PER_FEATURE = 16;
 
-export interface Recogniser {
+interface Recogniser {
   /** Takes a strip of print, and gives a row of probabilities for each frame along it. */
   run: Network;
   /** The character of each column of those rows. */

@@ -1,6 +1,7 @@
+import { mean } from '@dewprint/core/lists';
 import type { View } from '../image/view.ts';
 import { between, endOf, lengthened, startOf, type Track } from '../layout/track.ts';
-import { mean, movingMean } from '../numbers.ts';
+import { movingMean } from '../numbers.ts';
 import { straighten } from './straighten.ts';
 
 const ROWS = 5;

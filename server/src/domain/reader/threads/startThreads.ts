@@ -5,7 +5,7 @@ import { importRuntime } from '../networks/runtime.ts';
 import { range } from '../numbers.ts';
 import type { Tasks } from './tasks.ts';
 
-export interface Threads extends Tasks {
+interface Threads extends Tasks {
   close(): Promise<void>;
 }
 

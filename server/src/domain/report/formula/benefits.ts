@@ -1,4 +1,5 @@
-import { onceFor, type Family } from '@dewprint/core/ingredients';
+import { onceFor } from '@dewprint/core/caching';
+import type { Family } from '@dewprint/core/ingredients';
 import type { Goal } from '@dewprint/core/records';
 import type { Evidence } from '@dewprint/core/report';
 import { explain } from '#server/domain/ingredients/index.ts';

@@ -1,4 +1,5 @@
-import { onceFor, type Level } from '@dewprint/core/ingredients';
+import { onceFor } from '@dewprint/core/caching';
+import type { Level } from '@dewprint/core/ingredients';
 import { sourcesOf } from './actives.ts';
 import {
   belongsTo,

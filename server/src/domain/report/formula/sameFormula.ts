@@ -1,4 +1,5 @@
-import { ingredientKey, onceFor } from '@dewprint/core/ingredients';
+import { onceFor } from '@dewprint/core/caching';
+import { ingredientKey } from '@dewprint/core/ingredients';
 
 /** Two reads of one label seldom agree on every name. */
 const SAME_FORMULA_OVERLAP = 0.9;

@@ -1,5 +1,6 @@
 import type { SkinContext } from '@dewprint/core/context';
-import type { Sensitivity, SkinProfile } from '@dewprint/core/records';
+import type { Goal, Sensitivity, SkinProfile } from '@dewprint/core/records';
+import { listOf } from '@dewprint/core/text';
 import { readRecentSkin, type RecentSkin } from './recentSkin.ts';
 
 /** How much a kind of concern counts for someone (1 is usual), and the fact that makes it so. */
@@ -25,6 +26,10 @@ function describeSkin({ skinType, sensitivity }: SkinProfile): string {
   const saysMore = skinType !== 'sensitive' && skinType !== 'normal';
   return saysMore ? `${skinType}, highly sensitive skin` : 'highly sensitive skin';
 }
+
+/** "acne and barrier goals". */
+export const goalsInWords = (goals: readonly Goal[]): string =>
+  `${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}`;
 
 function reactivityOf({ skinType, sensitivity }: SkinProfile): Leaning {
   if (skinType === 'sensitive') {

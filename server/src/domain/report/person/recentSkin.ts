@@ -1,10 +1,9 @@
 import { daysBetween } from '@dewprint/core/calendar';
-import type { Product, SkinContext } from '@dewprint/core/context';
-import { symptomsOf } from '@dewprint/core/insights';
+import { JOURNAL_DAYS, type Product, type SkinContext } from '@dewprint/core/context';
+import { symptomsOf, type Entry } from '@dewprint/core/insights';
+import { sumOf } from '@dewprint/core/lists';
 import type { EntryKind, Symptom } from '@dewprint/core/records';
 import { countOf, listOf } from '@dewprint/core/text';
-
-type Entry = SkinContext['journal'][number];
 
 /** One kind of trouble in the recent journal. */
 export interface Trouble {
@@ -25,7 +24,6 @@ export interface RecentSkin {
   brokeOutWith: Product[];
 }
 
-export const JOURNAL_DAYS = 30;
 const USUAL_SEVERITY = 3;
 /** Two severe entries from today give a trouble its full weight. */
 const FULL_SEVERITY = 10;
@@ -53,7 +51,7 @@ export function readRecentSkin(context: SkinContext): RecentSkin {
 
   function trouble(found: Entry[], what: string): Trouble | null {
     if (!found.length) return null;
-    const total = found.reduce((sum, entry) => sum + weightOf(entry), 0);
+    const total = sumOf(found, weightOf);
     const fact = `You logged ${what} in the last ${JOURNAL_DAYS} days`;
     return { count: found.length, weight: Math.min(1, total), fact };
   }

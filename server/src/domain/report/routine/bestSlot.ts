@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import type { Slot } from '@dewprint/core/records';
 import { foldText } from '@dewprint/core/text';
 import { isAboveTrace, membersOf } from '../formula/formula.ts';
@@ -34,7 +35,7 @@ export function suitableSlots(routine: Routine, usage: Usage, name: string): [Sl
 /** The suitable slot in which the product clashes least. */
 export function bestSlot(routine: Routine, usage: Usage, name: string): Slot {
   const friction = (slot: Slot) =>
-    clashesIn(routine, usage, slot).reduce((sum, { serious }) => sum + (serious ? 3 : 1), 0);
+    sumOf(clashesIn(routine, usage, slot), ({ serious }) => (serious ? 3 : 1));
   return suitableSlots(routine, usage, name).reduce((best, slot) =>
     friction(slot) < friction(best) ? slot : best,
   );

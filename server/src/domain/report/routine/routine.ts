@@ -1,6 +1,6 @@
 import type { Product, SkinContext } from '@dewprint/core/context';
-import { SLOTS, type Slot } from '@dewprint/core/records';
-import { stepsInSlot, type Step } from '@dewprint/core/routine';
+import type { Slot } from '@dewprint/core/records';
+import { currentSteps, type Step } from '@dewprint/core/routine';
 import { foldText } from '@dewprint/core/text';
 import { ACTIVES, sourcesOf, type Active } from '../formula/actives.ts';
 import { membersOf, type Formula } from '../formula/formula.ts';
@@ -54,7 +54,7 @@ export const usageOfName = (name: string): Usage =>
 /** The user's current steps, by slot and in order, with what is known of each. */
 export function readRoutine({ steps, products, today }: SkinContext): Routine {
   const productsById = new Map(products.map((product) => [product.id, product]));
-  return SLOTS.flatMap((slot) => stepsInSlot(steps, slot, today)).map((step) => {
+  return currentSteps(steps, today).map((step) => {
     const product = productsById.get(step.scanId ?? '') ?? null;
     const usage = product ? usageOfProduct(product) : usageOfName(step.name);
     const prescribed =

@@ -1,3 +1,4 @@
+import { uncapitalise } from '@dewprint/core/text';
 import { supportFor } from '../formula/benefits.ts';
 import { inWords, type Formula } from '../formula/formula.ts';
 import type { Person } from '../person/person.ts';
@@ -24,7 +25,7 @@ function forProfile({ label, causes, points, dries, from }: Irritant, person: Pe
       points * reactivity.weight * (feelsDrier ? DRY_SKIN_WEIGHT : 1),
     ),
     says: `${inWords(from)} may cause ${causes}`,
-    gist: `its ${label.charAt(0).toLowerCase()}${label.slice(1)} may cause ${causes}`,
+    gist: `its ${uncapitalise(label)} may cause ${causes}`,
     from,
     because: feelsDrier ? `You have ${skin}` : reactivity.fact,
   };

@@ -1,4 +1,4 @@
-import type { Product } from '@dewprint/core/context';
+import { JOURNAL_DAYS, type Product } from '@dewprint/core/context';
 import { ingredientKey } from '@dewprint/core/ingredients';
 import { listOf } from '@dewprint/core/text';
 import { isStrongActive } from '../formula/actives.ts';
@@ -7,7 +7,6 @@ import { isKnownAllergen } from '../formula/groups.ts';
 import { findIrritants } from '../formula/irritants.ts';
 import { isSameFormula, keysOf } from '../formula/sameFormula.ts';
 import type { Person } from '../person/person.ts';
-import { JOURNAL_DAYS } from '../person/recentSkin.ts';
 import { taperedSum } from '../taper.ts';
 import { about, type Finding } from './tally.ts';
 

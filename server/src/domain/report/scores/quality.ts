@@ -1,4 +1,3 @@
-import { listOf } from '@dewprint/core/text';
 import { sourcesOf } from '../formula/actives.ts';
 import { supportFor, type Benefit } from '../formula/benefits.ts';
 import {
@@ -13,7 +12,7 @@ import {
 import { bannedIn, scentsOf, strongCleansersOf, sunFiltersOf } from '../formula/groups.ts';
 import { findIrritants } from '../formula/irritants.ts';
 import { taperedSum } from '../taper.ts';
-import { isRaised, type Person } from '../person/person.ts';
+import { goalsInWords, isRaised, type Person } from '../person/person.ts';
 import { reactedToItFinding } from './pastTroubles.ts';
 import { about, tally, tapered, type Finding, type Maybe, type Tally } from './tally.ts';
 
@@ -85,8 +84,6 @@ function asCleanser(formula: Formula): Maybe<Finding> {
 
 function forGoals(formula: Formula, { profile }: Person): Maybe<Finding> {
   if (!profile.goals.length) return null;
-  const goalsInWords = (goals: typeof profile.goals) =>
-    `${listOf(goals)} ${goals.length > 1 ? 'goals' : 'goal'}`;
   const served = profile.goals.filter((goal) => supportFor(formula, goal).level === 'good');
   if (served.length) {
     return {

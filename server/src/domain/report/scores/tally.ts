@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import type { ScoreFactor, SubScore, SubScoreKey } from '@dewprint/core/report';
 import { capitalise } from '@dewprint/core/text';
 import { namesOf, type Component } from '../formula/formula.ts';
@@ -51,7 +52,7 @@ export const tapered = (findings: readonly Maybe<Finding>[]): Finding[] =>
     .map((finding, rank) => ({ ...finding, points: finding.points * taperAt(rank) }));
 
 export const totalOf = (findings: readonly { points: number }[]): number =>
-  findings.reduce((sum, { points }) => sum + points, 0);
+  sumOf(findings, ({ points }) => points);
 
 const toFactor = ({ label, points, from = [], because }: Omit<Finding, 'says'>): ScoreFactor => ({
   label,

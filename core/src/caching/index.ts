@@ -1,4 +1,4 @@
-const NAMES_REMEMBERED = 20_000;
+const TEXTS_REMEMBERED = 20_000;
 
 /** Builds a value on first use, so that importing a module costs nothing. */
 export function lazy<Value>(build: () => Value): () => Value {
@@ -6,7 +6,18 @@ export function lazy<Value>(build: () => Value): () => Value {
   return () => (value ??= build());
 }
 
-/** Remembers a result for each object, for as long as the object lives. */
+/** A map's value for a key, which is made and stored if there is none yet. */
+export function obtain<Key, Value>(
+  map: { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown },
+  key: Key,
+  make: () => NoInfer<Value>,
+): Value {
+  const value = map.get(key) ?? make();
+  map.set(key, value);
+  return value;
+}
+
+/** Remembers a result for each object, for as long as it lives. The object must never change. */
 export function onceFor<Key extends object, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
@@ -23,7 +34,7 @@ export function onceFor<Key extends object, Value>(
 /** Remembers results by text, and starts afresh when full. */
 export function memoised<Value>(
   compute: (text: string) => Value,
-  capacity = NAMES_REMEMBERED,
+  capacity = TEXTS_REMEMBERED,
 ): (text: string) => Value {
   const results = new Map<string, Value>();
   return (text) => {

@@ -12,11 +12,11 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
 export const sum = (numbers: readonly number[]): number =>
   numbers.reduce((total, number) => total + number, 0);
 
+export const sumOf = <Item>(items: readonly Item[], valueOf: (item: Item) => number): number =>
+  items.reduce((total, item) => total + valueOf(item), 0);
+
 export const mean = (numbers: readonly number[]): number =>
   numbers.length ? sum(numbers) / numbers.length : 0;
 
 export const shareOf = <Item>(items: readonly Item[], counts: (item: Item) => boolean): number =>
   items.length ? items.filter(counts).length / items.length : 0;
-
-/** By code unit, which unlike `localeCompare` is quick and the same on every phone. */
-export const compareText = (a: string, b: string): number => (a < b ? -1 : Number(a > b));
