@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { countTowards } from '@dewprint/server/api/accountLimits.ts';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { sample } from '../report/support.ts';
 import { startTestServer, typedScan } from './support/index.ts';
@@ -43,4 +44,11 @@ it('remembers a reaction from long ago, and a product shelved as unsuited', asyn
 
   await ann.put(`/scans/${second}`, { shelf: 'unsuited', updatedAt: stamp() });
   expect(await proposed()).toBeNull();
+});
+
+it('reviews a routine 60 times a minute at most', async () => {
+  const ann = await server.createAccount({ pro: true });
+  for (let made = 0; made < 59; made++) await countTowards(server.services, 'reviews', ann.id);
+  expect((await ann.post('/coach')).status).toBe(200);
+  expect((await ann.post('/coach')).body.code).toBe('too_many_tries');
 });

@@ -13,6 +13,7 @@ import {
   LABEL_TEXT,
   photoForm,
   startTestServer,
+  typedScan,
   uploadScan,
   type TestAccount,
   type TestServer,
@@ -289,4 +290,17 @@ describe('a fault', () => {
     server.advanceClock(MINUTE);
     expect(await storedImages()).toHaveLength(2);
   });
+});
+
+it('keeps a typed list’s ingredients and title when a photo is added', async () => {
+  const { id } = await typedScan(
+    user,
+    'Night Balm\nIngredients: Aqua, Lanolin, Glycerin, Panthenol...',
+  );
+  await addPhoto(id);
+  const { productName, summary } = await finishedScan(user, id);
+  expect(productName).toBe('Night Balm');
+  expect(summary.ingredients.join(', ')).toBe(
+    'Aqua, Lanolin, Glycerin, Niacinamide, Panthenol, Parfum',
+  );
 });

@@ -3,6 +3,7 @@ import { addDays, daysUpTo } from '@dewprint/core/calendar';
 import { keyOf } from '@dewprint/core/records';
 import { MAX_SYNC_WRITES, syncResponseSchema } from '@dewprint/core/sync';
 import { loadContext } from '@dewprint/server/domain/records/index.ts';
+import { applyWrites, saving } from '@dewprint/server/domain/records/write.ts';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer, typedScan } from '../server/support/index.ts';
 import { anEntry, aStep, aSuggestion, SOME_DAY, SOME_STAMP } from './support/records.ts';
@@ -233,5 +234,41 @@ test('a report’s context is the routine and the last 30 days', async () => {
     steps: [step],
     checks: [{ date: oldest }],
     journal: [{ date: oldest }],
+  });
+});
+
+describe('an account with far more steps than the app would add', () => {
+  const addSteps = (steps) =>
+    server.services.db.transaction((tx) =>
+      applyWrites(
+        tx,
+        ann.id,
+        steps.map((step) => saving('steps', step)),
+        server.services.now(),
+      ),
+    );
+
+  test('gives a report 200 of them, and the current ones first', async () => {
+    const current = aStep();
+    await addSteps([current, ...Array.from({ length: 210 }, () => aStep({ endedOn: SOME_DAY }))]);
+    const { steps } = await loadContext(server.services.db, ann.id, SOME_DAY);
+    expect(steps).toHaveLength(200);
+    expect(steps[0]).toMatchObject(current);
+  });
+
+  test('takes no new one past 5,000, and can still edit, delete and write other kinds', async () => {
+    const held = Array.from({ length: 4_999 }, () => aStep());
+    await addSteps(held);
+    const steps = [aStep(), aStep(), { ...held[0], name: 'Rinse' }];
+    const writes = [...steps.map((step) => writeOf('steps', step)), writeOf('journal', anEntry())];
+    const { body } = await ann.post('/sync', {
+      writes: writes.map((write) => ({ ...write, updatedAt: now() })),
+    });
+    expect(body.refused).toMatchObject([{ index: 1, message: expect.stringContaining('no room') }]);
+    expect((await ann.get(`/steps/${held[0].id}`)).body.name).toBe('Rinse');
+
+    expect((await put(ann, 'steps', steps[1])).status).toBe(400);
+    await ann.delete(`/steps/${held[1].id}`);
+    expect((await put(ann, 'steps', steps[1])).status).toBe(200);
   });
 });

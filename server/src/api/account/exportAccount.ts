@@ -7,9 +7,8 @@ import type { UserRow } from '#server/domain/account/tables.ts';
 import { exportRecords } from '#server/domain/records/index.ts';
 import { listScans } from '#server/domain/scan/queries.ts';
 import { toScanWithReport } from '#server/domain/scan/rows.ts';
-import { createTally } from '#server/global/rateLimits.ts';
 import type { Services } from '#server/global/services.ts';
-import { HOUR } from '#server/global/time.ts';
+import { countTowards } from '../accountLimits.ts';
 import { describeUser } from './describeUser.ts';
 
 export const accountExportSchema = z
@@ -38,9 +37,7 @@ export async function exportAccount(
   user: UserRow,
 ): Promise<z.infer<typeof accountExportSchema>> {
   const { db, now } = services;
-  await createTally(services, [
-    { name: 'exports', subjects: [user.id], most: 20, within: HOUR },
-  ]).add();
+  await countTowards(services, 'exports', user.id);
   const records = await exportRecords(db, user.id);
   const scans = (await listScans(db, user.id)).map(toScanWithReport);
   return {

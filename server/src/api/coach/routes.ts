@@ -3,6 +3,7 @@ import { utcDay } from '@dewprint/core/calendar';
 import { suggestionSchema } from '@dewprint/core/records';
 import { z } from 'zod';
 import { route } from '#server/global/http/route.ts';
+import { countTowards } from '../accountLimits.ts';
 import { refreshSuggestions } from './refreshSuggestions.ts';
 
 export const coachRoutes = [
@@ -13,11 +14,14 @@ export const coachRoutes = [
     pro: true,
     body: datedRequestSchema,
     response: z.object({ suggestions: z.array(suggestionSchema) }),
-    handle: ({ services, user, body }) =>
-      services.db.transaction(async (tx) => {
+    refusals: ['too_many_tries'],
+    async handle({ services, user, body }) {
+      await countTowards(services, 'reviews', user.id);
+      return services.db.transaction(async (tx) => {
         const now = services.now();
         const today = body.today ?? utcDay(now);
         return { suggestions: await refreshSuggestions(tx, user.id, today, now) };
-      }),
+      });
+    },
   }),
 ];

@@ -17,6 +17,7 @@ import {
 import { z } from 'zod';
 import { readChanges } from '#server/domain/records/changes.ts';
 import { readRecord } from '#server/domain/records/index.ts';
+import type { Account } from '#server/domain/records/room.ts';
 import type { PlainKind } from '#server/domain/records/tables.ts';
 import { commitWrites, deleting } from '#server/domain/records/write.ts';
 import { onlyRow } from '#server/global/database.ts';
@@ -49,8 +50,8 @@ const bodySchemaOf = (kind: RecordKind) =>
     updatedAt: stampSchema,
   });
 
-async function commitWrite({ db, now }: Services, userId: string, write: Write) {
-  const result = onlyRow(await commitWrites(db, userId, [write], now));
+async function commitWrite({ db, now }: Services, account: Account, write: Write) {
+  const result = onlyRow(await commitWrites(db, account, [write], now));
   if ('refusal' in result) throw new Refusal(result.refusal.code, result.refusal);
   return result.change.record;
 }
@@ -64,7 +65,7 @@ const putRoute = (kind: RecordKind) =>
     response: RECORD_SCHEMAS[kind],
     refusals: ['not_found', 'conflict'],
     async handle({ services, user, params, body: { updatedAt, ...body } }) {
-      const record = await commitWrite(services, user.id, {
+      const record = await commitWrite(services, user, {
         kind,
         key: keyOf(kind, params),
         updatedAt,
@@ -98,7 +99,7 @@ const deleteRoute = (kind: PlainKind) =>
     summary: `Delete ${NOUNS[kind]}`,
     refusals: ['not_found'],
     handle: ({ services, user, params }) =>
-      commitWrite(services, user.id, deleting(kind, keyOf(kind, params))),
+      commitWrite(services, user, deleting(kind, keyOf(kind, params))),
   });
 
 const listRoute = (kind: RecordKind) =>
@@ -137,7 +138,7 @@ export const recordRoutes = [
     summary: 'Send a batch of writes, and get a page of what changed after the cursor',
     body: syncRequestSchema,
     response: syncResponseSchema,
-    handle: ({ services, user, body }) => sync(services, user.id, body),
+    handle: ({ services, user, body }) => sync(services, user, body),
   }),
   ...RECORD_KINDS.flatMap(routesOf),
 ];

@@ -1,16 +1,17 @@
 import { pathOf } from '@dewprint/core/records';
 import type { SyncRequest, SyncResponse } from '@dewprint/core/sync';
 import { readChanges } from '#server/domain/records/changes.ts';
+import type { Account } from '#server/domain/records/room.ts';
 import { commitWrites } from '#server/domain/records/write.ts';
 import type { Services } from '#server/global/services.ts';
 
 export async function sync(
   { db, now }: Services,
-  userId: string,
+  account: Account,
   { cursor, writes }: SyncRequest,
 ): Promise<SyncResponse> {
-  const results = await commitWrites(db, userId, writes, now);
-  const page = await readChanges(db, userId, cursor);
+  const results = await commitWrites(db, account, writes, now);
+  const page = await readChanges(db, account.id, cursor);
 
   const refused = results.flatMap((result, index) =>
     'refusal' in result ? { ...result.refusal, index } : [],

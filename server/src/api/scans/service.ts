@@ -3,7 +3,7 @@ import type { Day } from '@dewprint/core/calendar';
 import { isInProgress } from '@dewprint/core/records';
 import { lockAccount } from '#server/domain/account/users.ts';
 import { parseLabelText } from '#server/domain/label/index.ts';
-import { applyChange } from '#server/domain/scan/corrections.ts';
+import { applyChange, asTypedIn } from '#server/domain/scan/corrections.ts';
 import { deleteScan } from '#server/domain/scan/deleteScan.ts';
 import {
   findScan,
@@ -16,7 +16,7 @@ import { releaseQuota, takeQuota } from '#server/domain/scan/quota.ts';
 import { queueReading, restoreReport, saveReport } from '#server/domain/scan/transitions.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { countReading, countRebuild } from './limits.ts';
+import { countTowards } from '../accountLimits.ts';
 
 /** Text needs no reader, so its report is ready at once. */
 export function createTypedScan({ db, now }: Services, ref: ScanRef, text: string, today: Day) {
@@ -28,13 +28,14 @@ export function createTypedScan({ db, now }: Services, ref: ScanRef, text: strin
     if (sentBefore) return sentBefore;
     const scan = await insertScan(tx, ref, now());
     await takeQuota(tx, scan, now());
-    return saveReport(tx, scan, outcome.label, today);
+    const { label } = outcome;
+    return saveReport(tx, { ...scan, corrections: asTypedIn(label) }, label, today);
   });
 }
 
 /** Leaves a scan that has not failed as it is. */
 export async function retryScan(services: Services, ref: ScanRef, today: Day) {
-  await countReading(services, ref.userId);
+  await countTowards(services, 'readings', ref.userId);
   return services.db.transaction(async (tx) => {
     const scan = await lockScan(tx, ref);
     if (scan.status !== 'failed') return scan;
@@ -44,7 +45,7 @@ export async function retryScan(services: Services, ref: ScanRef, today: Day) {
 
 export async function cancelScan(services: Services, ref: ScanRef): Promise<void> {
   const { db, now } = services;
-  if (!(await findScan(db, ref))) await countReading(services, ref.userId);
+  if (!(await findScan(db, ref))) await countTowards(services, 'readings', ref.userId);
   await db.transaction(async (tx) => {
     await lockAccount(tx, ref.userId);
     // A cancellation can overtake its upload. Using up the id keeps that upload from landing later.
@@ -62,7 +63,7 @@ export async function rebuildScan(
   change: RebuildRequest,
   today: Day,
 ) {
-  await countRebuild(services, ref.userId);
+  await countTowards(services, 'rebuilds', ref.userId);
   return services.db.transaction(async (tx) => {
     const scan = await lockScan(tx, ref);
     if (isInProgress(scan)) {

@@ -17,7 +17,7 @@ import { digest } from '#server/global/hash.ts';
 import { discardImages, storeImages } from '#server/global/images/lifecycle.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { countReading } from './limits.ts';
+import { countTowards } from '../accountLimits.ts';
 
 interface Upload {
   jpegs: Buffer[];
@@ -34,7 +34,7 @@ async function attachPhotos(
   { jpegs, today }: Upload,
   lock: (tx: Transaction) => Promise<ScanRow>,
 ): Promise<ScanRow> {
-  await countReading(services, userId);
+  await countTowards(services, 'readings', userId);
   const digests = jpegs.map(digest);
   return storeImages(services, userId, jpegs, async (tx, keys) => {
     const scan = await lock(tx);

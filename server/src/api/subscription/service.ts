@@ -2,10 +2,9 @@ import type { Receipt, Store } from '@dewprint/core/api';
 import { recordStatement } from '#server/domain/subscription/recordStatement.ts';
 import { accessUntil } from '#server/domain/subscription/statement.ts';
 import { verifierOf } from '#server/domain/subscription/stores.ts';
-import { createTally } from '#server/global/rateLimits.ts';
 import { Refusal } from '#server/global/refusal.ts';
 import type { Services } from '#server/global/services.ts';
-import { HOUR } from '#server/global/time.ts';
+import { countTowards } from '../accountLimits.ts';
 
 export async function verifyReceipt(
   services: Services,
@@ -13,9 +12,7 @@ export async function verifyReceipt(
   { store, receipt }: Receipt,
 ) {
   const { now } = services;
-  await createTally(services, [
-    { name: 'receipts', subjects: [userId], most: 200, within: HOUR },
-  ]).add();
+  await countTowards(services, 'receipts', userId);
   const statement = await verifierOf(services, store).verify(receipt, now());
   const subscription = await recordStatement(services, statement, userId);
   if (!subscription || accessUntil(subscription) <= now()) throw new Refusal('ended_receipt');

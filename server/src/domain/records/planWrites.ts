@@ -8,6 +8,7 @@ import {
   type Write,
 } from '@dewprint/core/sync';
 import type { Queries } from '#server/global/database.ts';
+import { NO_ROOM, readRoom, type Account } from './room.ts';
 import { recordChange } from './rows.ts';
 import { readSurroundings, type Surroundings } from './surroundings.ts';
 import type { PlainKind, PlainRecord, RecordRow } from './tables.ts';
@@ -34,18 +35,26 @@ function withoutDeadLinks(record: PlainRecord, { productNames }: Write, found: S
   return withoutScans(record, new Map(dead.map((id) => [id, productNames?.[id]])));
 }
 
-/** Works out what writes to any kind but scans come to, with one or two reads. It stores nothing. */
+/** Works out what writes to any kind but scans come to, mostly with one read. It stores nothing. */
 export async function planWrites(
   db: Queries,
-  userId: string,
+  account: Account,
   writes: readonly Write[],
   now: Date,
 ): Promise<Plan> {
+  const userId = account.id;
   const checked = writes.map((write) => ({ write, ...validateWrite(write, now) }));
   const contents = checked.flatMap((each) => ('written' in each ? (each.written ?? []) : []));
   const found = await readSurroundings(db, userId, writes, contents);
+  const room = await readRoom(db, account, writes);
   const standsAlone = !found.liveScanIds.size && ![...found.own.values()].some(listsPhotos);
   const changed = new Map<string, RecordRow>();
+
+  function takeRoom(kind: PlainKind): boolean {
+    const left = room.get(kind) ?? Infinity;
+    room.set(kind, left - 1);
+    return left > 0;
+  }
 
   function resultOf(write: Write, written: Written | null): WriteResult {
     if (pathsNamedBy(write, written).some((path) => found.foreign.has(path))) return NOT_FOUND;
@@ -55,10 +64,14 @@ export async function planWrites(
     if (verdict.outcome === 'refused') return verdict;
     if (verdict.outcome === 'loses') return stored ? { change: recordChange(stored) } : NOT_FOUND;
 
+    const kind = write.kind as PlainKind;
+    const isNew = written && !stored?.record;
+    if (isNew && !takeRoom(kind)) return NO_ROOM;
+
     const { updatedAt, clamped } = verdict.version;
     const row = {
       userId,
-      kind: write.kind as PlainKind,
+      kind,
       key: write.key,
       revision: stored?.revision ?? 0,
       updatedAt,

@@ -5,6 +5,7 @@ import type { Database, Transaction } from '#server/global/database.ts';
 import { lockAccount } from '../account/users.ts';
 import { discardUnlistedPhotos } from '../journalPhotos/discardUnlistedPhotos.ts';
 import { planWrites } from './planWrites.ts';
+import type { Account } from './room.ts';
 import { saveRows } from './saveRows.ts';
 import type { WriteResult } from './writeResult.ts';
 import { writeScan } from './writeScan.ts';
@@ -18,14 +19,14 @@ export async function applyWrites(
   writes: readonly Write[],
   now: Date,
 ): Promise<WriteResult[]> {
-  await lockAccount(tx, userId);
+  const account = await lockAccount(tx, userId);
   // Scans go first, so that the other writes see which of them are deleted.
   const scanResults: WriteResult[] = [];
   for (const write of writes.filter(isToScan)) {
     scanResults.push(await writeScan(tx, userId, write, now));
   }
   const others = writes.filter((write) => !isToScan(write));
-  const { results, changed } = await planWrites(tx, userId, others, now);
+  const { results, changed } = await planWrites(tx, account, others, now);
   await saveRows(tx, userId, changed);
   await discardUnlistedPhotos(tx, userId, changed);
   return writes.flatMap((write) => (isToScan(write) ? scanResults : results).shift() ?? []);
@@ -37,16 +38,16 @@ export async function applyWrites(
  */
 export async function commitWrites(
   db: Database,
-  userId: string,
+  account: Account,
   writes: readonly Write[],
   now: () => Date,
 ): Promise<WriteResult[]> {
   if (!writes.length) return [];
   if (!writes.some(isToScan)) {
-    const { results, changed, standsAlone } = await planWrites(db, userId, writes, now());
-    if (standsAlone && (await saveRows(db, userId, changed))) return results;
+    const { results, changed, standsAlone } = await planWrites(db, account, writes, now());
+    if (standsAlone && (await saveRows(db, account.id, changed))) return results;
   }
-  return db.transaction((tx) => applyWrites(tx, userId, writes, now()));
+  return db.transaction((tx) => applyWrites(tx, account.id, writes, now()));
 }
 
 /** Any stamp from the future is clamped to the present, and so beats whatever is stored. */

@@ -9,7 +9,7 @@ import { nextRevision } from './revisions.ts';
 import { SCAN_AND_REPORT_COLUMNS, scanChange } from './rows.ts';
 import { NOT_FOUND, type WriteResult } from './writeResult.ts';
 
-/** Edits or deletes a scan. Only an upload can make one. */
+/** Edits or deletes a scan. Only an upload can make one. The caller holds the account's lock. */
 export async function writeScan(
   tx: Transaction,
   userId: string,
@@ -18,7 +18,6 @@ export async function writeScan(
 ): Promise<WriteResult> {
   const checked = validateWrite(write, now);
   if ('refusal' in checked) return checked;
-  const revision = await nextRevision(tx, userId);
   const isThisScan = and(eq(scans.id, write.key), eq(scans.userId, userId));
   const [row] = await tx.select(SCAN_AND_REPORT_COLUMNS).from(scans).where(isThisScan);
   if (!row) return NOT_FOUND;
@@ -39,7 +38,7 @@ export async function writeScan(
     ...editColumns(row, checked.written as ScanPatch),
     updatedAt,
     clamped,
-    revision,
+    revision: await nextRevision(tx, userId),
   };
   await tx.update(scans).set(columns).where(isThisScan);
   return { change: scanChange({ ...row, ...columns }) };

@@ -1,10 +1,14 @@
 import type { RebuildRequest } from '@dewprint/core/api';
 import { ingredientKey } from '@dewprint/core/ingredients';
 import { MAX_LISTED_INGREDIENTS } from '@dewprint/core/records';
+import { isDefaultProductName } from '@dewprint/core/titles';
 import { correctLabel, type Label } from '../label/index.ts';
 import type { Corrections } from './tables.ts';
 
 const keysIn = ({ ingredients }: Label) => ingredients.map(({ name }) => ingredientKey(name));
+
+/** Every name of a typed list is the user's own word, so a photo added later removes none. */
+export const asTypedIn = (label: Label): Corrections => ({ added: keysIn(label) });
 
 /** Makes a change to a label, and adds it to what the user has told us before. */
 export function applyChange(label: Label, earlier: Corrections, change: RebuildRequest) {
@@ -40,5 +44,8 @@ export function keepCorrections(fresh: Label, previous: Label, corrections: Corr
     if (found >= 0) place = found + 1;
     else if (added.includes(key)) ingredients.splice(place++, 0, ingredient);
   }
-  return correctLabel({ ...fresh, ingredients }, { category, container });
+  const lostItsName =
+    isDefaultProductName(fresh.productName) && !isDefaultProductName(previous.productName);
+  const { productName } = lostItsName ? previous : fresh;
+  return correctLabel({ ...fresh, ingredients, productName }, { category, container });
 }
