@@ -5,10 +5,10 @@ import type { View } from './image/view.ts';
 import { groupBlocks } from './layout/groupBlocks.ts';
 import type { Track } from './layout/track.ts';
 import type { Draft, Plan, PlannedRead } from './planReads.ts';
+import { LIKELY } from './ratings.ts';
 import type { Tasks } from './threads/tasks.ts';
 import type { Block, Glyph, Guide } from './types.ts';
 
-const LIKELY = 0.5;
 const CONFIDENT = 0.85;
 
 /** The lines of one view of a photo, and what has been read of them so far. */

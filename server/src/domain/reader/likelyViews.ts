@@ -6,13 +6,12 @@ import type { Pyramid } from './image/pyramid.ts';
 import { sharpnessOf } from './image/sharpness.ts';
 import { turnedView, unrolledView, type View, wholePage } from './image/view.ts';
 import type { Track } from './layout/track.ts';
+import { BLURRED } from './ratings.ts';
 import type { Tasks } from './threads/tasks.ts';
 import { traceLines } from './traceLines.ts';
 
 const GLANCE_PIXELS = 280_000;
 const SEARCH_PIXELS = 1_500_000;
-/** Below this sharpness there is no fine print for a search to find. */
-const BLURRED = 0.3;
 const DIAGONAL = 45;
 /** About what three lines of print give. */
 const SCANT_OUTLINE = 1500;

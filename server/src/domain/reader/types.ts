@@ -57,7 +57,7 @@ export interface Page {
   height: number;
   /** How far the print is turned clockwise in the photo, in degrees from 0 to 359. */
   turn: number;
-  /** How crisp the strongest edges are, from 0 to 1. Under 0.3 the photo is a blur. */
+  /** How crisp the strongest edges are, from 0 to 1; see `BLURRED`. */
   sharpness: number;
   /** In reading order. */
   blocks: Block[];
@@ -65,7 +65,7 @@ export interface Page {
 
 /**
  * Tells the reader which lines deserve its time. Each function rates a few words, which may be
- * misread, cut short at both ends and without spaces, from 0 to 1. From 0.5 up means yes.
+ * misread, cut short at both ends and without spaces, from 0 to 1; see `LIKELY`.
  */
 export interface Guide {
   /** Part of an ingredient list or its heading: read with care, and so are its neighbours. */

@@ -1,6 +1,7 @@
 import { memoised } from '@dewprint/core/caching';
 import { identify, type Identity } from '@dewprint/core/ingredients';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
+import { LIKELY } from '#server/domain/reader/ratings.ts';
+import { guide } from '../vocabulary/guide.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { canCloseName, wordsOf } from '../vocabulary/words.ts';
 

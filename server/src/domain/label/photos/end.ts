@@ -1,10 +1,11 @@
+import { LIKELY } from '#server/domain/reader/ratings.ts';
 import type { Line } from '#server/domain/reader/types.ts';
 import { identify } from '@dewprint/core/ingredients';
 import { isKnownName } from '../list/judge.ts';
 import { ENDS_IN_FREE, FREE_CLAIM } from '../list/markers.ts';
 import { isBlurred, printOf } from '../mending/letters.ts';
 import { isUsualLast, PERFUME_WORDS, resemblesAvoidedName } from '../vocabulary/avoided.ts';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
+import { guide } from '../vocabulary/guide.ts';
 import { lexicon } from '../vocabulary/lexicon.ts';
 import { wordsOf, type WordClass } from '../vocabulary/words.ts';
 import { isLegible, LETTERS_BESIDE_LIST, looksLikeMore, rowsOf, type Reading } from './reading.ts';

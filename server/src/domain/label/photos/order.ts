@@ -1,5 +1,6 @@
+import { LIKELY } from '#server/domain/reader/ratings.ts';
 import type { Line } from '#server/domain/reader/types.ts';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
+import { guide } from '../vocabulary/guide.ts';
 
 const FEWEST_LIST_LINES = 2;
 const OPENS_LIST = /ingr[eé]di|(?:^|:) ?(?:aqua|water)/i;

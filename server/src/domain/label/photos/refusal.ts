@@ -1,3 +1,4 @@
+import { BLURRED } from '#server/domain/reader/ratings.ts';
 import type { Page } from '#server/domain/reader/types.ts';
 import { TIPS } from '../advice.ts';
 import { isKnownName } from '../list/judge.ts';
@@ -8,7 +9,6 @@ import { findOtherGoods } from '../pack/otherGoods.ts';
 import { certaintyOf } from './doubts.ts';
 import type { Reading } from './reading.ts';
 
-const BLURRED = 0.3;
 const FEWEST_NAMES_WITHOUT_HEADING = 4;
 const FEWEST_KEY_INGREDIENTS = 3;
 const FEWEST_LETTERS_OF_PRINT = 15;

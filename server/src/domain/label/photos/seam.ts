@@ -1,6 +1,7 @@
 import { sumOf } from '@dewprint/core/lists';
+import { LIKELY } from '#server/domain/reader/ratings.ts';
 import type { Box, Line } from '#server/domain/reader/types.ts';
-import { guide, LIKELY } from '../vocabulary/guide.ts';
+import { guide } from '../vocabulary/guide.ts';
 import { findOverlaps, type Overlap } from './overlaps.ts';
 
 /** Where two photos of one label meet. */

@@ -4,9 +4,6 @@ import { HEADING_WORDS, USEFUL_WORDS } from './data/prose.ts';
 import { lexicon } from './lexicon.ts';
 import { lettersOf, wordsOf } from './words.ts';
 
-/** A rating from here up means yes. */
-export const LIKELY = 0.5;
-
 const GRAM = 5;
 /** Short words hold no gram of their own, so they are counted together with the next. */
 const JOINING_WORDS = ['and', 'for', 'with', 'the', 'skin', 'face'];
