@@ -1,5 +1,5 @@
-import { compareText } from '@dewprint/core/insights';
 import { SLOT_TITLES } from '@dewprint/core/routine';
+import { compareText } from '@dewprint/core/text';
 import { formatDate } from '@dewprint/core/titles';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
 import { ListRow } from '#app/components/base/ListRow.tsx';

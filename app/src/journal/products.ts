@@ -1,6 +1,7 @@
 import type { Day } from '@dewprint/core/calendar';
-import { compareText, lastTickedDays, namesById, type ProductNames } from '@dewprint/core/insights';
+import { lastTickedDays, namesById, type ProductNames } from '@dewprint/core/insights';
 import type { Scan } from '@dewprint/core/records';
+import { compareText } from '@dewprint/core/text';
 import { useMemo } from 'react';
 import { useRecords, useSkinContext } from '#app/store/records/index.ts';
 

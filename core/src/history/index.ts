@@ -15,4 +15,3 @@ export * from './screening.ts';
 export { searchScans, withDoubts } from './search.ts';
 export { shareText } from './shareText.ts';
 export { inUseFirst, SORT_TITLES, sortScans, type Sort } from './sorts.ts';
-export { currentSteps } from '../routine/index.ts';

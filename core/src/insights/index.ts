@@ -2,7 +2,6 @@ export { analyseJournal } from './analyse.ts';
 export { careFor, currentCare, type CareAdvice } from './care.ts';
 export * from './entries.ts';
 export { lastTickedDays } from './lastTicked.ts';
-export { compareText } from '../text/index.ts';
 export { symptomsOf } from './notes.ts';
 export type { Pattern, PatternSearch } from './patterns/findPatterns.ts';
 export * from './patterns/wording.ts';

@@ -1,5 +1,4 @@
 import {
-  currentSteps,
   describeScreening,
   groupScreened,
   inUseFirst,
@@ -7,6 +6,7 @@ import {
   screenScan,
 } from '@dewprint/core/history';
 import type { Scan } from '@dewprint/core/records';
+import { currentSteps } from '@dewprint/core/routine';
 import { countOf, listOf } from '@dewprint/core/text';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';

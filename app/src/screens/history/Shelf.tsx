@@ -1,4 +1,5 @@
 import { countFilters, FEWEST_COMPARED, NO_FILTERS, type Sort } from '@dewprint/core/history';
+import { sumOf } from '@dewprint/core/lists';
 import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
@@ -85,7 +86,7 @@ export function Shelf() {
         <FilterSheet
           choices={choices}
           sort={sort}
-          matchCount={isBusy ? null : groups.reduce((sum, { hits }) => sum + hits.length, 0)}
+          matchCount={isBusy ? null : sumOf(groups, ({ hits }) => hits.length)}
           onSort={setSort}
           onReset={() => {
             setFilters(NO_FILTERS);

@@ -1,6 +1,6 @@
 import { daysBetween } from '@dewprint/core/calendar';
-import { compareText, SEVERITY_TITLES, type Entry } from '@dewprint/core/insights';
-import { countOf } from '@dewprint/core/text';
+import { SEVERITY_TITLES, type Entry } from '@dewprint/core/insights';
+import { compareText, countOf } from '@dewprint/core/text';
 import { ENTRY_KIND_TITLES, formatDate } from '@dewprint/core/titles';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

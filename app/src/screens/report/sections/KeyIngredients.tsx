@@ -1,3 +1,4 @@
+import { sumOf } from '@dewprint/core/lists';
 import { factorsNaming, type Report, type ReportIngredient } from '@dewprint/core/report';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '#app/app/useAppNavigation.ts';
@@ -16,7 +17,7 @@ const WIDEST_CARD = 300;
 const BESIDE_CARD = 72;
 
 const pointsMovedBy = (report: Report, name: string): number =>
-  factorsNaming(report, name).reduce((sum, { points }) => sum + Math.abs(points), 0);
+  sumOf(factorsNaming(report, name), ({ points }) => Math.abs(points));
 
 function Card({ name, role, evidence, whyItMatters, forYou }: Omit<ReportIngredient, 'key'>) {
   return (
