@@ -1,6 +1,6 @@
 import { MAX_LABEL_TEXT_LENGTH, MAX_LISTED_INGREDIENTS } from '@dewprint/core/records';
 import fc from 'fast-check';
-import { assert, describe, expect, test } from 'vitest';
+import { assert, describe, expect, it, test } from 'vitest';
 import { GAPS, TIPS } from './advice.ts';
 import { parseLabelText } from './parseLabelText.ts';
 
@@ -309,4 +309,20 @@ describe('any text', () => {
     const text = 'a'.repeat(MAX_LABEL_TEXT_LENGTH + 1);
     expect(parseLabelText(text)).toEqual({ found: false, tip: TIPS.tooLong });
   });
+});
+
+it.each([
+  ['Cetearyl Alco', 'partial'],
+  ['Cetearyl', 'partial'],
+  ['Phenoxyethano', 'partial'],
+  ['All', 'partial'],
+  ['C', 'partial'],
+  ['Cetearyl Alcohol', 'complete'],
+  ['Alcohol', 'complete'],
+  ['PEG-4', 'complete'],
+  ['Zorblaxium', 'complete'],
+  ['Cetearyl Alco.', 'complete'],
+])('takes a pasted list that stops at “%s” as %s', (ending, read) => {
+  const outcome = parseLabelText(`Ingredients: Aqua, Glycerin, Niacinamide, ${ending}`);
+  expect(outcome).toMatchObject({ label: { read } });
 });

@@ -1,6 +1,7 @@
 import { MAX_LABEL_TEXT_LENGTH } from '@dewprint/core/records';
 import { GAPS, TIPS } from './advice.ts';
 import { assembleLabel } from './assemble.ts';
+import { breaksOff } from './list/breaksOff.ts';
 import { findList, type FoundList } from './list/findList.ts';
 import { LONGEST_RUN_ON } from './list/joined.ts';
 import { namesIn } from './list/runs.ts';
@@ -10,7 +11,6 @@ import { findTypedName } from './pack/productName.ts';
 import type { LabelOutcome } from './types.ts';
 
 const FEWEST_NAMES_AMID_PROSE = 3;
-const TRAILS_OFF = /^[ ,]{0,2}(?:\.{3}|etc\b|(?:and|see|read|show) more)/i;
 
 /** One or two names are a list only under a heading, or when they are most of the text. */
 function isList(list: FoundList, text: string): boolean {
@@ -34,7 +34,7 @@ export function parseLabelText(typed: string): LabelOutcome {
 
   const gaps = [
     !list.isSeveral && list.skipped.length > 0 && GAPS.skipped,
-    TRAILS_OFF.test(text.slice(list.end)) && GAPS.end,
+    breaksOff(list, text) && GAPS.end,
   ].filter((gap) => gap !== false);
   const printedName = findTypedName(text.slice(0, list.items[0]?.start));
   return {
