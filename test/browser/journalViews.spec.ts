@@ -39,7 +39,7 @@ test('every view of the journal shows the sample diary', async ({ page, server }
     await expect(photoOf(80)).toBeVisible();
     await choose(page, formatDate(daysAgo(54)));
     const [left, right] = [await photoOf(54).boundingBox(), await photoOf(2).boundingBox()];
-    expect(left.y).toBe(right.y);
+    expect([left.y, left.height]).toEqual([right.y, right.height]);
     expect(left.x + left.width).toBeLessThanOrEqual(right.x);
     await checkScreen(page, 'compare-photos');
     await tap(page, 'Back');

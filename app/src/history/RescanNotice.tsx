@@ -67,6 +67,7 @@ function OtherScanNotice({ scanId, rescan }: { scanId: string; rescan: Rescan })
           label={isNewer ? 'Newer scan' : 'Earlier scan'}
           kind="secondary"
           compact
+          style={styles.action}
           onPress={() => navigation.push('Report', { scanId: other.id })}
         />
         {changes.length > 0 && (
@@ -74,6 +75,7 @@ function OtherScanNotice({ scanId, rescan }: { scanId: string; rescan: Rescan })
             label="Compare"
             kind="secondary"
             compact
+            style={styles.action}
             onPress={() => navigation.push('Compare', { scanIds: oldestFirst })}
           />
         )}
@@ -96,6 +98,7 @@ function PastTrouble({ rescans }: { rescans: Rescan[] }) {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
   changes: {
     gap: spacing.xs,
     padding: spacing.md,

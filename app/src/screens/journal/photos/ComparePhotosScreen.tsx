@@ -91,7 +91,7 @@ function Pane({ entry: { id, kind, date, severity }, photoId }: DatedPhoto) {
       </Text>
       <Text variant="caption" ink="secondary" centred numberOfLines={1}>
         {/* A blank line keeps the two photos the same height. */}
-        {severity === null ? ' ' : SEVERITY_TITLES[severity - 1]}
+        {severity === null ? '\u00a0' : SEVERITY_TITLES[severity - 1]}
       </Text>
     </View>
   );
