@@ -9,7 +9,7 @@ import { colours, corners, spacing } from '#app/theme/index.ts';
 import { CornerBrackets } from '../CornerBrackets.tsx';
 import { FittedBox } from '../FittedBox.tsx';
 
-/** iOS crops the photo to the preview's shape, so the preview has the sensor's own. */
+/** Whatever the viewfinder leaves out is also missing from an iPhone's photo. */
 const SENSOR_SHAPE = { width: 3, height: 4 };
 /** A zoom value magnifies differently on each phone, so the buttons promise no figure. */
 const ZOOM_STEP = 1 / 16;
