@@ -41,7 +41,7 @@ export function scoreMarketing(claims: readonly JudgedClaim[]): Tally {
   ]);
   const nothingToCheck = claims.length
     ? 'None of its claims can be checked against this list.'
-    : 'No claims were read. A photo of the front of the pack would add them.';
+    : 'No claims were read. Include the front of the pack, or its words, in a scan.';
   if (!matching.length && !against.length) return notAssessed('marketing', nothingToCheck);
   const findings = [...against, matching.length > 0 && borneOut(matching)];
   return tally('marketing', START, findings, nothingToCheck);
