@@ -1,21 +1,12 @@
 import { DISCLAIMER } from '@dewprint/core/report';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '#app/components/base/Icon.tsx';
-import { Text } from '#app/components/base/Text.tsx';
+import { StyleSheet } from 'react-native';
+import { IconCaption } from '#app/components/base/IconCaption.tsx';
 import { spacing } from '#app/theme/index.ts';
 
 export function Disclaimer() {
-  return (
-    <View style={styles.row}>
-      <Icon name="medkit-outline" size={16} ink="secondary" />
-      <Text variant="caption" ink="secondary" style={styles.text}>
-        {DISCLAIMER}
-      </Text>
-    </View>
-  );
+  return <IconCaption text={DISCLAIMER} icon="medkit-outline" ink="secondary" style={styles.row} />;
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm, paddingHorizontal: spacing.xs },
-  text: { flex: 1 },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.xs },
 });

@@ -1,7 +1,7 @@
 import { describeBadDays, type Candidate } from '@dewprint/core/history';
 import { listOf } from '@dewprint/core/text';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '#app/components/base/Icon.tsx';
+import { IconCaption } from '#app/components/base/IconCaption.tsx';
 import { Panel } from '#app/components/base/Panel.tsx';
 import { RowList } from '#app/components/base/RowList.tsx';
 import { Section } from '#app/components/base/Section.tsx';
@@ -50,12 +50,12 @@ export function WatchList({ candidates, hasAvoidances }: Props) {
               <View style={styles.remarks}>
                 <Text variant="strong">{candidate.scan.productName}</Text>
                 {remarksOn(candidate, hasAvoidances).map(([tone, text]) => (
-                  <View key={text} style={styles.remark}>
-                    <Icon name={TONE_ICONS[tone]} size={16} ink={tones[tone].ink} />
-                    <Text variant="caption" ink={tones[tone].ink} style={styles.text}>
-                      {text}
-                    </Text>
-                  </View>
+                  <IconCaption
+                    key={text}
+                    text={text}
+                    icon={TONE_ICONS[tone]}
+                    ink={tones[tone].ink}
+                  />
                 ))}
               </View>
             </View>
@@ -74,6 +74,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   remarks: { flex: 1, gap: spacing.xs },
-  remark: { flexDirection: 'row', gap: 6 },
-  text: { flex: 1 },
 });
